@@ -1,0 +1,36 @@
+const MODULES_TO_COMPILE = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'fast-check',
+  'kysely',
+  'lucide-react-native',
+  'nativewind',
+  'pure-rand',
+  'uuid',
+];
+
+const commonConfig = {
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(android|build|e2e|ios|server)/'],
+  transformIgnorePatterns: [`node_modules/(?!(${MODULES_TO_COMPILE.join('|')})/)`],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...commonConfig,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testEnvironment: 'node',
+    },
+    {
+      ...commonConfig,
+      displayName: 'ui',
+      testMatch: ['**/*.test.tsx'],
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+    },
+  ],
+};
