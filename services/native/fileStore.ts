@@ -1,0 +1,135 @@
+import ReactNativeBlobUtil, {
+  type FetchBlobResponse,
+  type StatefulPromise,
+} from 'react-native-blob-util';
+import { v4 as createUuid } from 'uuid';
+
+import type { FileDirectory, FileStore, TransferRequest } from '../fileStore';
+
+const { fs } = ReactNativeBlobUtil;
+
+const FILE_SCHEME = 'file://';
+
+type Transfer = StatefulPromise<FetchBlobResponse>;
+
+/** iOS's `fs.cp` takes a path, not a file URI. Android's also takes a content URI. */
+function convertUriToPath(uri: string): string {
+  return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
+}
+
+/** Android's `fs.unlink` rejects if `path` does not exist. */
+async function removePath(path: string): Promise<void> {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+}
+
+async function ensureDirectory(path: string): Promise<void> {
+  try {
+    await fs.mkdir(path);
+  } catch (error) {
+    if (!(await fs.isDir(path))) {
+      throw error;
+    }
+  }
+}
+
+async function runTransfer(
+  startTransfer: () => Transfer,
+  signal: AbortSignal,
+): Promise<FetchBlobResponse> {
+  if (signal.aborted) {
+    throw new Error('The transfer was aborted before it started.');
+  }
+  const transfer = startTransfer();
+  const cancelTransfer = () => transfer.cancel();
+  signal.addEventListener('abort', cancelTransfer);
+  try {
+    return await transfer;
+  } finally {
+    signal.removeEventListener('abort', cancelTransfer);
+  }
+}
+
+function createProgressListener({ onProgress }: TransferRequest) {
+  return (transferredBytes: number, totalBytes: number) =>
+    onProgress?.(transferredBytes, totalBytes > 0 ? totalBytes : null);
+}
+
+function createDirectory(directoryPath: string): FileDirectory {
+  const getPath = (fileName: string) => `${directoryPath}/${fileName}`;
+
+  /** The system clears the cache directory, so a killed process leaves no partial file behind. */
+  async function withTemporaryPath<T>(write: (temporaryPath: string) => Promise<T>): Promise<T> {
+    const temporaryPath = `${fs.dirs.CacheDir}/${createUuid()}.partial`;
+    try {
+      return await write(temporaryPath);
+    } finally {
+      await removePath(temporaryPath);
+    }
+  }
+
+  async function commitFile(temporaryPath: string, fileName: string): Promise<void> {
+    await ensureDirectory(directoryPath);
+    // iOS's `fs.mv` rejects if the destination exists.
+    await removePath(getPath(fileName));
+    await fs.mv(temporaryPath, getPath(fileName));
+  }
+
+  return {
+    async listFileNames() {
+      return (await fs.isDir(directoryPath)) ? fs.ls(directoryPath) : [];
+    },
+
+    async findUri(fileName) {
+      const path = getPath(fileName);
+      return (await fs.exists(path)) ? FILE_SCHEME + encodeURI(path) : null;
+    },
+
+    copyFile: (sourceUri, fileName) =>
+      withTemporaryPath(async temporaryPath => {
+        await fs.cp(convertUriToPath(sourceUri), temporaryPath);
+        await commitFile(temporaryPath, fileName);
+      }),
+
+    removeFile: fileName => removePath(getPath(fileName)),
+
+    removeAllFiles: () => removePath(directoryPath),
+
+    downloadFile: (fileName, request) =>
+      withTemporaryPath(async temporaryPath => {
+        const response = await runTransfer(
+          () =>
+            ReactNativeBlobUtil.config({ path: temporaryPath })
+              .fetch('GET', request.url, request.headers)
+              .progress(createProgressListener(request)),
+          request.signal,
+        );
+        const { status } = response.info();
+        if (status === 200) {
+          await commitFile(temporaryPath, fileName);
+        }
+        return status;
+      }),
+
+    async uploadFile(fileName, request) {
+      const parts = [
+        ...Object.entries(request.fields).map(([name, data]) => ({ name, data })),
+        { name: 'file', filename: fileName, data: ReactNativeBlobUtil.wrap(getPath(fileName)) },
+      ];
+      const headers = { ...request.headers, 'Content-Type': 'multipart/form-data' };
+      const response = await runTransfer(
+        () =>
+          ReactNativeBlobUtil.fetch('POST', request.url, headers, parts).uploadProgress(
+            createProgressListener(request),
+          ),
+        request.signal,
+      );
+      return { status: response.info().status, body: await response.text() };
+    },
+  };
+}
+
+export const fileStore: FileStore = {
+  getDirectory: (userId, name) => createDirectory(`${fs.dirs.DocumentDir}/${userId}/${name}`),
+};
