@@ -1,3 +1,5 @@
+import type { FileStore } from './fileStore';
+
 export type Unsubscribe = () => void;
 
 /** Holds the session token in the platform keychain. */
@@ -140,6 +142,7 @@ export interface DeviceServices {
   appStateMonitor: AppStateMonitor;
   clipboard: Clipboard;
   documentPicker: DocumentPicker;
+  fileStore: FileStore;
   haptics: Haptics;
   identityProviders: Record<IdentityProviderName, IdentityProvider>;
   keepAwake: KeepAwake;
