@@ -1,0 +1,26 @@
+"""Defaults that let the server run on a developer's machine without configuration."""
+
+from pathlib import Path
+
+from pydantic import PositiveInt, SecretStr
+from pydantic_settings import SettingsConfigDict
+
+from dogear.settings import DatabaseUrl, Settings
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+RAISED_RATE_LIMIT = 1_000_000
+
+
+class DevSettings(Settings):
+    model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY.parent / ".env", extra="ignore")
+
+    api_host: str = "127.0.0.1"
+    api_port: int = 8000
+    sample_sites_only: bool = False
+
+    database_url: DatabaseUrl = "postgresql:///dogear"
+    media_directory: Path = SERVER_DIRECTORY / "var" / "media"
+    secret_key: SecretStr = SecretStr("development-only-secret-key-of-dogear")
+
+    imports_per_minute: PositiveInt = RAISED_RATE_LIMIT
+    nutrition_requests_per_minute: PositiveInt = RAISED_RATE_LIMIT

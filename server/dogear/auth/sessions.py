@@ -1,0 +1,48 @@
+"""Session tokens: JWTs that name a row of `sessions` and are valid for as long as it exists."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+import jwt
+from sqlalchemy.orm import Session, sessionmaker
+
+from dogear.account.models import AccountDeletion
+from dogear.auth.errors import AccountDeletedError, UnauthorizedError
+from dogear.auth.models import UserSession
+from dogear.settings import Settings
+
+TOKEN_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class AuthenticatedUser:
+    id: UUID
+    session_id: UUID
+
+
+def create_session_token(session: Session, settings: Settings, user_id: UUID) -> str:
+    user_session = UserSession(user_id=user_id)
+    session.add(user_session)
+    session.flush()
+    claims = {"sub": str(user_id), "sid": str(user_session.id)}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def authenticate_token(
+    session_factory: sessionmaker[Session], settings: Settings, token: str
+) -> AuthenticatedUser:
+    """Return the user of `token`, or raise UnauthorizedError. Holds no connection afterwards."""
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+    except (jwt.InvalidTokenError, UnicodeError) as error:
+        raise UnauthorizedError("The session token is invalid.") from error
+    user = AuthenticatedUser(id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
+
+    with session_factory() as session:
+        if session.get(UserSession, user.session_id):
+            return user
+        # `account_deleted` makes the device discard its data, so it needs a recorded deletion:
+        # a user who is merely missing, as after a database restore, gets `unauthorized`.
+        if session.get(AccountDeletion, user.id):
+            raise AccountDeletedError("The account was deleted.")
+    raise UnauthorizedError("The session was revoked.")

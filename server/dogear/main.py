@@ -1,0 +1,44 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import httpx
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from dogear import health
+from dogear.database import create_database_engine, create_session_factory
+from dogear.errors import ErrorResponse, register_error_handlers
+from dogear.settings import Settings
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    async with app.state.http_transport:
+        yield
+    app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes alone, which is all that the OpenAPI export needs."""
+    api = FastAPI(
+        title="Dogear API",
+        version="0.1.0",
+        lifespan=manage_resources,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    register_error_handlers(api)
+    api.include_router(health.router)
+    return api
+
+
+def create_app(settings: Settings, *, http_transport: httpx.AsyncBaseTransport) -> FastAPI:
+    """Return the API. `http_transport` carries every request to a URL that a user supplied."""
+    app = create_api()
+    app.state.settings = settings
+    app.state.http_transport = http_transport
+    app.state.engine = create_database_engine(settings)
+    app.state.session_factory = create_session_factory(app.state.engine)
+    return app

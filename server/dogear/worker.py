@@ -1,0 +1,28 @@
+"""The Celery application: `celery --app dogear.worker worker` and `... beat`."""
+
+from functools import cache
+
+from celery import Celery
+from sqlalchemy.orm import Session, sessionmaker
+
+from dogear.database import create_database_engine, create_session_factory
+from dogear.settings import WorkerSettings
+
+TASK_MODULES: list[str] = []
+
+BEAT_SCHEDULE: dict[str, dict[str, object]] = {}
+
+
+@cache
+def get_worker_settings() -> WorkerSettings:
+    return WorkerSettings()
+
+
+@cache
+def get_worker_session_factory() -> sessionmaker[Session]:
+    """Create the engine on first use, which is after the worker process has forked."""
+    return create_session_factory(create_database_engine(get_worker_settings()))
+
+
+celery_app = Celery("dogear", include=TASK_MODULES)
+celery_app.conf.beat_schedule = BEAT_SCHEDULE
