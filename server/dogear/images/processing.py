@@ -1,0 +1,77 @@
+"""Converts an untrusted image file into upright JPEG renditions without metadata."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from dogear.images.errors import ImageTooLargeError, InvalidImageError
+
+MAX_IMAGE_BYTES = 20 * 1024 * 1024
+MAX_PIXEL_COUNT = 100_000_000
+DISPLAY_MAX_SIDE = 1600
+THUMBNAIL_MAX_SIDE = 640
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+
+register_heif_opener()
+Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
+
+
+@dataclass(frozen=True)
+class Renditions:
+    display: bytes
+    thumbnail: bytes
+
+
+def create_renditions(content: bytes) -> Renditions:
+    """Raise ImageTooLargeError or InvalidImageError if `content` is not an accepted image."""
+    if len(content) > MAX_IMAGE_BYTES:
+        raise ImageTooLargeError("The photo is larger than 20 MB.")
+    image, icc_profile = _decode_image(content)
+    display = _encode_jpeg(image, icc_profile, quality=82)
+    image.thumbnail((THUMBNAIL_MAX_SIDE, THUMBNAIL_MAX_SIDE))
+    return Renditions(display=display, thumbnail=_encode_jpeg(image, icc_profile, quality=72))
+
+
+def _decode_image(content: bytes) -> tuple[Image.Image, bytes | None]:
+    """Return upright RGB pixels at display size, and the ICC profile that applies to them."""
+    try:
+        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+            # Only the header has been read so far, so an oversized image allocates no pixels.
+            if source.width * source.height > MAX_PIXEL_COUNT:
+                raise Image.DecompressionBombError
+            is_rgb = source.mode in ("RGB", "RGBA")
+            icc_profile = source.info.get("icc_profile") if is_rgb else None
+            image = _convert_to_resizable_mode(source)
+            image.thumbnail((DISPLAY_MAX_SIDE, DISPLAY_MAX_SIDE))
+            return _flatten_onto_white(ImageOps.exif_transpose(image)), icc_profile
+    except Image.DecompressionBombError as error:
+        raise ImageTooLargeError("The photo has more than 100 megapixels.") from error
+    # Pillow's and libheif's decoders report corrupt data with all of these types.
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        raise InvalidImageError("The file is not a JPEG, PNG, WebP or HEIC photo.") from error
+
+
+def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # `convert` clips 16-bit samples instead of scaling them.
+        return image.point(lambda sample: sample / 256).convert("L")
+    if image.mode in ("1", "P"):
+        # Pillow resizes these modes with the nearest-neighbour filter only.
+        return image.convert("RGBA")
+    return image
+
+
+def _flatten_onto_white(image: Image.Image) -> Image.Image:
+    """Copy the pixels to a new image, which leaves all metadata behind."""
+    pixels = image.convert("RGBA")
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(pixels, mask=pixels)
+    return canvas
+
+
+def _encode_jpeg(image: Image.Image, icc_profile: bytes | None, quality: int) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=quality, optimize=True, icc_profile=icc_profile)
+    return output.getvalue()

@@ -1,0 +1,44 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Form, UploadFile
+from fastapi.responses import FileResponse
+
+from dogear.auth.dependencies import CurrentUser
+from dogear.dependencies import AppSettings
+from dogear.images.processing import MAX_IMAGE_BYTES
+from dogear.images.schemas import StoredImage
+from dogear.images.service import find_image, store_image
+
+router = APIRouter(prefix="/images", tags=["images"])
+
+# The app keeps its own copy. A copy in an HTTP cache would outlive sign-out.
+IMAGE_HEADERS = {"Cache-Control": "no-store"}
+
+
+class JpegResponse(FileResponse):
+    media_type = "image/jpeg"
+
+
+@router.post("")
+def upload_image(
+    file: UploadFile,
+    user: CurrentUser,
+    settings: AppSettings,
+    id: Annotated[UUID | None, Form()] = None,
+) -> StoredImage:
+    """Store a JPEG, PNG, WebP or HEIC file. Repeating a request with the same `id` is harmless."""
+    content = file.file.read(MAX_IMAGE_BYTES + 1)
+    return StoredImage(url=store_image(settings.media_directory, user.id, content, id))
+
+
+@router.get("/{image_id}", response_class=JpegResponse)
+def get_image(image_id: UUID, user: CurrentUser, settings: AppSettings) -> JpegResponse:
+    path = find_image(settings.media_directory, user.id, image_id, "display")
+    return JpegResponse(path, headers=IMAGE_HEADERS)
+
+
+@router.get("/{image_id}/thumbnail", response_class=JpegResponse)
+def get_thumbnail(image_id: UUID, user: CurrentUser, settings: AppSettings) -> JpegResponse:
+    path = find_image(settings.media_directory, user.id, image_id, "thumbnail")
+    return JpegResponse(path, headers=IMAGE_HEADERS)

@@ -1,0 +1,28 @@
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from dogear.errors import NotFoundError
+from dogear.images.processing import create_renditions
+from dogear.images.storage import ImageSize, get_image_path, write_renditions
+
+
+def store_image(
+    media_directory: Path, user_id: UUID, content: bytes, image_id: UUID | None = None
+) -> str:
+    """Store `content` for `user_id` and return its relative URL. Blocks on CPU and disk.
+
+    An image is immutable: if `image_id` is already stored, `content` is ignored.
+    Raises ImageTooLargeError or InvalidImageError.
+    """
+    image_id = image_id or uuid4()
+    if not get_image_path(media_directory, user_id, image_id, "display").exists():
+        write_renditions(media_directory, user_id, image_id, create_renditions(content))
+    return f"/images/{image_id}"
+
+
+def find_image(media_directory: Path, user_id: UUID, image_id: UUID, size: ImageSize) -> Path:
+    """Raise NotFoundError if `image_id` does not exist or belongs to another user."""
+    path = get_image_path(media_directory, user_id, image_id, size)
+    if not path.exists():
+        raise NotFoundError(f"Image {image_id} does not exist.")
+    return path
