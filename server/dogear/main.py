@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 from dogear import health
 from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
+from dogear.images.router import router as images_router
 from dogear.settings import Settings
 
 
@@ -31,6 +32,7 @@ def create_api() -> FastAPI:
     )
     register_error_handlers(api)
     api.include_router(health.router)
+    api.include_router(images_router)
     return api
 
 

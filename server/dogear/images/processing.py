@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from dogear.images.errors import ImageTooLargeError, InvalidImageError
@@ -45,7 +45,11 @@ def _decode_image(content: bytes) -> tuple[Image.Image, bytes | None]:
             icc_profile = source.info.get("icc_profile") if is_rgb else None
             image = _convert_to_resizable_mode(source)
             image.thumbnail((DISPLAY_MAX_SIDE, DISPLAY_MAX_SIDE))
-            return _flatten_onto_white(ImageOps.exif_transpose(image)), icc_profile
+            canvas = _flatten_onto_white(image)
+            # `exif_transpose` parses every tag that it is given and raises on a corrupt one.
+            orientation = source.getexif().get(ExifTags.Base.Orientation)
+            canvas.getexif()[ExifTags.Base.Orientation] = orientation
+            return ImageOps.exif_transpose(canvas), icc_profile
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError("The photo has more than 100 megapixels.") from error
     # Pillow's and libheif's decoders report corrupt data with all of these types.
