@@ -7,6 +7,7 @@ from pathlib import Path
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
+from sqlalchemy.exc import OperationalError
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
 
@@ -36,6 +37,16 @@ def prepare_database(database_url: str) -> None:
                 f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0"
             )
         command.upgrade(get_alembic_config(database_url), "head")
+
+
+def prepare_database_or_exit(database_url: str) -> None:
+    try:
+        prepare_database(database_url)
+    except OperationalError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise SystemExit(
+            f"Cannot connect to PostgreSQL. Start it, or set DATABASE_URL in .env. ({reason})"
+        ) from None
 
 
 def drop_database(database_url: str) -> None:

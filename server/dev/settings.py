@@ -2,10 +2,10 @@
 
 from pathlib import Path
 
-from pydantic import PositiveInt, SecretStr
+from pydantic import Field, PositiveInt, SecretStr
 from pydantic_settings import SettingsConfigDict
 
-from dogear.settings import DatabaseUrl, Settings
+from dogear.settings import CommaSeparatedList, DatabaseUrl, Settings, SmtpSecurity
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 RAISED_RATE_LIMIT = 1_000_000
@@ -22,5 +22,16 @@ class DevSettings(Settings):
     media_directory: Path = SERVER_DIRECTORY / "var" / "media"
     secret_key: SecretStr = SecretStr("development-only-secret-key-of-dogear")
 
+    # The SMTP sink listens here; port 0 selects a free port.
+    mail_from: str = "hello@example.com"
+    smtp_host: str = "127.0.0.1"
+    smtp_port: int = 0
+    smtp_security: SmtpSecurity = "none"
+
+    apple_client_ids: CommaSeparatedList = Field(default=["dogear-dev-apple"])
+    google_client_ids: CommaSeparatedList = Field(default=["dogear-dev-google"])
+
+    sign_in_codes_per_hour_per_email: PositiveInt = RAISED_RATE_LIMIT
+    sign_in_codes_per_hour_per_ip: PositiveInt = RAISED_RATE_LIMIT
     imports_per_minute: PositiveInt = RAISED_RATE_LIMIT
     nutrition_requests_per_minute: PositiveInt = RAISED_RATE_LIMIT

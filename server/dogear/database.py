@@ -1,6 +1,6 @@
 """The declarative base, the engine and the request-scoped session."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from datetime import datetime
 from typing import Annotated
 
@@ -51,7 +51,20 @@ async def get_session_factory(connection: HTTPConnection) -> sessionmaker[Sessio
 SessionFactory = Annotated[sessionmaker[Session], Depends(get_session_factory)]
 
 
-def open_session(session_factory: SessionFactory) -> Iterator[Session]:
+async def limit_open_sessions(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Queue requests on the event loop while `database_pool_size` of them have a session.
+
+    A request keeps its connection across several thread pool calls. Without this limit, a burst
+    fills the thread pool with requests that wait for those connections, and they deadlock.
+    """
+    async with connection.app.state.session_semaphore:
+        yield
+
+
+def open_session(
+    session_factory: SessionFactory,
+    _: Annotated[None, Depends(limit_open_sessions, scope="function")],
+) -> Iterator[Session]:
     with session_factory.begin() as session:
         yield session
 

@@ -12,6 +12,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from dogear.body_limit import BodyTooLargeError
 from dogear.schemas import Schema
 
 logger = logging.getLogger(__name__)
@@ -34,9 +35,6 @@ class ApiError(Exception):
         super().__init__(message)
         self.headers = headers
 
-    def to_response(self) -> JSONResponse:
-        return create_error_response(self.status_code, self.code, str(self), self.headers)
-
 
 class NotFoundError(ApiError):
     status_code = 404
@@ -54,12 +52,16 @@ def create_error_response(
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: HTTPConnection, error: ApiError) -> JSONResponse:
-        return error.to_response()
+        return create_error_response(error.status_code, error.code, str(error), error.headers)
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_: HTTPConnection, error: HTTPException) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
         return create_error_response(error.status_code, code, error.detail, error.headers)
+
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_body_too_large(_: HTTPConnection, error: BodyTooLargeError) -> JSONResponse:
+        return create_error_response(error.status_code, "request_too_large", error.detail)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(

@@ -1,5 +1,6 @@
 """The application factory."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -8,6 +9,10 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from dogear import health
+from dogear.account.router import router as account_router
+from dogear.auth.identity_keys import IdentityKeyCache, IdentityKeySource
+from dogear.auth.router import router as auth_router
+from dogear.body_limit import BodyLimitMiddleware
 from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
 from dogear.images.router import router as images_router
@@ -26,21 +31,32 @@ def create_api() -> FastAPI:
     api = FastAPI(
         title="Dogear API",
         version="0.1.0",
+        docs=None,
         lifespan=manage_resources,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     register_error_handlers(api)
+    api.add_middleware(BodyLimitMiddleware)
     api.include_router(health.router)
+    api.include_router(auth_router)
+    api.include_router(account_router)
     api.include_router(images_router)
     return api
 
 
-def create_app(settings: Settings, *, http_transport: httpx.AsyncBaseTransport) -> FastAPI:
+def create_app(
+    settings: Settings,
+    *,
+    http_transport: httpx.AsyncBaseTransport,
+    identity_key_source: IdentityKeySource,
+) -> FastAPI:
     """Return the API. `http_transport` carries every request to a URL that a user supplied."""
     app = create_api()
     app.state.settings = settings
     app.state.http_transport = http_transport
+    app.state.identity_key_cache = IdentityKeyCache(identity_key_source)
+    app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
     app.state.engine = create_database_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
     return app

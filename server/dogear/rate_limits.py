@@ -1,5 +1,6 @@
 """Fixed-window rate limits, counted in PostgreSQL so that they hold across processes."""
 
+import hashlib
 import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -39,11 +40,13 @@ def enforce_rate_limit(
     session_factory: sessionmaker[Session], limit: RateLimit, subject: str
 ) -> None:
     """Count one request by `subject` in its own transaction; raise if it exceeds `limit`."""
+    # Hashed so that the table holds no e-mail address, IP address or user id in plain text.
+    subject_hash = hashlib.sha256(subject.encode()).hexdigest()
     window_end = func.now() + limit.window
     is_expired = RateLimitCounter.expires_at <= func.now()
     statement = (
         insert(RateLimitCounter)
-        .values(name=limit.name, subject=subject, request_count=1, expires_at=window_end)
+        .values(name=limit.name, subject=subject_hash, request_count=1, expires_at=window_end)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.name, RateLimitCounter.subject],
             set_={

@@ -11,13 +11,16 @@ UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
 
 def contains_unstorable_text(value: object) -> bool:
-    """Check the strings in `value`, recursing into lists and dicts. Schemas check themselves."""
-    if isinstance(value, str):
-        return UNSTORABLE_CHARACTER.search(value) is not None
-    if isinstance(value, list):
-        return any(map(contains_unstorable_text, value))
-    if isinstance(value, dict):
-        return any(map(contains_unstorable_text, [*value, *value.values()]))
+    """Check the strings in `value` and in its nested lists and dicts, at any depth."""
+    pending_values = [value]
+    while pending_values:
+        item = pending_values.pop()
+        if isinstance(item, str) and UNSTORABLE_CHARACTER.search(item):
+            return True
+        if isinstance(item, list):
+            pending_values += item
+        elif isinstance(item, dict):
+            pending_values += [*item.keys(), *item.values()]
     return False
 
 

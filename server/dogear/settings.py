@@ -1,10 +1,14 @@
 """Configuration, read from environment variables named after the fields in upper case."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import AfterValidator, Field, PositiveInt, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from dogear.email_addresses import EmailAddress
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
 def normalize_database_url(url: str) -> str:
@@ -15,7 +19,13 @@ def normalize_database_url(url: str) -> str:
     return f"postgresql+psycopg://{remainder}"
 
 
+def split_on_commas(value: str | list[str]) -> list[str]:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
 DatabaseUrl = Annotated[str, AfterValidator(normalize_database_url), Field(repr=False)]
+CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_on_commas)]
+SmtpSecurity = Literal["starttls", "tls", "none"]
 
 
 class DatabaseSettings(BaseSettings):
@@ -24,7 +34,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: DatabaseUrl
-    database_pool_size: PositiveInt = 5
+    database_pool_size: PositiveInt = 10
 
 
 class WorkerSettings(DatabaseSettings):
@@ -39,5 +49,29 @@ class Settings(WorkerSettings):
 
     secret_key: SecretStr = Field(min_length=32)
 
+    mail_from: EmailAddress
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: SmtpSecurity = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+
+    # The accepted audiences of identity tokens. A provider with none refuses every token.
+    apple_client_ids: CommaSeparatedList = []
+    google_client_ids: CommaSeparatedList = []
+
+    sign_in_codes_per_hour_per_email: PositiveInt = 5
+    sign_in_codes_per_hour_per_ip: PositiveInt = 100
     imports_per_minute: PositiveInt = 200
     nutrition_requests_per_minute: PositiveInt = 200
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with a message that names each missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
+        ]
+        raise SystemExit(f"Invalid configuration. {'; '.join(problems)}") from None

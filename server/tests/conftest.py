@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import make_url
 
 from dev.database import drop_database, prepare_database
+from dev.identity_issuer import IdentityIssuer
 from dev.settings import DevSettings
 from dogear.account.models import User
 from dogear.auth.sessions import create_session_token
@@ -52,10 +53,17 @@ def http_transport():
     return httpx.MockTransport(lambda request: httpx.Response(404))
 
 
+@pytest.fixture(scope="session")
+def identity_issuer():
+    return IdentityIssuer()
+
+
 @pytest.fixture
-def app(settings, http_transport):
+def app(settings, http_transport, identity_issuer):
     """The production app. Its requests really commit, so the tables are emptied afterwards."""
-    app = create_app(settings, http_transport=http_transport)
+    app = create_app(
+        settings, http_transport=http_transport, identity_key_source=identity_issuer.fetch_keys
+    )
     yield app
     with app.state.engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):

@@ -11,3 +11,31 @@ class UnauthorizedError(ApiError):
 
 class AccountDeletedError(UnauthorizedError):
     code = "account_deleted"
+
+
+class InvalidCodeError(ApiError):
+    code = "invalid_code"
+
+
+class MailUnavailableError(ApiError):
+    status_code = 503
+    code = "mail_unavailable"
+
+
+class EmailRefusedError(ApiError):
+    status_code = 422
+    code = "email_refused"
+
+
+class InvalidIdentityTokenError(ApiError):
+    code = "invalid_identity_token"
+
+
+class EmailNotVerifiedError(ApiError):
+    status_code = 403
+    code = "email_not_verified"
+
+
+class IdentityProviderUnavailableError(ApiError):
+    status_code = 503
+    code = "identity_provider_unavailable"

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 import jwt
+from sqlalchemy import delete
 from sqlalchemy.orm import Session, sessionmaker
 
 from dogear.account.models import AccountDeletion
@@ -26,6 +27,10 @@ def create_session_token(session: Session, settings: Settings, user_id: UUID) ->
     session.flush()
     claims = {"sub": str(user_id), "sid": str(user_session.id)}
     return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def revoke_session(session: Session, session_id: UUID) -> None:
+    session.execute(delete(UserSession).where(UserSession.id == session_id))
 
 
 def authenticate_token(
