@@ -52,8 +52,8 @@ def _decode_image(content: bytes) -> tuple[Image.Image, bytes | None]:
             return ImageOps.exif_transpose(canvas), icc_profile
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError("The photo has more than 100 megapixels.") from error
-    # Pillow's and libheif's decoders report corrupt data with all of these types.
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    # Pillow and libheif have no common exception type for corrupt data.
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError) as error:
         raise InvalidImageError("The file is not a JPEG, PNG, WebP or HEIC photo.") from error
 
 
