@@ -17,11 +17,13 @@ from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
 from dogear.images.router import router as images_router
 from dogear.settings import Settings
+from dogear.sync.change_listener import ChangeListener
+from dogear.sync.router import router as sync_router
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    async with app.state.http_transport:
+    async with app.state.http_transport, app.state.change_listener.run_in_background():
         yield
     app.state.engine.dispose()
 
@@ -42,6 +44,7 @@ def create_api() -> FastAPI:
     api.include_router(auth_router)
     api.include_router(account_router)
     api.include_router(images_router)
+    api.include_router(sync_router)
     return api
 
 
@@ -57,6 +60,7 @@ def create_app(
     app.state.http_transport = http_transport
     app.state.identity_key_cache = IdentityKeyCache(identity_key_source)
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.change_listener = ChangeListener(settings.database_url)
     app.state.engine = create_database_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
     return app

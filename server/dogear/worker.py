@@ -3,14 +3,17 @@
 from functools import cache
 
 from celery import Celery
+from celery.schedules import crontab
 from sqlalchemy.orm import Session, sessionmaker
 
 from dogear.database import create_database_engine, create_session_factory
 from dogear.settings import WorkerSettings
 
-TASK_MODULES: list[str] = []
+TASK_MODULES: list[str] = ["dogear.sync.tasks"]
 
-BEAT_SCHEDULE: dict[str, dict[str, object]] = {}
+BEAT_SCHEDULE: dict[str, dict[str, object]] = {
+    "purge-records": {"task": "dogear.sync.tasks.purge_records", "schedule": crontab(minute="15")},
+}
 
 
 @cache
