@@ -1,3 +1,4 @@
+import { getChangedFields } from '../../domain/getChangedFields';
 import {
   getRecordKey,
   type RecordKeyFields,
@@ -22,13 +23,6 @@ function getNextUpdatedAt(now: string, previous: string | undefined): string {
     : new Date(Date.parse(previous) + 1).toISOString();
 }
 
-function hasChanges(record: object, patch: object): boolean {
-  return Object.entries(patch).some(
-    ([field, value]) =>
-      JSON.stringify(value) !== JSON.stringify((record as Record<string, unknown>)[field]),
-  );
-}
-
 /** Writes the user's changes: each record that differs gets a new `updatedAt` and is pending. */
 export class RecordWriter {
   /** Use this for reads inside the write: `Database.kysely` would wait for the write to end. */
@@ -51,7 +45,7 @@ export class RecordWriter {
     await this.writePatches(table, patches, await this.getRowsByKey(table, patches));
   }
 
-  /** Sets the given fields of existing records. A soft delete sets `deletedAt` to `now`. */
+  /** Sets the given fields of existing records. Rejects if one is missing. */
   async update<Table extends SyncedTableName>(
     table: Table,
     patches: readonly RecordPatch<Table>[],
@@ -62,6 +56,15 @@ export class RecordWriter {
       throw new Error(`Cannot update ${table}: no row has key ${missingKey}.`);
     }
     await this.writePatches(table, patches, rowsByKey);
+  }
+
+  /** Sets `deletedAt` on the records whose key is in `keys`, unless missing or already deleted. */
+  async softDelete(table: SyncedTableName, keys: readonly string[]): Promise<void> {
+    const rows = await selectRowsByKey(this.transaction, table, keys);
+    const patches = rows
+      .filter(row => row.deletedAt === null)
+      .map(row => ({ ...toRecord(table, row), deletedAt: this.now }));
+    await this.writePatches(table, patches, new Map(rows.map(row => [row.id, row])));
   }
 
   /** Reports a direct write through `transaction` to a device-only table. */
@@ -85,7 +88,7 @@ export class RecordWriter {
     const changedRows = patches.flatMap(patch => {
       const row = rowsByKey.get(getRecordKey(patch));
       const storedRecord = row && toRecord(table, row);
-      if (storedRecord && !hasChanges(storedRecord, patch)) {
+      if (storedRecord && Object.keys(getChangedFields(storedRecord, patch)).length === 0) {
         return [];
       }
       const updatedAt = getNextUpdatedAt(this.now, row?.updatedAt);

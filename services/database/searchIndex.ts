@@ -9,8 +9,9 @@ import {
 } from './batchedQueries';
 import type { QueryExecutor } from './schema';
 
-const INGREDIENT_NAMES = sql<string | null>`(
-  select group_concat(coalesce(name, rawText), ' ') from ingredients
+/** A subquery for the ingredient names of `recipes.id`, one a line. */
+export const INGREDIENT_NAMES = sql<string | null>`(
+  select group_concat(coalesce(name, rawText), char(10)) from ingredients
   where ingredients.recipeId = recipes.id and ingredients.deletedAt is null
 )`;
 

@@ -1,0 +1,35 @@
+import pluralize from 'pluralize';
+
+import { normalizeSearchText } from './normalizeSearchText';
+
+const MIN_SEARCH_LENGTH = 2;
+/** Bounds the number of SQL variables when a paragraph is pasted into the search field. */
+const MAX_TERM_COUNT = 20;
+/** Shorter stems match unrelated words: "peas" would find "peach". */
+const MIN_STEM_LENGTH = 4;
+const TERM_SEPARATOR = /[\s\0,.;:!?&+()"“”\-\u2010-\u2015]+/;
+
+/** Returns the prefix that a plural shares with its singular: "berr" for "berries". */
+function getStem(term: string): string {
+  if (!term.endsWith('s')) {
+    return term;
+  }
+  const singular = pluralize.singular(term);
+  let length = 0;
+  while (length < singular.length && singular[length] === term[length]) {
+    length += 1;
+  }
+  return length >= MIN_STEM_LENGTH ? term.slice(0, length) : term;
+}
+
+/** Returns the normalized substrings that a recipe must all contain; none below two characters. */
+export function parseSearchTerms(text: string): string[] {
+  if ([...text.normalize('NFC').trim()].length < MIN_SEARCH_LENGTH) {
+    return [];
+  }
+  const normalizedText = normalizeSearchText(text);
+  const words = normalizedText.split(TERM_SEPARATOR).filter(word => word !== '');
+  // Text that is all punctuation is searched for as it is.
+  const terms = words.length > 0 ? words : [normalizedText.trim()];
+  return [...new Set(terms)].slice(0, MAX_TERM_COUNT).map(getStem);
+}

@@ -1,0 +1,35 @@
+import type { RecipeSummary } from '../recipes/types';
+import type { MealType } from '../records';
+
+export type TriedFilter = 'all' | 'tried' | 'untried';
+export type RecipeSort = 'newest' | 'title' | 'recentlyCooked';
+
+export interface SearchCriteria {
+  text: string;
+  /** Combined with OR. Empty means any recipe, including those with no meal type. */
+  mealTypes: readonly MealType[];
+  tried: TriedFilter;
+  sort: RecipeSort;
+}
+
+export const DEFAULT_SEARCH_CRITERIA: SearchCriteria = {
+  text: '',
+  mealTypes: [],
+  tried: 'all',
+  sort: 'newest',
+};
+
+/** Where the search terms that the title lacks were found. */
+export type SearchMatch =
+  { field: 'ingredient'; ingredientName: string } | { field: 'notes' } | { field: 'cookbook' };
+
+export interface RecipeSearchResult extends RecipeSummary {
+  /** Null when the title holds every term. */
+  match: SearchMatch | null;
+}
+
+export interface RecipeSearchPage {
+  recipes: RecipeSearchResult[];
+  /** The number of matches on all pages. */
+  totalCount: number;
+}

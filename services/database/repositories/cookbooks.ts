@@ -1,0 +1,124 @@
+import { v4 as createUuid } from 'uuid';
+
+import {
+  cookbookDraftSchema,
+  DuplicateCookbookNameError,
+  getCookbookNameKey,
+  type CookbookDraft,
+} from '../../../domain/cookbooks/cookbookDraft';
+import type { CookbookDetails, CookbookSummary } from '../../../domain/cookbooks/types';
+import { selectRowsByKey } from '../batchedQueries';
+import type { Database } from '../database';
+import type { RecordWriter } from '../RecordWriter';
+import { toRecord } from '../rowMapping';
+import { RECIPE_SUMMARY_COLUMNS, toRecipeSummary } from './recipeSummaries';
+
+export interface CookbookUpdate {
+ cookbookId: string; changes: Partial<CookbookDraft> }
+
+/** Returns every cookbook, A–Z. */
+export function listCookbooks(database: Database): Promise<CookbookSummary[]> {
+  return database.read(async executor => {
+    const rows = await executor
+      .selectFrom('cookbooks')
+      .innerJoin('cookbookSearch', 'cookbookSearch.cookbookId', 'cookbooks.id')
+      .selectAll('cookbooks')
+      .select(({ selectFrom, fn }) => {
+        const entries = selectFrom('cookbookEntries as entry')
+          .innerJoin('recipeSearch', 'recipeSearch.recipeId', 'entry.recipeId')
+          .whereRef('entry.cookbookId', '=', 'cookbooks.id')
+          .where('entry.deletedAt', 'is', null);
+        const recipeId = entries
+          .select('entry.recipeId')
+          .orderBy('entry.position')
+          .orderBy('entry.recipeId')
+          .limit(1);
+        return [
+          entries.select(fn.countAll<number>().as('count')).as('recipeCount'),
+          recipeId.as('firstId'),
+          recipeId.offset(1).as('secondId'),
+          recipeId.offset(2).as('thirdId'),
+        ];
+      })
+      .orderBy('nameText')
+      .execute();
+
+    const getCoverIds = (row: (typeof rows)[number]) =>
+      [row.firstId, row.secondId, row.thirdId].filter(id => id !== null);
+    const recipes = await selectRowsByKey(executor, 'recipes', rows.flatMap(getCoverIds));
+    const recipesById = new Map(recipes.map(recipe => [recipe.id, toRecipeSummary(recipe)]));
+
+    return rows.map(row => ({
+      ...toRecord('cookbooks', row),
+      recipeCount: row.recipeCount ?? 0,
+      coverRecipes: getCoverIds(row).flatMap(id => recipesById.get(id) ?? []),
+    }));
+  });
+}
+
+/** Returns null if the cookbook is missing or deleted. */
+export function getCookbook(
+  database: Database,
+  cookbookId: string,
+): Promise<CookbookDetails | null> {
+  return database.read(async executor => {
+    const [row] = await selectRowsByKey(executor, 'cookbooks', [cookbookId]);
+    if (!row || row.deletedAt !== null) {
+      return null;
+    }
+    const recipes = await executor
+      .selectFrom('cookbookEntries as entry')
+      .innerJoin('recipes', 'recipes.id', 'entry.recipeId')
+      .select(RECIPE_SUMMARY_COLUMNS)
+      .where('entry.cookbookId', '=', cookbookId)
+      .where('entry.deletedAt', 'is', null)
+      .where('recipes.deletedAt', 'is', null)
+      .orderBy('entry.position')
+      .orderBy('entry.recipeId')
+      .execute();
+    return { cookbook: toRecord('cookbooks', row), recipes: recipes.map(toRecipeSummary) };
+  });
+}
+
+async function assertNameIsFree(writer: RecordWriter, cookbookId: string, name: string) {
+  const otherCookbooks = await writer.transaction
+    .selectFrom('cookbooks')
+    .select('name')
+    .where('id', '!=', cookbookId)
+    .where('deletedAt', 'is', null)
+    .execute();
+  const nameKey = getCookbookNameKey(name);
+  const duplicate = otherCookbooks.find(other => getCookbookNameKey(other.name) === nameKey);
+  if (duplicate) {
+    throw new DuplicateCookbookNameError(duplicate.name);
+  }
+}
+
+/** Returns the new id. Rejects with a ZodError or a DuplicateCookbookNameError. */
+export function createCookbook(database: Database, draft: CookbookDraft): Promise<string> {
+  return database.write(async writer => {
+    const cookbook = { ...cookbookDraftSchema.parse(draft), id: createUuid() };
+    await assertNameIsFree(writer, cookbook.id, cookbook.name);
+    await writer.put('cookbooks', [{ ...cookbook, createdAt: writer.now }]);
+    return cookbook.id;
+  });
+}
+
+/** Sets the fields in `changes`. Rejects with a ZodError or a DuplicateCookbookNameError. */
+export function updateCookbook(
+  database: Database,
+  { cookbookId, changes }: CookbookUpdate,
+): Promise<void> {
+  return database.write(async writer => {
+    const fields = cookbookDraftSchema.partial().parse(changes);
+    if (fields.name !== undefined) {
+      await assertNameIsFree(writer, cookbookId, fields.name);
+    }
+    await writer.update('cookbooks', [{ ...fields, id: cookbookId }]);
+  });
+}
+
+/** Its recipes stay. Its entries need no write: queries leave out those of a deleted cookbook. */
+export function deleteCookbook(database: Database, cookbookId: string): Promise<void> {
+  return database.write(writer => writer.softDelete('cookbooks', [cookbookId]));
+}
