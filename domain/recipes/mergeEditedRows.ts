@@ -17,7 +17,7 @@ interface RowVersions<Stored, Draft> {
 
 interface MergedRows<Stored, Draft> {
   /** The full draft content and position of each new, edited or moved row. */
-  writes: { content: Draft & { position: number }; stored: Stored | undefined }[];
+  writes: { content: Draft & { position: number }; storedRow: Stored | undefined }[];
   deletedIds: string[];
 }
 
@@ -44,7 +44,7 @@ export function mergeEditedRows<Stored extends Row & Draft, Draft extends { id: 
       return [];
     }
     const storedRow = storedById.get(draft.id);
-    return [{ content: { ...content, ...storedRow, ...changes }, stored: storedRow }];
+    return [{ content: { ...content, ...storedRow, ...changes }, storedRow }];
   });
 
   const keptIds = new Set(draftIds);

@@ -14,7 +14,9 @@ import { toRecord } from '../rowMapping';
 import { RECIPE_SUMMARY_COLUMNS, toRecipeSummary } from './recipeSummaries';
 
 export interface CookbookUpdate {
- cookbookId: string; changes: Partial<CookbookDraft> }
+  cookbookId: string;
+  changes: Partial<CookbookDraft>;
+}
 
 /** Returns every cookbook, A–Z. */
 export function listCookbooks(database: Database): Promise<CookbookSummary[]> {

@@ -8,7 +8,9 @@ import { selectCookbookIds } from './cookbookEntries';
 import { RECIPE_SUMMARY_COLUMNS, toRecipeSummary } from './recipeSummaries';
 
 export interface TriedChange {
- recipeId: string; tried: boolean }
+  recipeId: string;
+  tried: boolean;
+}
 
 /** Returns the ingredients or steps of `recipeId` in order, deleted ones included. */
 export async function selectRecipeRows<Table extends 'ingredients' | 'steps'>(

@@ -1,8 +1,9 @@
 import { getChangedFields } from '../../../domain/getChangedFields';
 import { deriveIngredientFields } from '../../../domain/recipes/deriveIngredientFields';
 import { mergeEditedRows } from '../../../domain/recipes/mergeEditedRows';
-import { recipeDraftSchema, type RecipeDraft } from '../../../domain/recipes/recipeDraft';
+import { recipeDraftSchema, type IngredientDraft, type RecipeDraft, type StepDraft } from '../../../domain/recipes/recipeDraft';
 import type { RecipeDetails } from '../../../domain/recipes/types';
+import type { Ingredient, Step } from '../../../domain/records';
 import { selectRowsByKey } from '../batchedQueries';
 import type { Database } from '../database';
 import type { RecordWriter } from '../RecordWriter';
@@ -16,62 +17,52 @@ export interface RecipeEdit {
   original: RecipeDetails | null;
 }
 
-async function writeIngredients(writer: RecordWriter, { draft, original }: RecipeEdit) {
-  const { writes, deletedIds } = mergeEditedRows({
-    original: original?.ingredients ?? [],
-    stored: await selectRecipeRows(writer.transaction, 'ingredients', draft.id),
-    drafts: draft.ingredients,
-  });
-  const ingredients = writes.map(({ content, stored }) => ({
+async function writeIngredients(writer: RecordWriter, recipeId: string, drafts: IngredientDraft[], original: Ingredient[] = []): Promise<void> {
+  const stored = await selectRecipeRows(writer.transaction, 'ingredients', recipeId);
+  const { writes, deletedIds } = mergeEditedRows({ original, stored, drafts });
+  const ingredients = writes.map(({ content, storedRow }) => ({
     ...content,
-    ...deriveIngredientFields(content.rawText, stored),
-    recipeId: draft.id,
+    ...deriveIngredientFields(content.rawText, storedRow),
+    recipeId,
   }));
   await writer.put('ingredients', ingredients);
   await writer.softDelete('ingredients', deletedIds);
 }
 
-async function writeSteps(writer: RecordWriter, { draft, original }: RecipeEdit) {
-  const { writes, deletedIds } = mergeEditedRows({
-    original: original?.steps ?? [],
-    stored: await selectRecipeRows(writer.transaction, 'steps', draft.id),
-    drafts: draft.steps,
-  });
-  const steps = writes.map(({ content }) => ({ ...content, recipeId: draft.id }));
+async function writeSteps(writer: RecordWriter, recipeId: string, drafts: StepDraft[], original: Step[] = []): Promise<void> {
+  const stored = await selectRecipeRows(writer.transaction, 'steps', recipeId);
+  const { writes, deletedIds } = mergeEditedRows({ original, stored, drafts });
+  const steps = writes.map(({ content }) => ({ ...content, recipeId }));
   await writer.put('steps', steps);
   await writer.softDelete('steps', deletedIds);
 }
 
-async function writeCookbookEntries(writer: RecordWriter, { draft, original }: RecipeEdit) {
-  const originalIds = original?.cookbookIds ?? [];
-  for (const cookbookId of draft.cookbookIds.filter(id => !originalIds.includes(id))) {
-    await appendEntries(writer, cookbookId, [draft.id]);
+async function writeCookbookEntries(writer: RecordWriter, recipeId: string, cookbookIds: string[], originalIds: string[] = []): Promise<void> {
+  for (const cookbookId of cookbookIds.filter(id => !originalIds.includes(id))) {
+    await appendEntries(writer, cookbookId, [recipeId]);
   }
-  for (const cookbookId of originalIds.filter(id => !draft.cookbookIds.includes(id))) {
-    await removeEntries(writer, cookbookId, [draft.id]);
+  for (const cookbookId of originalIds.filter(id => !cookbookIds.includes(id))) {
+    await removeEntries(writer, cookbookId, [recipeId]);
   }
 }
 
 /** As `saveRecipe`, inside a transaction that the caller has open. */
 export async function writeRecipe(writer: RecordWriter, edit: RecipeEdit): Promise<void> {
-  const draft = recipeDraftSchema.parse(edit.draft);
-  const { ingredients: _ingredients, steps: _steps, cookbookIds: _cookbookIds, ...fields } = draft;
-  const [storedRow] = await selectRowsByKey(writer.transaction, 'recipes', [draft.id]);
+  const { id, ingredients, steps, cookbookIds, ...fields } = recipeDraftSchema.parse(edit.draft);
+  const [storedRow] = await selectRowsByKey(writer.transaction, 'recipes', [id]);
   // A recipe that was purged while the editor was open is saved whole.
   const original = storedRow ? edit.original : null;
 
   if (storedRow) {
-    await writeRecipeRestore(writer, draft.id);
-    const changedFields = getChangedFields(original?.recipe ?? {}, fields);
-    await writer.update('recipes', [{ ...changedFields, id: draft.id }]);
+    await writeRecipeRestore(writer, id);
+    await writer.update('recipes', [{ id, ...getChangedFields(original?.recipe ?? {}, fields) }]);
   } else {
-    await writer.put('recipes', [
-      { ...fields, tried: false, triedAt: null, createdAt: writer.now },
-    ]);
+    const recipe = { id, ...fields, tried: false, triedAt: null, createdAt: writer.now };
+    await writer.put('recipes', [recipe]);
   }
-  await writeIngredients(writer, { draft, original });
-  await writeSteps(writer, { draft, original });
-  await writeCookbookEntries(writer, { draft, original });
+  await writeIngredients(writer, id, ingredients, original?.ingredients);
+  await writeSteps(writer, id, steps, original?.steps);
+  await writeCookbookEntries(writer, id, cookbookIds, original?.cookbookIds);
 }
 
 /**
