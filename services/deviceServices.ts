@@ -1,3 +1,4 @@
+import type { SqlDriver } from './database/sqlDriver';
 import type { FileStore } from './fileStore';
 
 export type Unsubscribe = () => void;
@@ -155,5 +156,6 @@ export interface DeviceServices {
   shareReceiver: ShareReceiver;
   shareSheet: ShareSheet;
   splashScreen: SplashScreen;
+  sqlDriver: SqlDriver;
   tokenStore: TokenStore;
 }

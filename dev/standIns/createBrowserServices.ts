@@ -2,6 +2,7 @@ import { createObservableValue } from '../../services/device/createObservableVal
 import { createSharedTextQueue } from '../../services/device/createSharedTextQueue';
 import type { DeviceServices, KeyValueStore, Unsubscribe } from '../../services/deviceServices';
 import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserSqlDriver } from './browserSqlDriver';
 import { createBrowserNotifier } from './createBrowserNotifier';
 import { createBrowserPickers } from './createBrowserPickers';
 import { createDevApiServices } from './createDevApiServices';
@@ -84,6 +85,7 @@ export function createBrowserServices({ apiUrl }: { apiUrl: string }): {
         Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
     },
     splashScreen: { async hide() {} },
+    sqlDriver: createBrowserSqlDriver(),
     tokenStore: createTokenStore(createLocalStorageStore('keychain:')),
   };
 

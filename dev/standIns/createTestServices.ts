@@ -4,6 +4,7 @@ import type { DeviceServices, IdentityProvider } from '../../services/deviceServ
 import { createBlobFileStore } from './blobFileStore';
 import { createMemoryKeyValueStore } from './createMemoryKeyValueStore';
 import { createTokenStore } from './createTokenStore';
+import { createNodeSqlDriver } from './nodeSqlDriver';
 
 interface TestControls {
   setOnline(isOnline: boolean): void;
@@ -57,6 +58,7 @@ export function createTestServices(overrides: Partial<DeviceServices> = {}): {
     shareReceiver: sharedTextQueue,
     shareSheet: { async shareText() {}, async shareFile() {} },
     splashScreen: { async hide() {} },
+    sqlDriver: createNodeSqlDriver(),
     tokenStore: createTokenStore(createMemoryKeyValueStore()),
     ...overrides,
   };

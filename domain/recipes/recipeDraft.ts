@@ -7,13 +7,13 @@ import type { RecipeDetails } from './types';
 
 export const RECIPE_LIMITS = {
   titleLength: 200,
-  urlLength: 4_000,
-  yieldTextLength: 200,
+  urlLength: 8_192,
+  yieldTextLength: 1_000,
   minServings: 1,
   maxServings: 100,
-  maxMinutes: 100_000,
+  maxMinutes: 1_000_000,
   notesLength: 20_000,
-  sectionLength: 200,
+  sectionLength: 1_000,
   ingredientCount: 300,
   ingredientLength: 1_000,
   stepCount: 200,

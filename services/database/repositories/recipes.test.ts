@@ -44,7 +44,9 @@ describe('setRecipeTried', () => {
 
 describe('findRecipeBySourceKey', () => {
   it('finds the recipe saved from the link', async () => {
-    expect(await findRecipeBySourceKey(database, 'example.com/soup')).toMatchObject({ id: recipeId });
+    expect(await findRecipeBySourceKey(database, 'example.com/soup')).toMatchObject({
+      id: recipeId,
+    });
   });
 
   it('ignores a deleted recipe', async () => {

@@ -1,7 +1,12 @@
 import { getChangedFields } from '../../../domain/getChangedFields';
 import { deriveIngredientFields } from '../../../domain/recipes/deriveIngredientFields';
 import { mergeEditedRows } from '../../../domain/recipes/mergeEditedRows';
-import { recipeDraftSchema, type IngredientDraft, type RecipeDraft, type StepDraft } from '../../../domain/recipes/recipeDraft';
+import {
+  recipeDraftSchema,
+  type IngredientDraft,
+  type RecipeDraft,
+  type StepDraft,
+} from '../../../domain/recipes/recipeDraft';
 import type { RecipeDetails } from '../../../domain/recipes/types';
 import type { Ingredient, Step } from '../../../domain/records';
 import { selectRowsByKey } from '../batchedQueries';
@@ -17,7 +22,12 @@ export interface RecipeEdit {
   original: RecipeDetails | null;
 }
 
-async function writeIngredients(writer: RecordWriter, recipeId: string, drafts: IngredientDraft[], original: Ingredient[] = []): Promise<void> {
+async function writeIngredients(
+  writer: RecordWriter,
+  recipeId: string,
+  drafts: IngredientDraft[],
+  original: Ingredient[] = [],
+): Promise<void> {
   const stored = await selectRecipeRows(writer.transaction, 'ingredients', recipeId);
   const { writes, deletedIds } = mergeEditedRows({ original, stored, drafts });
   const ingredients = writes.map(({ content, storedRow }) => ({
@@ -29,7 +39,12 @@ async function writeIngredients(writer: RecordWriter, recipeId: string, drafts: 
   await writer.softDelete('ingredients', deletedIds);
 }
 
-async function writeSteps(writer: RecordWriter, recipeId: string, drafts: StepDraft[], original: Step[] = []): Promise<void> {
+async function writeSteps(
+  writer: RecordWriter,
+  recipeId: string,
+  drafts: StepDraft[],
+  original: Step[] = [],
+): Promise<void> {
   const stored = await selectRecipeRows(writer.transaction, 'steps', recipeId);
   const { writes, deletedIds } = mergeEditedRows({ original, stored, drafts });
   const steps = writes.map(({ content }) => ({ ...content, recipeId }));
@@ -37,7 +52,12 @@ async function writeSteps(writer: RecordWriter, recipeId: string, drafts: StepDr
   await writer.softDelete('steps', deletedIds);
 }
 
-async function writeCookbookEntries(writer: RecordWriter, recipeId: string, cookbookIds: string[], originalIds: string[] = []): Promise<void> {
+async function writeCookbookEntries(
+  writer: RecordWriter,
+  recipeId: string,
+  cookbookIds: string[],
+  originalIds: string[] = [],
+): Promise<void> {
   for (const cookbookId of cookbookIds.filter(id => !originalIds.includes(id))) {
     await appendEntries(writer, cookbookId, [recipeId]);
   }

@@ -125,7 +125,11 @@ describe('the search index', () => {
     const source = await saveTestRecipe(await openTestDatabase(), { ingredients: ['1 leek'] });
     const records = { recipes: source.recipe, ingredients: source.ingredients[0] };
     for (const table of tables) {
-      const row = toRow(table, records[table], { isPending: 0, baseUpdatedAt: null, syncError: null });
+      const row = toRow(table, records[table], {
+        isPending: 0,
+        baseUpdatedAt: null,
+        syncError: null,
+      });
       await database.writeRemote(writer => writer.replaceRows(table, [row]));
     }
     expect(await findTitles({ text: 'leek' })).toEqual(['Lentil Soup']);
@@ -142,7 +146,9 @@ describe('filters', () => {
   beforeEach(async () => {
     await saveTestRecipe(database, { title: 'Oat Porridge', mealTypes: ['breakfast'] });
     await saveTestRecipe(database, { title: 'Oat Milk' });
-    await markTried(await saveTestRecipe(database, { title: 'Stew', mealTypes: ['lunch', 'dinner'] }));
+    await markTried(
+      await saveTestRecipe(database, { title: 'Stew', mealTypes: ['lunch', 'dinner'] }),
+    );
   });
 
   it.each([
@@ -161,7 +167,12 @@ describe('filters', () => {
 describe('sorts', () => {
   it('order A–Z whatever the case, accents or leading emoji', async () => {
     await saveTitles(['Focaccia', '🥕 Carrot Cake', 'Éclairs', 'apple pie']);
-    expect(await findTitles({ sort: 'title' })).toEqual(['apple pie', '🥕 Carrot Cake', 'Éclairs', 'Focaccia']);
+    expect(await findTitles({ sort: 'title' })).toEqual([
+      'apple pie',
+      '🥕 Carrot Cake',
+      'Éclairs',
+      'Focaccia',
+    ]);
   });
 
   it('order by the last time cooked, with untried recipes last', async () => {
@@ -172,11 +183,14 @@ describe('sorts', () => {
   });
 });
 
-it.each(['newest', 'title', 'recentlyCooked'])('pages by %s cover tied recipes once', async sort => {
-  database = await openTestDatabase(() => 0);
-  const recipeCount = SEARCH_PAGE_SIZE + 2;
-  await saveTitles(Array(recipeCount).fill('Soup'));
-  const pages = [await search({ sort }), await search({ sort }, SEARCH_PAGE_SIZE)];
-  expect(pages.map(page => page.totalCount)).toEqual([recipeCount, recipeCount]);
-  expect(new Set(pages.flatMap(page => page.recipes.map(({ id }) => id))).size).toBe(recipeCount);
-});
+it.each(['newest', 'title', 'recentlyCooked'])(
+  'pages by %s cover tied recipes once',
+  async sort => {
+    database = await openTestDatabase(() => 0);
+    const recipeCount = SEARCH_PAGE_SIZE + 2;
+    await saveTitles(Array(recipeCount).fill('Soup'));
+    const pages = [await search({ sort }), await search({ sort }, SEARCH_PAGE_SIZE)];
+    expect(pages.map(page => page.totalCount)).toEqual([recipeCount, recipeCount]);
+    expect(new Set(pages.flatMap(page => page.recipes.map(({ id }) => id))).size).toBe(recipeCount);
+  },
+);
