@@ -1,7 +1,30 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  inlineRem: 16,
+const { BUILD_VARIABLE_NAMES, validateReleaseEnvironment } = require('./scripts/buildEnvironment');
+
+const envFilePath = path.join(__dirname, '.env');
+if (existsSync(envFilePath)) {
+  process.loadEnvFile(envFilePath);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+const config = mergeConfig(defaultConfig, {
+  // The variables are inlined at transform time, so a changed value must invalidate the cache.
+  cacheVersion: JSON.stringify(BUILD_VARIABLE_NAMES.map(name => process.env[name])),
+  transformer: {
+    // Metro calls this for every bundle, including those that Xcode and Gradle request.
+    async getTransformOptions(entryFiles, options, getDependencies) {
+      if (!options.dev) {
+        validateReleaseEnvironment(process.env);
+      }
+      return defaultConfig.transformer.getTransformOptions(entryFiles, options, getDependencies);
+    },
+  },
 });
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,8 +1,9 @@
 import type { KeyValueStore, ShareReceiver } from '../deviceServices';
+import { createSerialRunner } from './createSerialRunner';
 
 const STORAGE_KEY = 'device.sharedTexts';
 
-export interface SharedTextQueue extends ShareReceiver {
+interface SharedTextQueue extends ShareReceiver {
   /** Resolves once `texts` are delivered to the listener or stored for the next one. */
   enqueueTexts(texts: string[]): Promise<void>;
 }
@@ -13,7 +14,7 @@ export interface SharedTextQueue extends ShareReceiver {
  */
 export function createSharedTextQueue(store: KeyValueStore): SharedTextQueue {
   let currentListener: ((texts: string[]) => void) | null = null;
-  let previousOperation: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialRunner();
 
   async function deliverOrStoreTexts(newTexts: string[]): Promise<void> {
     const storedTexts: string[] = JSON.parse((await store.getItem(STORAGE_KEY)) ?? '[]');
@@ -31,9 +32,7 @@ export function createSharedTextQueue(store: KeyValueStore): SharedTextQueue {
 
   // Operations run in sequence because each reads and then writes STORAGE_KEY.
   function enqueueTexts(texts: string[]): Promise<void> {
-    const operation = previousOperation.then(() => deliverOrStoreTexts(texts));
-    previousOperation = Promise.allSettled([operation]);
-    return operation;
+    return runSerially(() => deliverOrStoreTexts(texts));
   }
 
   return {

@@ -5,24 +5,11 @@ import ReactNativeBlobUtil, {
 import { v4 as createUuid } from 'uuid';
 
 import type { FileDirectory, FileStore, TransferRequest } from '../fileStore';
+import { convertPathToUri, convertUriToPath, removePath } from './filePaths';
 
 const { fs } = ReactNativeBlobUtil;
 
-const FILE_SCHEME = 'file://';
-
 type Transfer = StatefulPromise<FetchBlobResponse>;
-
-/** iOS's `fs.cp` takes a path, not a file URI. Android's also takes a content URI. */
-function convertUriToPath(uri: string): string {
-  return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
-}
-
-/** Android's `fs.unlink` rejects if `path` does not exist. */
-async function removePath(path: string): Promise<void> {
-  if (await fs.exists(path)) {
-    await fs.unlink(path);
-  }
-}
 
 async function ensureDirectory(path: string): Promise<void> {
   try {
@@ -83,7 +70,7 @@ function createDirectory(directoryPath: string): FileDirectory {
 
     async findUri(fileName) {
       const path = getPath(fileName);
-      return (await fs.exists(path)) ? FILE_SCHEME + encodeURI(path) : null;
+      return (await fs.exists(path)) ? convertPathToUri(path) : null;
     },
 
     copyFile: (sourceUri, fileName) =>

@@ -1,0 +1,21 @@
+// Defines crypto.getRandomValues, which uuid needs, so it precedes every other import.
+import 'react-native-get-random-values';
+
+import { AppRegistry } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeServices } from './services/native/createNativeServices';
+
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,23 @@
+import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+
+import type { DocumentPicker } from '../deviceServices';
+
+export const documentPicker: DocumentPicker = {
+  async pickDocument() {
+    try {
+      // No type filter: neither platform knows a type for .paprikarecipes or .melarecipes.
+      const [{ uri, name, type }] = await pick();
+      return {
+        status: 'picked',
+        uri,
+        name: name ?? 'document',
+        mimeType: type ?? 'application/octet-stream',
+      };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+        return { status: 'cancelled' };
+      }
+      throw error;
+    }
+  },
+};
