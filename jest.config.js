@@ -3,6 +3,7 @@ const MODULES_TO_COMPILE = [
   '@react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  '@invertase',
   '@shopify',
   'fast-check',
   'kysely',

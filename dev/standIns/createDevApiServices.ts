@@ -33,11 +33,10 @@ export function createDevApiServices(
     pageFetcher: {
       async fetchPage(url) {
         try {
-          const { data } = await client.get<string>('/dev/page', {
+          const { data } = await client.get<{ url: string; html: string }>('/dev/page', {
             params: { url },
-            responseType: 'text',
           });
-          return { status: 'fetched', url, html: data };
+          return { status: 'fetched', url: data.url, html: data.html };
         } catch (error) {
           const hasResponse = axios.isAxiosError(error) && error.response !== undefined;
           return { status: 'failed', reason: hasResponse ? 'http_error' : 'network_error' };

@@ -21,6 +21,8 @@ export function installBlobUtilModule(): string {
     getConstants: () => ({ CacheDir: rootPath }),
     addListener() {},
     removeListeners() {},
+    fetchBlob() {},
+    fetchBlobForm() {},
     pathForAppGroup: async () => rootPath,
     ls: fs.promises.readdir,
     mkdir: fs.promises.mkdir,

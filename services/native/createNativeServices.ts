@@ -18,6 +18,7 @@ import { pageFetcher } from './pageFetcher';
 import { photoPicker } from './photoPicker';
 import { shareSheet } from './shareSheet';
 import { splashScreen } from './splashScreen';
+import { sqlDriver } from './sqlDriver';
 
 /** Call once: the monitors and the share receiver listen for the life of the process. */
 export function createNativeServices(): DeviceServices {
@@ -47,6 +48,7 @@ export function createNativeServices(): DeviceServices {
     shareReceiver: createShareReceiver(keyValueStore),
     shareSheet,
     splashScreen,
+    sqlDriver,
     tokenStore: createTokenStore(keyValueStore),
   };
 }
