@@ -6,6 +6,7 @@ const REQUEST_ID = 1;
 const sendRequest = jest.fn((_request, callback) => callback(REQUEST_ID));
 const abortRequest = jest.fn();
 Object.assign(NativeModules.Networking, { sendRequest, abortRequest });
+// eslint-disable-next-line @react-native/no-deep-imports -- the class has no public export
 globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 
 const emitEvent = (name, ...values) => DeviceEventEmitter.emit(name, [REQUEST_ID, ...values]);
