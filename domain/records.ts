@@ -105,7 +105,7 @@ export interface Preferences extends Timestamps {
 /** The version that lost a sync conflict. The server creates it; the device only deletes it. */
 export interface RecordConflict extends Timestamps {
   id: string;
-  recordType: string;
+  recordType: SyncedTableName;
   recordKey: string;
   recipeId: string | null;
   losingVersion: JsonObject;

@@ -65,6 +65,9 @@ class Settings(WorkerSettings):
     imports_per_minute: PositiveInt = 200
     nutrition_requests_per_minute: PositiveInt = 200
 
+    # A page ends with the write that holds this many records, so it can be one write larger.
+    sync_page_size: PositiveInt = 2_000
+
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Read the environment, or exit with a message that names each missing or invalid variable."""

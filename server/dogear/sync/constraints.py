@@ -45,7 +45,8 @@ def find_excess_rows(
 
 
 def normalize_name(name: str) -> str:
-    return unicodedata.normalize("NFC", name).strip().casefold()
+    """Return a key that is equal for names differing only in case, spacing or Unicode form."""
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().split())
 
 
 def get_unique_name(name: str, used_names: set[str]) -> str:

@@ -11,8 +11,6 @@ from dogear.sync.records import RECORD_CLASSES, RecipeRecord, SyncedRecord
 from dogear.sync.schemas import PullResponse, RecordReference
 from dogear.sync.store import read_records
 
-# A page ends with the write that holds this many records, so it can be up to one write larger.
-PAGE_SIZE = 2_000
 PREVIEW_RECIPE_COUNT = 50
 INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
 
@@ -20,7 +18,9 @@ PulledModel = type[SyncedModel] | type[Tombstone]
 PULLED_MODELS: list[PulledModel] = [*(cls.model for cls in RECORD_CLASSES), Tombstone]
 
 
-def pull_page(session: Session, user_id: UUID, since: datetime | None) -> PullResponse:
+def pull_page(
+    session: Session, user_id: UUID, since: datetime | None, page_size: int
+) -> PullResponse:
     """Return the next page after `since`.
 
     A user's writes commit in cursor order, so every write up to the cursor read here is visible.
@@ -39,7 +39,7 @@ def pull_page(session: Session, user_id: UUID, since: datetime | None) -> PullRe
             total_count=total_count,
         )
 
-    end = find_page_end(session, user_id, start, cursor)
+    end = find_page_end(session, user_id, start, cursor, page_size)
     records: list[SyncedRecord] = []
     for record_class in RECORD_CLASSES:
         condition = match_writes(record_class.model, user_id, start, end)
@@ -68,18 +68,20 @@ def match_writes(
     )
 
 
-def find_page_end(session: Session, user_id: UUID, start: datetime, cursor: datetime) -> datetime:
+def find_page_end(
+    session: Session, user_id: UUID, start: datetime, cursor: datetime, page_size: int
+) -> datetime:
     """Return the `server_updated_at` of the page's last record."""
     timestamps = union_all(
         *(
             select(model.server_updated_at)
             .where(match_writes(model, user_id, start, cursor))
             .order_by(model.server_updated_at)
-            .limit(PAGE_SIZE)
+            .limit(page_size)
             for model in PULLED_MODELS
         )
     )
-    query = timestamps.order_by("server_updated_at").offset(PAGE_SIZE - 1).limit(1)
+    query = timestamps.order_by("server_updated_at").offset(page_size - 1).limit(1)
     page_end: datetime | None = session.scalar(query)
     return page_end or cursor
 

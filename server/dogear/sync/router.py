@@ -20,13 +20,14 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 def pull_changes(
     user: CurrentUser,
     session: DatabaseSession,
+    settings: AppSettings,
     since: Annotated[
         AwareDatetime | Literal[""] | None,
         Query(description="The last `pulledAt`; absent or empty on a first sync."),
     ] = None,
 ) -> PullResponse:
     """Return one page of the records written after `since`, including soft-deleted ones."""
-    return pull_page(session, user.id, since or None)
+    return pull_page(session, user.id, since or None, settings.sync_page_size)
 
 
 @router.post("")

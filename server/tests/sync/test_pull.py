@@ -8,8 +8,8 @@ from dogear.sync.models import SyncCursor
 
 
 @pytest.fixture
-def small_pages(monkeypatch):
-    monkeypatch.setattr("dogear.sync.pull.PAGE_SIZE", 3)
+def small_pages(settings):
+    settings.sync_page_size = 3
 
 
 @pytest.fixture

@@ -1,0 +1,60 @@
+"""Serve the dev API on a free port and a database of its own until standard input closes.
+
+Prints one line of JSON, `{apiUrl, databaseUrl}`. The sync simulation and benchmark use it.
+"""
+
+import json
+import socket
+import sys
+from datetime import UTC, datetime
+from threading import Thread
+from uuid import uuid4
+
+import uvicorn
+from sqlalchemy import make_url
+
+from dev.database import drop_database, prepare_database_or_exit
+from dev.main import create_dev_app
+from dev.settings import DevSettings
+from dogear.auth.dependencies import CurrentUser
+from dogear.database import DatabaseSession
+from dogear.sync.purge import purge_user_records
+
+
+def purge_now(user: CurrentUser, session: DatabaseSession) -> None:
+    """Purge the signed-in user's records as if the retention period had passed."""
+    purge_user_records(session, user.id, cutoff=datetime.now(UTC))
+
+
+def serve_until_input_closes(database_url: str) -> None:
+    app = create_dev_app(
+        DevSettings(database_url=database_url, smtp_port=0, sample_sites_only=True)
+    )
+    app.post("/dev/purge")(purge_now)
+    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=600))
+
+    def stop_when_input_closes() -> None:
+        sys.stdin.read()
+        server.should_exit = True
+
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        # asyncio sets this only on the sockets that it creates. Without it, responses wait 40 ms.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        api_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        print(json.dumps({"apiUrl": api_url, "databaseUrl": database_url}), flush=True)
+        Thread(target=stop_when_input_closes, daemon=True).start()
+        server.run(sockets=[listener])
+
+
+def main() -> None:
+    url = make_url(DevSettings().database_url).set(database=f"dogear_temporary_{uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    prepare_database_or_exit(database_url)
+    try:
+        serve_until_input_closes(database_url)
+    finally:
+        drop_database(database_url)
+
+
+if __name__ == "__main__":
+    main()
