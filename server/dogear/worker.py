@@ -9,9 +9,13 @@ from sqlalchemy.orm import Session, sessionmaker
 from dogear.database import create_database_engine, create_session_factory
 from dogear.settings import WorkerSettings
 
-TASK_MODULES: list[str] = ["dogear.sync.tasks"]
+TASK_MODULES: list[str] = ["dogear.images.tasks", "dogear.sync.tasks"]
 
 BEAT_SCHEDULE: dict[str, dict[str, object]] = {
+    "remove-images": {
+        "task": "dogear.images.tasks.remove_images",
+        "schedule": crontab(hour="3", minute="30"),
+    },
     "purge-records": {"task": "dogear.sync.tasks.purge_records", "schedule": crontab(minute="15")},
 }
 

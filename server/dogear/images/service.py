@@ -6,6 +6,10 @@ from dogear.images.processing import create_renditions
 from dogear.images.storage import ImageSize, get_image_path, write_renditions
 
 
+def format_image_url(image_id: UUID) -> str:
+    return f"/images/{image_id}"
+
+
 def store_image(
     media_directory: Path, user_id: UUID, content: bytes, image_id: UUID | None = None
 ) -> str:
@@ -17,7 +21,7 @@ def store_image(
     image_id = image_id or uuid4()
     if not get_image_path(media_directory, user_id, image_id, "display").exists():
         write_renditions(media_directory, user_id, image_id, create_renditions(content))
-    return f"/images/{image_id}"
+    return format_image_url(image_id)
 
 
 def find_image(media_directory: Path, user_id: UUID, image_id: UUID, size: ImageSize) -> Path:

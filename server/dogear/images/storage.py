@@ -11,9 +11,21 @@ from dogear.media import get_user_directory
 
 ImageSize = Literal["display", "thumbnail"]
 
+IMAGE_GLOB = "????????-????-????-????-????????????.*.jpg"
+PARTIAL_SUFFIX = ".partial"
+
 
 def get_image_path(media_directory: Path, user_id: UUID, image_id: UUID, size: ImageSize) -> Path:
     return get_user_directory(media_directory, user_id) / f"{image_id}.{size}.jpg"
+
+
+def list_image_files(media_directory: Path, user_id: UUID) -> list[tuple[UUID | None, Path]]:
+    """Return each file with its image id, which is None for the remains of an interrupted write."""
+    user_directory = get_user_directory(media_directory, user_id)
+    return [
+        *((UUID(path.name.partition(".")[0]), path) for path in user_directory.glob(IMAGE_GLOB)),
+        *((None, path) for path in user_directory.glob(f"*{PARTIAL_SUFFIX}")),
+    ]
 
 
 def write_renditions(
@@ -30,7 +42,7 @@ def write_renditions(
 
 
 def _write_atomically(path: Path, content: bytes) -> None:
-    with NamedTemporaryFile(dir=path.parent, suffix=".partial", delete=False) as temporary_file:
+    with NamedTemporaryFile(dir=path.parent, suffix=PARTIAL_SUFFIX, delete=False) as temporary_file:
         temporary_file.write(content)
         temporary_file.flush()
         os.fsync(temporary_file.fileno())
