@@ -2,11 +2,11 @@
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from ssrfguard import Policy
-from ssrfguard.httpx import AsyncSafeTransport
 
 from dev.identity_issuer import IdentityIssuer
 from dev.router import create_dev_router
+from dev.sample_sites.router import router as sample_sites_router
+from dev.sample_sites.transport import SampleSitesTransport
 from dev.settings import DevSettings
 from dogear.main import create_app
 
@@ -18,10 +18,11 @@ def create_dev_app(settings: DevSettings | None = None) -> FastAPI:
     identity_issuer = IdentityIssuer()
     app = create_app(
         settings,
-        http_transport=AsyncSafeTransport(policy=Policy()),
+        http_transport=SampleSitesTransport(settings),
         identity_key_source=identity_issuer.fetch_keys,
     )
     app.include_router(create_dev_router(settings, identity_issuer))
+    app.include_router(sample_sites_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

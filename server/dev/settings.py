@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import Field, PositiveInt, SecretStr
+from pydantic import DirectoryPath, Field, PositiveInt, SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from dogear.settings import CommaSeparatedList, DatabaseUrl, Settings, SmtpSecurity
@@ -17,6 +17,7 @@ class DevSettings(Settings):
     api_host: str = "127.0.0.1"
     api_port: int = 8000
     sample_sites_only: bool = False
+    saved_pages_directory: DirectoryPath | None = None
 
     database_url: DatabaseUrl = "postgresql:///dogear"
     media_directory: Path = SERVER_DIRECTORY / "var" / "media"

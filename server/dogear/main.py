@@ -16,6 +16,7 @@ from dogear.body_limit import BodyLimitMiddleware
 from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
 from dogear.images.router import router as images_router
+from dogear.imports.router import router as imports_router
 from dogear.settings import Settings
 from dogear.sync.change_listener import ChangeListener
 from dogear.sync.router import router as sync_router
@@ -45,6 +46,7 @@ def create_api() -> FastAPI:
     api.include_router(account_router)
     api.include_router(images_router)
     api.include_router(sync_router)
+    api.include_router(imports_router)
     return api
 
 

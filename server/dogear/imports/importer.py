@@ -1,0 +1,155 @@
+"""Runs one import from its request to its result, within the time limit."""
+
+import asyncio
+import logging
+from collections.abc import Callable
+from dataclasses import dataclass, replace
+from functools import partial
+from pathlib import Path
+from typing import Protocol
+from uuid import UUID
+
+import httpx
+
+from dogear.imports import limits
+from dogear.imports.errors import FailureReason, ImportFailedError
+from dogear.imports.extracted_recipe import ExtractedRecipe
+from dogear.imports.fetcher import Download, Fetcher
+from dogear.imports.links import (
+    classify_url,
+    find_page_links,
+    is_post_url,
+    list_post_fetch_urls,
+    validate_url,
+)
+from dogear.imports.parsers import parse_page, parse_text
+from dogear.imports.photos import copy_photo
+from dogear.imports.result import build_result
+from dogear.imports.schemas import ImportRequest, ImportResult
+
+logger = logging.getLogger(__name__)
+
+MAX_CAPTION_LINKS = 2
+
+
+class ParserRunner(Protocol):
+    """Runs a parser off the event loop."""
+
+    async def __call__(self, parser: Callable[[], ExtractedRecipe], /) -> ExtractedRecipe: ...
+
+
+@dataclass(frozen=True)
+class ImportContext:
+    transport: httpx.AsyncBaseTransport
+    run_parser: ParserRunner
+    media_directory: Path
+    user_id: UUID
+
+
+async def run_import(context: ImportContext, request: ImportRequest) -> ImportResult:
+    deadline = asyncio.get_running_loop().time() + limits.IMPORT_TIMEOUT_SECONDS
+    fetcher = Fetcher(context.transport)
+    reader = SourceReader(fetcher, context.run_parser)
+    error = None
+    try:
+        async with asyncio.timeout_at(deadline):
+            await reader.read_request(request)
+    except ImportFailedError as failure:
+        error = failure
+    except TimeoutError:
+        message = f"The import exceeded {limits.IMPORT_TIMEOUT_SECONDS} seconds."
+        error = ImportFailedError(FailureReason.TIMED_OUT, message)
+
+    recipe = reader.recipe
+    if recipe.image_url:
+        image_url = await copy_photo(
+            fetcher, recipe.image_url, context.media_directory, context.user_id, deadline
+        )
+        recipe = replace(recipe, image_url=image_url)
+    return build_result(recipe, reader.resolved_url, error)
+
+
+class SourceReader:
+    """Keeps what it has learnt so far, which a failed import still returns."""
+
+    def __init__(self, fetcher: Fetcher, run_parser: ParserRunner) -> None:
+        self.fetcher = fetcher
+        self.run_parser = run_parser
+        self.resolved_url: str | None = None
+        self.recipe = ExtractedRecipe()
+
+    async def read_request(self, request: ImportRequest) -> None:
+        url = (request.url or "").strip()
+        if request.url is not None:
+            validate_url(url)
+            self.resolved_url = url
+        check_size(request)
+
+        if request.text is not None:
+            self.recipe = await self.run_parser(partial(parse_text, request.text))
+        elif request.html is not None:
+            self.recipe = await self.run_parser(partial(parse_page, request.html, url))
+        else:
+            self.recipe = await self.read_link(url)
+
+        is_caption = request.text is not None or classify_url(self.resolved_url or url) != "web"
+        if self.recipe.is_empty and is_caption:
+            await self.read_linked_page()
+
+    async def read_link(self, url: str) -> ExtractedRecipe:
+        if is_post_url(url):
+            return await self.read_post(url)
+        outcome = await self.fetcher.follow_redirects(url, self.record_redirect)
+        if isinstance(outcome, str):
+            return await self.read_post(outcome)
+        return await self.parse_download(outcome)
+
+    def record_redirect(self, target_url: str) -> bool:
+        """Return whether to follow the redirect. A post is read through its own pages instead."""
+        is_login_wall = "/login" in httpx.URL(target_url).path
+        if is_login_wall:
+            raise ImportFailedError(FailureReason.BLOCKED, "The link redirects to a login page.")
+        self.resolved_url = target_url
+        return not is_post_url(target_url)
+
+    async def read_post(self, url: str) -> ExtractedRecipe:
+        """If every page of the post fails, raises the failure of the first."""
+        errors: list[ImportFailedError] = []
+        for fetch_url in list_post_fetch_urls(url):
+            try:
+                html = (await self.fetcher.download(fetch_url)).decode_text()
+                return await self.run_parser(partial(parse_page, html, url))
+            except ImportFailedError as error:
+                if error.reason is FailureReason.PRIVATE_OR_REMOVED and not errors:
+                    raise
+                errors.append(error)
+        raise errors[0]
+
+    async def read_linked_page(self) -> None:
+        """Import the first page with a recipe that the caption links to."""
+        caption = self.recipe
+        for url in find_page_links(caption.notes or "")[:MAX_CAPTION_LINKS]:
+            try:
+                page = await self.parse_download(await self.fetcher.download(url))
+            except ImportFailedError as error:
+                logger.info("Linked page not imported: %s", error.reason)
+                continue
+            if not page.is_empty:
+                notes = "\n\n".join(filter(None, [page.notes, caption.notes]))
+                self.recipe = replace(
+                    page, image_url=page.image_url or caption.image_url, notes=notes
+                )
+                self.resolved_url = self.resolved_url or url
+                return
+
+    async def parse_download(self, download: Download) -> ExtractedRecipe:
+        return await self.run_parser(partial(parse_page, download.decode_text(), download.url))
+
+
+def check_size(request: ImportRequest) -> None:
+    if len(request.text or "") > limits.MAX_TEXT_LENGTH:
+        message = f"text exceeds the limit of {limits.MAX_TEXT_LENGTH} characters."
+        raise ImportFailedError(FailureReason.TOO_LARGE, message)
+    if len((request.html or "").encode()) > limits.MAX_PAGE_BYTES:
+        message = f"html exceeds the limit of {limits.MAX_PAGE_BYTES // 2**20} MB."
+        raise ImportFailedError(FailureReason.TOO_LARGE, message)

@@ -1,0 +1,145 @@
+"""Reads a page without markup: locates the recipe among its lines and splits that part."""
+
+from dataclasses import replace
+
+from lxml.html import HtmlElement
+
+from dogear.imports.extracted_recipe import ExtractedRecipe
+from dogear.imports.pages.blocks import extract_blocks
+from dogear.imports.pages.page_lines import PageLine, build_page_lines
+from dogear.imports.text.details import find_minutes, find_yield_text
+from dogear.imports.text.ingredient_lines import select_ingredient_indexes
+from dogear.imports.text.lines import COOKING_KINDS, HEADING_KINDS, NUMBER_MARKER, Kind, Line
+from dogear.imports.text.refine import refine_lines
+from dogear.imports.text.splitter import build_recipe
+
+MAX_LINES_BETWEEN_LISTS = 3
+MAX_LINES_BEFORE_METHOD = 12
+MAX_METHOD_LINES = 40
+DETAIL_SEARCH_LINES = 12
+HEADING_SCORE = 5
+MIN_LIST_SCORE = 3
+MIN_PARAGRAPH_WORDS = 8
+
+
+def read_unmarked_recipe(document: HtmlElement) -> ExtractedRecipe:
+    page_lines = build_page_lines(extract_blocks(document))
+    lines = [page_line.line for page_line in page_lines]
+    ingredient_list = find_ingredient_list(refine_lines(lines))
+    if ingredient_list is None:
+        return ExtractedRecipe()
+
+    start = find_list_introduction(lines, ingredient_list.start)
+    method = read_method(page_lines, ingredient_list) or read_earlier_method(lines, start)
+    # The heading makes the splitter accept a list that starts with an item without an amount.
+    heading = Line("", Kind.INGREDIENT_HEADING)
+    recipe = build_recipe([heading, *lines[start : ingredient_list.stop], *method])
+    nearby_lines = lines[max(start - DETAIL_SEARCH_LINES, 0) : start]
+    texts = [line.text for line in nearby_lines]
+    return replace(
+        recipe,
+        yield_text=recipe.yield_text or find_yield_text(texts),
+        prep_min=recipe.prep_min or find_minutes(texts, "prep"),
+        cook_min=recipe.cook_min or find_minutes(texts, "cook"),
+        total_min=recipe.total_min or find_minutes(texts, "total"),
+    )
+
+
+def find_ingredient_list(lines: list[Line]) -> range | None:
+    """Return the lines of the likeliest list, with all of its sections."""
+    lists: list[range] = []
+    for index in select_ingredient_indexes(lines):
+        if lists and continues_list(lines[lists[-1].stop : index + 1]):
+            lists[-1] = range(lists[-1].start, index + 1)
+        else:
+            lists.append(range(index, index + 1))
+    best_list = max(lists, key=lambda indexes: score_list(lines, indexes), default=None)
+    return best_list if best_list and score_list(lines, best_list) >= MIN_LIST_SCORE else None
+
+
+def continues_list(lines: list[Line]) -> bool:
+    has_method = any(line.kind in (Kind.STEP_HEADING, Kind.INSTRUCTION) for line in lines)
+    return len(lines) <= MAX_LINES_BETWEEN_LISTS + 1 and not has_method
+
+
+def score_list(lines: list[Line], indexes: range) -> int:
+    introduction = lines[find_list_introduction(lines, indexes.start) : indexes.start]
+    has_heading = any(line.kind is Kind.INGREDIENT_HEADING for line in introduction)
+    measured_count = sum(lines[index].is_measured for index in indexes)
+    return measured_count + (HEADING_SCORE if has_heading and len(indexes) > 1 else 0)
+
+
+def find_list_introduction(lines: list[Line], list_start: int) -> int:
+    """Return the index of the heading or label that introduces the list, if it has one."""
+    indexes = range(list_start - 1, max(list_start - MAX_LINES_BETWEEN_LISTS - 2, -1), -1)
+    for index in indexes:
+        if lines[index].kind is Kind.INGREDIENT_HEADING:
+            return index
+    has_label = list_start > 0 and lines[list_start - 1].kind is Kind.LABEL
+    return list_start - 1 if has_label else list_start
+
+
+def read_method(page_lines: list[PageLine], ingredient_list: range) -> list[Line]:
+    """Return the lines from the end of the ingredient list to the end of the method."""
+    following = page_lines[ingredient_list.stop :]
+    start = find_method_start([page_line.line for page_line in following])
+    if start is None:
+        return []
+    container_depth = min(page_line.block.shared_depth for page_line in following[: start + 1])
+    lines = [page_line.line for page_line in following[:start]]
+    first_line = following[start].line
+    has_heading = any(line.kind is Kind.STEP_HEADING for line in lines)
+    method = lines if has_heading else [Line("", Kind.STEP_HEADING)]
+    method.append(first_line)
+    for page_line, next_line in zip(
+        following[start + 1 :], following[start + 2 :] + following[-1:], strict=False
+    ):
+        if ends_method(page_line, next_line.line, container_depth, first_line):
+            break
+        method.append(page_line.line)
+    return method
+
+
+def find_method_start(lines: list[Line]) -> int | None:
+    """Return the index of the first step among the lines after the ingredients."""
+    heading_index = next(
+        (i for i, line in enumerate(lines[:MAX_METHOD_LINES]) if line.kind is Kind.STEP_HEADING),
+        None,
+    )
+    first_index = 0 if heading_index is None else heading_index + 1
+    candidates = list(enumerate(lines))[first_index : first_index + MAX_LINES_BEFORE_METHOD]
+    clear_steps = (
+        index
+        for index, line in candidates
+        if line.marker == NUMBER_MARKER or line.kind in COOKING_KINDS
+    )
+    paragraphs = (
+        index
+        for index, line in candidates
+        if line.kind is Kind.PROSE and len(line.words) >= MIN_PARAGRAPH_WORDS
+    )
+    return next(clear_steps, next(paragraphs, None))
+
+
+def ends_method(
+    page_line: PageLine, following: Line, container_depth: int, first_step: Line
+) -> bool:
+    line, block = page_line.line, page_line.block
+    if line.kind is Kind.NOTE_HEADING:
+        return True
+    if line.kind in HEADING_KINDS:
+        return False
+    is_numbered = first_step.marker == NUMBER_MARKER
+    if block.is_heading or (line.is_emphasized and line.kind not in COOKING_KINDS):
+        resumes = following.kind is Kind.INSTRUCTION or following.is_measured
+        return not (resumes or following.marker == NUMBER_MARKER or line.marker == NUMBER_MARKER)
+    is_clear_step = line.marker == NUMBER_MARKER if is_numbered else line.kind is Kind.INSTRUCTION
+    return block.shared_depth < container_depth and not is_clear_step
+
+
+def read_earlier_method(lines: list[Line], list_start: int) -> list[Line]:
+    """Return a method that the page puts before its ingredients."""
+    for index in range(list_start - 1, max(list_start - MAX_METHOD_LINES, -1), -1):
+        if lines[index].kind is Kind.STEP_HEADING:
+            return lines[index:list_start]
+    return []

@@ -1,0 +1,168 @@
+"""Stage 3: gives each line a kind, from its own text alone."""
+
+import re
+from collections.abc import Iterable
+
+from dogear.imports.text.details import is_detail_line
+from dogear.imports.text.instructions import is_cooking_prose, starts_instruction
+from dogear.imports.text.lines import NUMBER_MARKER, Kind, Line, split_marker
+from dogear.imports.text.patterns import (
+    DURATION_OR_TEMPERATURE,
+    EMOJI,
+    PARENTHESES,
+    QUANTITY,
+    SENTENCE_END,
+    UNIT,
+)
+from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
+
+HEADING_KEYS = {
+    Kind.INGREDIENT_HEADING: "ingredient_headings",
+    Kind.STEP_HEADING: "step_headings",
+    Kind.RECIPE_HEADING: "recipe_headings",
+    Kind.NOTE_HEADING: "note_headings",
+}
+HEADING_CONTINUATION = build_pattern("section_prefixes", "yield_prefixes", "ingredient_headings")
+# What may follow a heading: "Ingredients for 4", "Macros per serving", "Ingredients / Zutaten".
+HEADING_SUFFIX = (
+    rf"(?: ?[:/|,-]? (?:{HEADING_CONTINUATION}"
+    r"|&|and|van|\d).{0,50})?"
+)
+HEADINGS = {
+    kind: re.compile(build_pattern(key) + HEADING_SUFFIX) for kind, key in HEADING_KEYS.items()
+}
+QUALIFIED_HEADING = re.compile(
+    r"(?P<qualifier>(?:[^\W\d_]+ ){1,3})(?:ingredients|(?P<step>instructions|directions|method))"
+)
+SECTION_PREFIX = re.compile(build_pattern("section_prefixes"))
+INLINE_NOTE = re.compile(rf"{build_pattern('note_headings')} ?\d? ?[:-] ")
+LEADING_AMOUNT = re.compile(
+    rf"(?:(?:about|approx\.?|ca\.?|optional:?) |[~x(] ?)?{QUANTITY}.*[^\W\d_]"
+    rf"|{build_pattern('amount_phrases')} |{build_pattern('number_words')} {UNIT}"
+)
+TRAILING_AMOUNT = re.compile(
+    rf"[^\d:]{{2,40}}?(?:(?: ?[:=–-] ?| x ?){QUANTITY}|[ (,]{QUANTITY} ?{UNIT}\W*$)"
+)
+INGREDIENT_PHRASE = re.compile(build_pattern("ingredient_phrases"))
+PROMOTION = re.compile(rf"{build_pattern('promotions')}|^comment\b|https?://|www\.|\w\.com\b")
+SIGN_OFF = re.compile(build_pattern("sign_offs"))
+NUTRIENT = re.compile(build_pattern("nutrients"))
+ENERGY = re.compile(r"\d ?(?:k?cals?|[ck]alori\w+|kj)\b|\b(?:kcal|calories) ?:? ?\d")
+MENTION = re.compile(r"@[\w.]+")
+
+MAX_LABEL_WORDS = 8
+MAX_PHRASE_WORDS = 7
+MAX_FOOD_PHRASE_WORDS = 14
+MAX_AMOUNT_WORDS = 25
+
+
+def classify_lines(texts: Iterable[str]) -> list[Line]:
+    """Lines without letters are gaps. A number on a line of its own marks the next line."""
+    lines = []
+    follows_gap, pending_marker = True, ""
+    for raw_text in texts:
+        marker, text = split_marker(" ".join(raw_text.split()))
+        if WORD.search(MENTION.sub("", text)):
+            lines.append(Line(text, classify_text(text), pending_marker or marker, follows_gap))
+            follows_gap, pending_marker = False, ""
+        elif marker == NUMBER_MARKER:
+            pending_marker = marker
+        else:
+            follows_gap = True
+    return lines
+
+
+def classify_text(text: str) -> Kind:
+    folded = " ".join(EMOJI.sub(" ", fold_text(text)).split())
+    main_clause = PARENTHESES.sub("", folded).strip()
+    words = WORD.findall(main_clause)
+    has_amount = bool(LEADING_AMOUNT.match(folded)) and is_item_length(main_clause, words)
+
+    if is_nutrition_line(folded, words):
+        return Kind.NOISE
+    if heading_kind := match_heading(main_clause):
+        return heading_kind
+    if is_detail_line(folded) and not starts_instruction(folded):
+        return Kind.DETAIL
+    if has_amount:
+        return Kind.AMOUNT
+    if INLINE_NOTE.match(folded) or is_promotion(folded):
+        return Kind.NOISE
+    if is_label(main_clause, words):
+        return Kind.LABEL
+    if starts_instruction(folded):
+        return Kind.INSTRUCTION
+    if SIGN_OFF.match(folded) and not is_cooking_prose(folded):
+        return Kind.NOISE
+    if TRAILING_AMOUNT.match(folded) and len(words) <= MAX_FOOD_PHRASE_WORDS:
+        return Kind.AMOUNT
+    if is_phrase(main_clause, words):
+        return Kind.PHRASE
+    return Kind.COOKING_PROSE if is_cooking_prose(folded) else Kind.PROSE
+
+
+def is_item_length(main_clause: str, words: list[str]) -> bool:
+    return len(words) <= MAX_AMOUNT_WORDS and not main_clause.endswith("?")
+
+
+def match_heading(main_clause: str) -> Kind | None:
+    heading = main_clause.strip(" :;.,!*=_~-–—[]【】<>")
+    if DURATION_OR_TEMPERATURE.search(heading) or PROMOTION.search(heading):
+        return None
+    for kind, pattern in HEADINGS.items():
+        if pattern.fullmatch(heading):
+            return kind
+    match = QUALIFIED_HEADING.fullmatch(heading)
+    if match is None or starts_instruction(heading):
+        return None
+    if not TERMS["chatter"].isdisjoint(match["qualifier"].split()) and ":" not in main_clause:
+        return None
+    return Kind.STEP_HEADING if match["step"] else Kind.INGREDIENT_HEADING
+
+
+def is_nutrition_line(folded: str, words: list[str]) -> bool:
+    """`30g protein` is a nutrition fact; `30g protein powder` is an ingredient."""
+    nutrients = set(NUTRIENT.findall(folded))
+    if not nutrients or not re.search(r"\d", folded):
+        return False
+    if LEADING_AMOUNT.match(folded) and any(map(is_food, words[:4])):
+        return False
+    other_words = [
+        word
+        for word in words
+        if word not in TERMS["nutrients"] | TERMS["connectors"] | TERMS["serving_words"]
+        and len(word) > 1
+    ]
+    has_figures = len(nutrients) > 1 or ENERGY.search(folded) is not None
+    return not other_words or (has_figures and not starts_instruction(folded))
+
+
+def is_promotion(folded: str) -> bool:
+    """A line that starts as a step is one, even if a later sentence advertises."""
+    match = PROMOTION.search(PARENTHESES.sub("", folded) or folded)
+    if match is None:
+        return False
+    first_sentence = SENTENCE_END.split(folded, maxsplit=1)[0]
+    return match.start() == 0 or not (
+        starts_instruction(first_sentence) or is_cooking_prose(first_sentence)
+    )
+
+
+def is_label(main_clause: str, words: list[str]) -> bool:
+    if len(words) > MAX_LABEL_WORDS or DURATION_OR_TEMPERATURE.search(main_clause):
+        return False
+    if main_clause.endswith((":", ";")):
+        return True
+    has_prefix = SECTION_PREFIX.match(main_clause) is not None
+    return has_prefix and not re.search(r"[\d,.:!]", main_clause)
+
+
+def is_phrase(main_clause: str, words: list[str]) -> bool:
+    if "?" in main_clause or DURATION_OR_TEMPERATURE.search(main_clause):
+        return False
+    first_clause_words = WORD.findall(re.split(r",| - ", main_clause)[0])
+    if not TERMS["chatter"].isdisjoint(first_clause_words) and "choice" not in words:
+        return False
+    if any(map(is_food, words[:5])) or INGREDIENT_PHRASE.search(main_clause):
+        return len(words) <= MAX_FOOD_PHRASE_WORDS
+    return len(words) <= MAX_PHRASE_WORDS and not main_clause.endswith("!")

@@ -1,0 +1,160 @@
+"""Splits a sentence that holds a list without bullets: `2 eggs 1 cup milk Salt Whisk it all`."""
+
+import re
+from dataclasses import dataclass
+
+from dogear.imports.text.instructions import STEP_OPENER, starts_instruction
+from dogear.imports.text.patterns import MEASURE, QUANTITY
+from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
+
+# A parenthesis is part of the token before it, so no item starts inside one.
+TOKEN = re.compile(r"(?:\([^()]{0,120}\)|\S)+")
+AMOUNT_START = re.compile(rf"~?{QUANTITY}(?!\W{{0,3}}$|[,.] )")
+AMOUNT_PHRASE = re.compile(build_pattern("amount_phrases"))
+CONNECTORS = TERMS["connectors"] | {"&", "+", "/", "-", "–", "=", "~"}
+CONJUNCTIONS = TERMS["conjunctions"] | {"&", "+"}
+TRAILING_SEPARATOR = re.compile(rf"[,;]? (?:{'|'.join(map(re.escape, CONJUNCTIONS))})$|[,;]$")
+LOOKAHEAD_LENGTH = 120
+MIN_ITEMS_IN_INSTRUCTION = 3
+
+
+@dataclass(frozen=True)
+class Token:
+    start: int
+    text: str
+    # The folded text without surrounding punctuation.
+    word: str
+    # The folded text from this token on, up to LOOKAHEAD_LENGTH.
+    following: str
+
+    @property
+    def is_amount(self) -> bool:
+        return AMOUNT_START.match(self.following) is not None
+
+    @property
+    def is_capitalized(self) -> bool:
+        return self.text[0].isupper()
+
+
+@dataclass
+class Item:
+    """What the item being read holds so far."""
+
+    has_amount: bool = False
+    has_name: bool = False
+    has_food: bool = False
+
+    def add(self, token: Token) -> None:
+        self.has_amount |= token.is_amount
+        self.has_food |= is_food(token.word)
+        is_filler = token.word in TERMS["units"] or token.word in CONNECTORS
+        self.has_name |= WORD.match(token.text) is not None and not is_filler
+
+
+def tokenize(text: str) -> list[Token]:
+    folded = fold_text(text)
+    return [
+        Token(
+            match.start(),
+            text[match.start() : match.end()],
+            match[0].strip(",.;:!*\"'"),
+            folded[match.start() : match.start() + LOOKAHEAD_LENGTH],
+        )
+        for match in TOKEN.finditer(folded)
+    ]
+
+
+def split_list_item(text: str, is_list_expected: bool) -> list[str]:
+    """Split a bulleted item from a method that follows it without a separator."""
+    tokens = tokenize(text)
+    item = Item()
+    for token in tokens:
+        if item.has_name and (item.has_amount or is_list_expected) and starts_method(token, item):
+            return [text[: token.start].strip(), text[token.start :]]
+        item.add(token)
+    return [text]
+
+
+def split_inline_list(text: str, is_list_expected: bool) -> list[str]:
+    tokens = tokenize(text)
+    if not is_inline_list(tokens, is_list_expected):
+        return [text]
+    amount_predecessors = [tokens[i - 1] for i in range(1, len(tokens)) if tokens[i].is_amount]
+    has_comma_separators = not amount_predecessors or any(
+        token.text.endswith(",") for token in amount_predecessors
+    )
+    starts = [0]
+    item = Item()
+    for previous, token in zip([tokens[0], *tokens], tokens, strict=False):
+        is_in_list = is_list_expected or item.has_amount or len(starts) > 1
+        is_joined = previous.word in CONNECTORS and previous.text[-1] not in ",:"
+        if item.has_name and is_in_list and not is_joined and starts_method(token, item):
+            starts.append(token.start)
+            break
+        if item.has_name and (
+            starts_amount(previous, token, item)
+            or (is_in_list and not is_joined and starts_name(previous, token, item))
+            or (is_in_list and has_comma_separators and follows_separator(previous, token))
+        ):
+            starts.append(token.start)
+            item = Item()
+        item.add(token)
+    pieces = (text[start:end] for start, end in zip(starts, [*starts[1:], None], strict=True))
+    return [TRAILING_SEPARATOR.sub("", piece.strip()) for piece in pieces]
+
+
+def is_inline_list(tokens: list[Token], is_list_expected: bool) -> bool:
+    if not tokens:
+        return False
+    amount_indexes = [index for index, token in enumerate(tokens) if token.is_amount]
+    if starts_instruction(tokens[0].following):
+        # The amounts of a step follow a verb, a comma or a connector.
+        predecessors = [tokens[index - 1] for index in amount_indexes if index > 0]
+        unjoined_count = sum(is_food(token.text) for token in predecessors)
+        return unjoined_count >= MIN_ITEMS_IN_INSTRUCTION
+    if is_list_expected:
+        return bool(amount_indexes) or TERMS["chatter"].isdisjoint(t.word for t in tokens[:6])
+    has_measure = any(MEASURE.match(tokens[index].following) for index in amount_indexes)
+    return len(amount_indexes) >= 2 and has_measure
+
+
+def starts_method(token: Token, item: Item) -> bool:
+    words = token.following.split(maxsplit=3)
+    if len(words) < 3 or token.word in TERMS["preparations"] | TERMS["food_heads"]:
+        return False
+    if token.is_capitalized:
+        # German steps end with their verb, so they can start at any capitalized noun.
+        has_own_start = starts_instruction(" ".join(words[:3])) or token.word in CONNECTORS
+        is_opener = STEP_OPENER.match(token.following) is not None
+        is_verb = has_own_start and not AMOUNT_START.match(words[1])
+        return (is_opener or is_verb) and starts_instruction(token.following)
+    return item.has_food and token.word in TERMS["verbs"] and words[1] in TERMS["verb_objects"]
+
+
+def starts_amount(previous: Token, token: Token, item: Item) -> bool:
+    if previous.word in CONJUNCTIONS:
+        return item.has_amount and item.has_food and MEASURE.match(token.following) is not None
+    if previous.word in CONNECTORS and previous.text[-1] not in ",:":
+        return not item.has_amount and token.is_amount and previous.word in ("-", "–")
+    return token.is_amount or (item.has_food and AMOUNT_PHRASE.match(token.following) is not None)
+
+
+def starts_name(previous: Token, token: Token, item: Item) -> bool:
+    """Return whether an item without an amount starts at `token`."""
+    if token.word in TERMS["preparations"] - {"optional"} or previous.text.endswith(","):
+        return False
+    starts_seasoning = re.match(r"s&p|salt(?:,| and| &| \+|/| to| pepper)", token.following)
+    if item.has_food and item.has_amount and starts_seasoning:
+        return True
+    if not token.is_capitalized:
+        return False
+    if not previous.is_capitalized:
+        return item.has_food or not item.has_amount
+    if token.word in TERMS["food_heads"] or not item.has_food:
+        return False
+    return not item.has_amount or token.word in TERMS["staples"] - {"salt", "pepper", "water"}
+
+
+def follows_separator(previous: Token, token: Token) -> bool:
+    is_remark = token.word in TERMS["preparations"] or token.word in CONNECTORS - CONJUNCTIONS
+    return previous.text.endswith((",", ";")) and not is_remark

@@ -1,0 +1,58 @@
+"""Recognizes the language of a method. Arguments are folded text."""
+
+import re
+
+from dogear.imports.text.patterns import DURATION_OR_TEMPERATURE, SENTENCE_END
+from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, is_food
+
+STEP_OPENER = re.compile(build_pattern("step_openers"))
+STEP_CUE = re.compile(build_pattern("step_cues"))
+INGREDIENT_PHRASE = re.compile(build_pattern("ingredient_phrases"))
+# "For the sauce, whisk…" and "Sauce: whisk…".
+LEADING_CLAUSE = re.compile(r"[^\d,:.!?]{2,40}[,:] ")
+# "Let's", "scoop of", "cook time", "garnish: parsley".
+NOUN_CONTINUATION = re.compile(r"'| ?:| (?:of|de|time)\b")
+ALL_VERBS = TERMS["verbs"] | TERMS["final_verbs"]
+MAX_SENTENCE_LENGTH = 400
+
+
+def starts_instruction(folded: str) -> bool:
+    sentence = SENTENCE_END.split(folded[:MAX_SENTENCE_LENGTH], maxsplit=1)[0]
+    words = WORD.findall(sentence)
+    if not words or sentence.endswith("?"):
+        return False
+    if starts_with_verb(sentence):
+        return True
+    if words[-1] in TERMS["final_verbs"] and not INGREDIENT_PHRASE.search(sentence):
+        return True
+    if STEP_OPENER.match(sentence) and not ALL_VERBS.isdisjoint(words):
+        return True
+    clause = LEADING_CLAUSE.match(sentence)
+    return clause is not None and len(words) > 5 and starts_with_verb(sentence[clause.end() :])
+
+
+def starts_with_verb(sentence: str) -> bool:
+    first_word = WORD.match(sentence)
+    if first_word is None or NOUN_CONTINUATION.match(sentence, first_word.end()):
+        return False
+    if first_word[0] in TERMS["verbs"]:
+        return True
+    if first_word[0] not in TERMS["ambiguous_verbs"]:
+        return False
+    # "Brown the beef" is a step; "Brown sugar" and "Oil for the pan" are not.
+    next_word = WORD.search(sentence, first_word.end())
+    if next_word is None or DURATION_OR_TEMPERATURE.search(sentence):
+        return next_word is not None
+    if is_food(first_word[0]):
+        return next_word[0] in ("the", "a", "your")
+    return next_word[0] in TERMS["verb_objects"] or STEP_CUE.search(sentence) is not None
+
+
+def count_cooking_terms(folded: str) -> int:
+    """Count the distinct verbs and cues, and 1 more for a duration or a temperature."""
+    terms = ALL_VERBS.intersection(WORD.findall(folded)) | set(STEP_CUE.findall(folded))
+    return len(terms) + bool(DURATION_OR_TEMPERATURE.search(folded))
+
+
+def is_cooking_prose(folded: str) -> bool:
+    return count_cooking_terms(folded) >= 2

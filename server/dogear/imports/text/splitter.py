@@ -1,0 +1,104 @@
+"""Splits free text into a recipe by running the stages of this package in order."""
+
+import re
+from dataclasses import replace
+
+from dogear.imports.extracted_recipe import Entry, ExtractedRecipe
+from dogear.imports.text.classify import QUALIFIED_HEADING, classify_lines, is_promotion
+from dogear.imports.text.details import find_minutes, find_yield_text
+from dogear.imports.text.ingredient_lines import select_ingredient_indexes
+from dogear.imports.text.lines import HEADING_KINDS, Kind, Line
+from dogear.imports.text.normalize import find_hashtags, normalize_text
+from dogear.imports.text.patterns import EMOJI, MEASURE, SENTENCE_END
+from dogear.imports.text.refine import refine_lines
+from dogear.imports.text.segment import segment_lines
+from dogear.imports.text.step_lines import select_step_indexes
+from dogear.imports.text.title import find_title
+from dogear.imports.text.vocabulary import build_pattern, fold_text
+
+HEADING_SECTION = re.compile(rf" ({build_pattern('section_prefixes')} \D+)$")
+
+
+def split_text(text: str) -> ExtractedRecipe:
+    """Return the recipe in `text`. Without one, the result has a title and no entries."""
+    recipe = build_recipe(classify_lines(segment_lines(normalize_text(text))))
+    return replace(recipe, tags=" ".join(find_hashtags(text)))
+
+
+def build_recipe(classified_lines: list[Line]) -> ExtractedRecipe:
+    lines = refine_lines(classified_lines)
+    ingredient_indexes = select_ingredient_indexes(lines)
+    step_indexes = select_step_indexes(lines, ingredient_indexes)
+    if not is_recipe(lines, ingredient_indexes, step_indexes):
+        return ExtractedRecipe(title=find_title(lines))
+
+    entry_indexes = {*ingredient_indexes, *step_indexes}
+    title = find_title(lines[: min(entry_indexes)])
+    sections = assign_sections(lines, set(ingredient_indexes), set(step_indexes), title)
+    other_lines = [line for index, line in enumerate(lines) if index not in entry_indexes]
+    other_texts = [line.text for line in other_lines]
+    return ExtractedRecipe(
+        title=title,
+        yield_text=find_yield_text(other_texts + [lines[index].text for index in step_indexes]),
+        prep_min=find_minutes(other_texts, "prep"),
+        cook_min=find_minutes(other_texts, "cook"),
+        total_min=find_minutes(other_texts, "total"),
+        ingredients=[Entry(clean_item(lines[i].text), sections[i]) for i in ingredient_indexes],
+        steps=[Entry(clean_step(lines[i].text), sections[i]) for i in step_indexes],
+    )
+
+
+def is_recipe(lines: list[Line], ingredient_indexes: list[int], step_indexes: list[int]) -> bool:
+    """A recipe has a list of ingredients, a method with amounts, or a method under a heading."""
+    kinds = {line.kind for line in lines}
+    items = [lines[index] for index in ingredient_indexes]
+    steps = [lines[index] for index in step_indexes]
+    if len(items) >= 2:
+        has_food = any(item.has_food or item.is_measured for item in items)
+        return has_food or Kind.INGREDIENT_HEADING in kinds
+    food_steps = [step for step in steps if step.has_food]
+    has_measure = any(MEASURE.search(step.folded) for step in food_steps)
+    is_announced = bool(items) or Kind.STEP_HEADING in kinds or len(food_steps) >= 3
+    return bool(food_steps) and (has_measure or is_announced)
+
+
+def assign_sections(
+    lines: list[Line], ingredient_indexes: set[int], step_indexes: set[int], title: str | None
+) -> list[str | None]:
+    """Return each line's section. One ends at a heading, and where steps follow ingredients."""
+    sections: list[str | None] = []
+    section = None
+    for index, line in enumerate(lines):
+        if index in step_indexes and index - 1 in ingredient_indexes:
+            section = None
+        elif line.kind in HEADING_KINDS:
+            section = get_heading_section(line)
+        elif line.kind is Kind.LABEL and index not in step_indexes:
+            label = clean_item(line.text)
+            section = None if title and fold_text(title) in fold_text(label) else label
+        elif index not in ingredient_indexes and index not in step_indexes and line.follows_gap:
+            section = None
+        sections.append(section)
+    return sections
+
+
+def get_heading_section(line: Line) -> str | None:
+    """`Sauce ingredients` and `Ingredients for the sauce` also name a section."""
+    heading = clean_item(line.text)
+    match = QUALIFIED_HEADING.fullmatch(fold_text(heading)) or HEADING_SECTION.search(
+        fold_text(heading)
+    )
+    if match is None or line.kind is not Kind.INGREDIENT_HEADING:
+        return None
+    section = heading[match.start(1) : match.end(1)].strip()
+    return section[0].upper() + section[1:]
+
+
+def clean_item(text: str) -> str:
+    return " ".join(EMOJI.sub(" ", text).split()).strip(" ,;:*-–")
+
+
+def clean_step(text: str) -> str:
+    first_sentence, *others = SENTENCE_END.split(text)
+    kept = [sentence for sentence in others if not is_promotion(fold_text(sentence))]
+    return " ".join([first_sentence, *kept])

@@ -1,0 +1,109 @@
+"""Stage 6: selects the steps among the lines that are not ingredients."""
+
+from dataclasses import dataclass, field
+
+from dogear.imports.text.instructions import count_cooking_terms
+from dogear.imports.text.lines import (
+    COOKING_KINDS,
+    EMOJI_MARKER,
+    HEADING_KINDS,
+    NUMBER_MARKER,
+    Kind,
+    Line,
+)
+from dogear.imports.text.patterns import DURATION_OR_TEMPERATURE, MEASURE
+
+MIN_PROSE_WORDS = 4
+
+
+@dataclass
+class Passage:
+    """The lines between two headings or lists of ingredients."""
+
+    heading_kind: Kind | None
+    follows_ingredients: bool
+    indexes: list[int] = field(default_factory=list)
+
+
+def select_step_indexes(lines: list[Line], ingredient_indexes: list[int]) -> list[int]:
+    selected: list[int] = []
+    for passage in split_passages(lines, set(ingredient_indexes)):
+        indexes = passage.indexes
+        if passage.heading_kind is Kind.NOTE_HEADING:
+            # Before the method, notes end at the first gap; after it, they run to the end.
+            gaps = (n for n, index in enumerate(indexes) if n > 0 and lines[index].follows_gap)
+            indexes = [] if selected else indexes[next(gaps, len(indexes)) :]
+        selected += select_passage_steps(lines, indexes, passage)
+    return selected
+
+
+def split_passages(lines: list[Line], ingredient_indexes: set[int]) -> list[Passage]:
+    passages = [Passage(None, follows_ingredients=False)]
+    for index, line in enumerate(lines):
+        if index in ingredient_indexes:
+            if passages[-1].indexes or passages[-1].heading_kind or len(passages) == 1:
+                passages.append(Passage(None, follows_ingredients=True))
+            passages[-1].follows_ingredients = True
+        elif line.kind in HEADING_KINDS:
+            passages.append(Passage(line.kind, passages[-1].follows_ingredients))
+        elif is_candidate(line):
+            passages[-1].indexes.append(index)
+    return passages
+
+
+def is_candidate(line: Line) -> bool:
+    if line.kind is Kind.LABEL:
+        return line.marker == NUMBER_MARKER
+    if line.kind is Kind.NOISE:
+        return line.marker == NUMBER_MARKER and len(line.words) < MIN_PROSE_WORDS
+    return line.kind is not Kind.DETAIL
+
+
+def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage) -> list[int]:
+    """Return the span from the first clear step to the last, and what continues the last."""
+    has_heading = passage.heading_kind is Kind.STEP_HEADING
+    if has_heading and not any(lines[index].kind in COOKING_KINDS for index in indexes):
+        # The vocabulary lacks this language, so the heading is the only evidence.
+        marked = [index for index in indexes if lines[index].marker]
+        return marked or [i for i in indexes if len(lines[i].words) >= MIN_PROSE_WORDS]
+
+    is_expected = has_heading or passage.follows_ingredients
+    positions: list[int] = []
+    for position, index in enumerate(indexes):
+        last_step = lines[indexes[positions[-1]]] if positions else None
+        is_adjacent = bool(positions) and indexes[positions[-1]] == index - 1
+        if last_step is not None:
+            is_step = continues_method(last_step, lines[index], is_adjacent)
+        elif is_expected:
+            is_step = has_heading or starts_expected_method(lines[index])
+        else:
+            is_step = starts_unannounced_method(lines[index])
+        if is_step:
+            positions.append(position)
+    return indexes[positions[0] : positions[-1] + 1] if positions else []
+
+
+def starts_expected_method(line: Line) -> bool:
+    is_timed = DURATION_OR_TEMPERATURE.search(line.folded) is not None
+    return line.kind in COOKING_KINDS or line.marker == NUMBER_MARKER or is_timed
+
+
+def starts_unannounced_method(line: Line) -> bool:
+    """Without a heading or ingredients before it, a step must be unmistakable."""
+    if line.kind is not Kind.INSTRUCTION:
+        return False
+    is_listed = line.marker not in ("", EMOJI_MARKER)
+    has_measure = MEASURE.search(line.folded) is not None
+    return is_listed or has_measure or (line.has_food and count_cooking_terms(line.folded) >= 2)
+
+
+def continues_method(last_step: Line, line: Line, is_adjacent: bool) -> bool:
+    if line.marker == NUMBER_MARKER or line.kind is Kind.INSTRUCTION:
+        return True
+    is_listed = last_step.marker not in ("", EMOJI_MARKER)
+    if is_listed and line.marker == last_step.marker:
+        return is_adjacent
+    is_same_block = is_adjacent and not line.follows_gap
+    if is_listed:
+        return is_same_block and line.kind is Kind.COOKING_PROSE
+    return line.kind is Kind.COOKING_PROSE or (is_same_block and line.kind is not Kind.PHRASE)
