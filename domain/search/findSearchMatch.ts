@@ -4,10 +4,19 @@ import type { SearchMatch } from './types';
 interface SearchableText {
   /** Normalized. */
   titleText?: string;
-  /** Normalized. */
-  noteText?: string;
   /** As written, one name a line. */
   ingredientNames?: string | null;
+  /** As written, one name a line. */
+  cookbookNames?: string | null;
+}
+
+/** Returns the line of `lines` that contains the most of `terms`, if any contains one. */
+function findBestLine(lines: string, terms: string[]): string | undefined {
+  const matchCounts = normalizeSearchText(lines)
+    .split('\n')
+    .map(line => terms.filter(term => line.includes(term)).length);
+  const bestMatchCount = Math.max(...matchCounts);
+  return bestMatchCount > 0 ? lines.split('\n')[matchCounts.indexOf(bestMatchCount)] : undefined;
 }
 
 /** Explains why a recipe that matched all of `terms` did so, unless its title shows that. */
@@ -16,15 +25,10 @@ export function findSearchMatch(terms: string[], text: SearchableText): SearchMa
   if (otherTerms.length === 0) {
     return null;
   }
-
-  const ingredientNames = text.ingredientNames ?? '';
-  const matchCounts = normalizeSearchText(ingredientNames)
-    .split('\n')
-    .map(name => otherTerms.filter(term => name.includes(term)).length);
-  const bestMatchCount = Math.max(...matchCounts);
-  const ingredientName = ingredientNames.split('\n')[matchCounts.indexOf(bestMatchCount)];
-  if (bestMatchCount > 0 && ingredientName) {
-    return { field: 'ingredient', ingredientName };
+  const ingredientName = findBestLine(text.ingredientNames ?? '', otherTerms);
+  if (ingredientName) {
+    return { field: 'ingredient', name: ingredientName };
   }
-  return { field: otherTerms.some(term => text.noteText?.includes(term)) ? 'notes' : 'cookbook' };
+  const cookbookName = findBestLine(text.cookbookNames ?? '', otherTerms);
+  return cookbookName ? { field: 'cookbook', name: cookbookName } : { field: 'notes' };
 }

@@ -3,8 +3,8 @@ import pluralize from 'pluralize';
 import { normalizeSearchText } from './normalizeSearchText';
 
 const MIN_SEARCH_LENGTH = 2;
-/** Bounds the number of SQL variables when a paragraph is pasted into the search field. */
-const MAX_TERM_COUNT = 20;
+/** Keeps a pasted paragraph within SQLite's limits on variables and pattern length. */
+const MAX_SEARCH_LENGTH = 200;
 /** Shorter stems match unrelated words: "peas" would find "peach". */
 const MIN_STEM_LENGTH = 4;
 const TERM_SEPARATOR = /[\s\0,.;:!?&+()"“”\-\u2010-\u2015]+/;
@@ -27,9 +27,9 @@ export function parseSearchTerms(text: string): string[] {
   if ([...text.normalize('NFC').trim()].length < MIN_SEARCH_LENGTH) {
     return [];
   }
-  const normalizedText = normalizeSearchText(text);
+  const normalizedText = normalizeSearchText([...text].slice(0, MAX_SEARCH_LENGTH).join(''));
   const words = normalizedText.split(TERM_SEPARATOR).filter(word => word !== '');
   // Text that is all punctuation is searched for as it is.
   const terms = words.length > 0 ? words : [normalizedText.trim()];
-  return [...new Set(terms)].slice(0, MAX_TERM_COUNT).map(getStem);
+  return [...new Set(terms)].map(getStem);
 }

@@ -20,8 +20,7 @@ export const DEFAULT_SEARCH_CRITERIA: SearchCriteria = {
 };
 
 /** Where the search terms that the title lacks were found. */
-export type SearchMatch =
-  { field: 'ingredient'; ingredientName: string } | { field: 'notes' } | { field: 'cookbook' };
+export type SearchMatch = { field: 'ingredient' | 'cookbook'; name: string } | { field: 'notes' };
 
 export interface RecipeSearchResult extends RecipeSummary {
   /** Null when the title holds every term. */

@@ -1,7 +1,7 @@
 import type { SyncedTableName } from '../../domain/records';
 import { deleteRowsWhereIn, insertOrReplaceRows, selectRowsByKey } from './batchedQueries';
 import type { QueryExecutor, SyncedRow, TableName } from './schema';
-import { reindexCookbooks, reindexRecipes } from './searchIndex';
+import { reindexRecipes, selectRecipeIdsInCookbooks } from './searchIndex';
 
 /**
  * Writes rows exactly as given inside one transaction, and records what changed so that the
@@ -35,8 +35,9 @@ export class RowWriter {
   }
 
   async updateSearchIndex(): Promise<void> {
-    await reindexRecipes(this.transaction, [...this.changedRecipeIds]);
-    await reindexCookbooks(this.transaction, [...this.changedCookbookIds]);
+    const cookbookIds = [...this.changedCookbookIds];
+    const recipeIds = await selectRecipeIdsInCookbooks(this.transaction, cookbookIds);
+    await reindexRecipes(this.transaction, [...new Set([...this.changedRecipeIds, ...recipeIds])]);
   }
 
   private trackRows(table: SyncedTableName, rows: readonly { id: string }[]): void {
@@ -45,8 +46,8 @@ export class RowWriter {
     }
     if (table === 'recipes') {
       rows.forEach(row => this.changedRecipeIds.add(row.id));
-    } else if (table === 'ingredients') {
-      (rows as SyncedRow<'ingredients'>[]).forEach(row => this.changedRecipeIds.add(row.recipeId));
+    } else if (table === 'ingredients' || table === 'cookbookEntries') {
+      (rows as SyncedRow<typeof table>[]).forEach(row => this.changedRecipeIds.add(row.recipeId));
     } else if (table === 'cookbooks') {
       rows.forEach(row => this.changedCookbookIds.add(row.id));
     }

@@ -1,4 +1,4 @@
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 
 import { createDialect } from './createDialect';
 import { migrateDatabase } from './migrateDatabase';
@@ -7,6 +7,9 @@ import { RecordWriter } from './RecordWriter';
 import { RowWriter } from './RowWriter';
 import type { QueryExecutor, Schema, TableName } from './schema';
 import type { SqlDriver } from './sqlDriver';
+
+/** An upper bound, filled as pages are read. Search scans a table that outgrows the 2 MB default. */
+const PAGE_CACHE_KIB = 32_000;
 
 export interface DatabaseChange {
   tables: ReadonlySet<TableName>;
@@ -90,6 +93,7 @@ export async function openDatabase(
   const connection = await sqlDriver.open(getDatabaseName(userId));
   const kysely = new Kysely<Schema>({ dialect: createDialect(connection) });
   try {
+    await sql`pragma cache_size = ${sql.lit(-PAGE_CACHE_KIB)}`.execute(kysely);
     await migrateDatabase(kysely, MIGRATIONS);
   } catch (error) {
     await kysely.destroy();

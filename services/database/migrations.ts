@@ -139,17 +139,11 @@ const INITIAL_SCHEMA = [
     mealTypes text not null,
     sortKey text not null,
     titleText text not null,
-    ingredientText text not null,
-    noteText text not null
+    searchText text not null
   )`,
   'create index recipeSearchByCreatedAt on recipeSearch (createdAt, recipeId)',
   'create index recipeSearchBySortKey on recipeSearch (sortKey, recipeId)',
   'create index recipeSearchByTriedAt on recipeSearch (triedAt, createdAt, recipeId)',
-
-  `create table cookbookSearch (
-    cookbookId text not null primary key,
-    nameText text not null
-  )`,
 ];
 
 export const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA];

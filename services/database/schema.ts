@@ -50,21 +50,14 @@ interface RecipeSearchRow {
   mealTypes: string;
   sortKey: string;
   titleText: string;
-  ingredientText: string;
-  noteText: string;
-}
-
-/** One row for each cookbook that is not deleted. */
-interface CookbookSearchRow {
-  cookbookId: string;
-  nameText: string;
+  /** The normalized title, ingredient names, cookbook names and notes. */
+  searchText: string;
 }
 
 export type Schema = { [Table in SyncedTableName]: SyncedRow<Table> } & {
   nutritionCaches: NutritionCacheRow;
   imageUploads: ImageUploadRow;
   recipeSearch: RecipeSearchRow;
-  cookbookSearch: CookbookSearchRow;
 };
 
 export type TableName = keyof Schema;

@@ -1,18 +1,20 @@
 import { sql } from 'kysely';
 
 import { getSortKey, normalizeSearchText } from '../../domain/search/normalizeSearchText';
-import {
-  deleteRowsWhereIn,
-  insertOrReplaceRows,
-  selectRowsByKey,
-  splitIntoBatches,
-} from './batchedQueries';
+import { deleteRowsWhereIn, insertOrReplaceRows, splitIntoBatches } from './batchedQueries';
 import type { QueryExecutor } from './schema';
 
 /** A subquery for the ingredient names of `recipes.id`, one a line. */
 export const INGREDIENT_NAMES = sql<string | null>`(
   select group_concat(coalesce(name, rawText), char(10)) from ingredients
   where ingredients.recipeId = recipes.id and ingredients.deletedAt is null
+)`;
+
+/** A subquery for the names of the cookbooks that hold `recipes.id`, one a line. */
+export const COOKBOOK_NAMES = sql<string | null>`(
+  select group_concat(name, char(10)) from cookbookEntries
+  inner join cookbooks on cookbooks.id = cookbookId and cookbooks.deletedAt is null
+  where cookbookEntries.recipeId = recipes.id and cookbookEntries.deletedAt is null
 )`;
 
 /** Rebuilds the recipeSearch rows of `recipeIds`. A missing or deleted recipe gets no row. */
@@ -25,7 +27,7 @@ export async function reindexRecipes(
     const recipes = await executor
       .selectFrom('recipes')
       .select(['id', 'title', 'notes', 'mealTypes', 'tried', 'triedAt', 'createdAt'])
-      .select(INGREDIENT_NAMES.as('ingredientNames'))
+      .select([INGREDIENT_NAMES.as('ingredientNames'), COOKBOOK_NAMES.as('cookbookNames')])
       .where('id', 'in', batch)
       .where('deletedAt', 'is', null)
       .execute();
@@ -37,22 +39,28 @@ export async function reindexRecipes(
       mealTypes: recipe.mealTypes,
       sortKey: getSortKey(recipe.title),
       titleText: normalizeSearchText(recipe.title),
-      ingredientText: normalizeSearchText(recipe.ingredientNames ?? ''),
-      noteText: normalizeSearchText(recipe.notes ?? ''),
+      searchText: normalizeSearchText(
+        [recipe.title, recipe.ingredientNames, recipe.cookbookNames, recipe.notes].join('\n'),
+      ),
     }));
     await insertOrReplaceRows(executor, 'recipeSearch', rows);
   }
 }
 
-/** Rebuilds the cookbookSearch rows of `cookbookIds`. A missing or deleted one gets no row. */
-export async function reindexCookbooks(
+/** Returns the ids of the recipes whose search text holds the name of one of `cookbookIds`. */
+export async function selectRecipeIdsInCookbooks(
   executor: QueryExecutor,
   cookbookIds: readonly string[],
-): Promise<void> {
-  await deleteRowsWhereIn(executor, 'cookbookSearch', 'cookbookId', cookbookIds);
-  const cookbooks = await selectRowsByKey(executor, 'cookbooks', cookbookIds);
-  const rows = cookbooks
-    .filter(cookbook => cookbook.deletedAt === null)
-    .map(cookbook => ({ cookbookId: cookbook.id, nameText: normalizeSearchText(cookbook.name) }));
-  await insertOrReplaceRows(executor, 'cookbookSearch', rows);
+): Promise<string[]> {
+  let recipeIds: string[] = [];
+  for (const batch of splitIntoBatches(cookbookIds)) {
+    const entries = await executor
+      .selectFrom('cookbookEntries')
+      .select('recipeId')
+      .where('cookbookId', 'in', batch)
+      .where('deletedAt', 'is', null)
+      .execute();
+    recipeIds = recipeIds.concat(entries.map(entry => entry.recipeId));
+  }
+  return recipeIds;
 }

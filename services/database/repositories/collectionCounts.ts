@@ -13,7 +13,7 @@ export function getCollectionCounts(database: Database): Promise<CollectionCount
       const count = fn.countAll<number>().as('count');
       return [
         selectFrom('recipeSearch').select(count).as('recipeCount'),
-        selectFrom('cookbookSearch').select(count).as('cookbookCount'),
+        selectFrom('cookbooks').select(count).where('deletedAt', 'is', null).as('cookbookCount'),
         selectFrom('recipes')
           .select(count)
           .where('deletedAt', '>', getRetentionCutoff(database))

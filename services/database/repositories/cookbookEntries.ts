@@ -27,11 +27,12 @@ export async function selectCookbookIds(
 ): Promise<string[]> {
   const rows = await executor
     .selectFrom('cookbookEntries')
-    .innerJoin('cookbookSearch', 'cookbookSearch.cookbookId', 'cookbookEntries.cookbookId')
-    .select('cookbookEntries.cookbookId')
+    .innerJoin('cookbooks', 'cookbooks.id', 'cookbookId')
+    .select('cookbookId')
     .where('recipeId', '=', recipeId)
-    .where('deletedAt', 'is', null)
-    .orderBy('nameText')
+    .where('cookbookEntries.deletedAt', 'is', null)
+    .where('cookbooks.deletedAt', 'is', null)
+    .orderBy('cookbooks.createdAt')
     .execute();
   return rows.map(row => row.cookbookId);
 }

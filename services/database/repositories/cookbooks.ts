@@ -7,6 +7,7 @@ import {
   type CookbookDraft,
 } from '../../../domain/cookbooks/cookbookDraft';
 import type { CookbookDetails, CookbookSummary } from '../../../domain/cookbooks/types';
+import { getSortKey } from '../../../domain/search/normalizeSearchText';
 import { selectRowsByKey } from '../batchedQueries';
 import type { Database } from '../database';
 import type { RecordWriter } from '../RecordWriter';
@@ -23,8 +24,7 @@ export function listCookbooks(database: Database): Promise<CookbookSummary[]> {
   return database.read(async executor => {
     const rows = await executor
       .selectFrom('cookbooks')
-      .innerJoin('cookbookSearch', 'cookbookSearch.cookbookId', 'cookbooks.id')
-      .selectAll('cookbooks')
+      .selectAll()
       .select(({ selectFrom, fn }) => {
         const entries = selectFrom('cookbookEntries as entry')
           .innerJoin('recipeSearch', 'recipeSearch.recipeId', 'entry.recipeId')
@@ -42,7 +42,7 @@ export function listCookbooks(database: Database): Promise<CookbookSummary[]> {
           recipeId.offset(2).as('thirdId'),
         ];
       })
-      .orderBy('nameText')
+      .where('deletedAt', 'is', null)
       .execute();
 
     const getCoverIds = (row: (typeof rows)[number]) =>
@@ -50,6 +50,7 @@ export function listCookbooks(database: Database): Promise<CookbookSummary[]> {
     const recipes = await selectRowsByKey(executor, 'recipes', rows.flatMap(getCoverIds));
     const recipesById = new Map(recipes.map(recipe => [recipe.id, toRecipeSummary(recipe)]));
 
+    rows.sort((a, b) => getSortKey(a.name).localeCompare(getSortKey(b.name)));
     return rows.map(row => ({
       ...toRecord('cookbooks', row),
       recipeCount: row.recipeCount ?? 0,

@@ -49,13 +49,14 @@ describe('search text', () => {
     ['mac & cheese', 'Mac and Cheese'],
     ['  rye,\u00a0', 'No-Knead Rye'],
     ['100%', '100% Rye'],
+    ['[5*]', 'Rye [5*]'],
     ['a_b', 'Test a_b'],
   ])('%j finds only %j', async (text, title) => {
     await saveTitles([title, '1000 Layer Cake arb']);
     expect(await findTitles({ text })).toEqual([title]);
   });
 
-  it.each(['__', '%%', "''", '\\%', '--', "'; drop table recipes; --"])(
+  it.each(['__', '%%', '**', '??', '[a-z]', '[l]', "''", '\\%', '--', "'; drop table recipes; --"])(
     '%j is plain text, not a pattern',
     async text => {
       await saveTitles(['Lentil Soup']);
@@ -88,9 +89,9 @@ describe('search text', () => {
     await saveTestRecipe(database, { cookbookIds });
     expect((await search({ text: 'creme' })).recipes.map(recipe => recipe.match)).toEqual([
       null,
-      { field: 'cookbook' },
+      { field: 'cookbook', name: 'Crème Classics' },
       { field: 'notes' },
-      { field: 'ingredient', ingredientName: 'crème fraîche' },
+      { field: 'ingredient', name: 'crème fraîche' },
     ]);
   });
 });

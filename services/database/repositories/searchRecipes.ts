@@ -4,7 +4,7 @@ import { findSearchMatch } from '../../../domain/search/findSearchMatch';
 import { parseSearchTerms } from '../../../domain/search/parseSearchTerms';
 import type { RecipeSearchPage, RecipeSort, SearchCriteria } from '../../../domain/search/types';
 import type { Database } from '../database';
-import { INGREDIENT_NAMES } from '../searchIndex';
+import { COOKBOOK_NAMES, INGREDIENT_NAMES } from '../searchIndex';
 import { RECIPE_SUMMARY_COLUMNS, toRecipeSummary } from './recipeSummaries';
 
 export const SEARCH_PAGE_SIZE = 48;
@@ -16,16 +16,9 @@ const ORDER_BY_SORT: Record<RecipeSort, RawBuilder<unknown>> = {
   recentlyCooked: sql`triedAt desc, createdAt desc, recipeId desc`,
 };
 
-/** `instr`, unlike LIKE, has no wildcards. */
-function buildTermCondition(term: string): RawBuilder<SqlBool> {
-  return sql`(
-    instr(titleText, ${term}) or instr(ingredientText, ${term}) or instr(noteText, ${term})
-    or recipeId in (
-      select recipeId from cookbookEntries
-      where deletedAt is null
-        and cookbookId in (select cookbookId from cookbookSearch where instr(nameText, ${term}))
-    )
-  )`;
+/** GLOB scans faster than `instr`. Brackets make its wildcards literal. */
+function buildContains(column: 'titleText' | 'searchText', term: string): RawBuilder<SqlBool> {
+  return sql`(${sql.ref(column)} glob ${`*${term.replace(/[*?[]/g, '[$&]')}*`})`;
 }
 
 function buildConditions(criteria: SearchCriteria, terms: string[]): RawBuilder<SqlBool>[] {
@@ -37,12 +30,12 @@ function buildConditions(criteria: SearchCriteria, terms: string[]): RawBuilder<
     const alternatives = criteria.mealTypes.map(mealType => sql`instr(mealTypes, ${mealType})`);
     conditions.push(sql`(${sql.join(alternatives, sql` or `)})`);
   }
-  return [...conditions, ...terms.map(buildTermCondition)];
+  return [...conditions, ...terms.map(term => buildContains('searchText', term))];
 }
 
 /** Recipes with more of `terms` in their title come first. */
 function buildOrder(sort: RecipeSort, terms: string[]): RawBuilder<unknown> {
-  const titleMatches = terms.map(term => sql`(instr(titleText, ${term}) > 0)`);
+  const titleMatches = terms.map(term => buildContains('titleText', term));
   return terms.length > 0
     ? sql`${sql.join(titleMatches, sql` + `)} desc, ${ORDER_BY_SORT[sort]}`
     : ORDER_BY_SORT[sort];
@@ -81,7 +74,11 @@ export function searchRecipes(
       .innerJoin('recipeSearch', 'recipeSearch.recipeId', 'recipes.id')
       .select(RECIPE_SUMMARY_COLUMNS)
       .$if(terms.length > 0, query =>
-        query.select(['titleText', 'noteText', INGREDIENT_NAMES.as('ingredientNames')]),
+        query.select([
+          'titleText',
+          INGREDIENT_NAMES.as('ingredientNames'),
+          COOKBOOK_NAMES.as('cookbookNames'),
+        ]),
       )
       .where('recipes.id', 'in', recipeIds)
       .execute();
