@@ -10,6 +10,11 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/
 // These bundles are not shipped, so they need no real server.
 const APP_API_URL = process.env.APP_API_URL ?? 'https://api.dogear.invalid';
 
+/** Metro writes one section for each module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function runCommand(command: string, commandArguments: string[]): void {
   execFileSync(command, commandArguments, {
     stdio: 'inherit',
@@ -18,8 +23,9 @@ function runCommand(command: string, commandArguments: string[]): void {
 }
 
 function findDevelopmentSources(sourceMapPath: string): string[] {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  return sources
+  const { sections }: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source))
     .filter(source => DEVELOPMENT_DIRECTORIES.some(name => source.startsWith(name + path.sep)));
 }
