@@ -1,5 +1,10 @@
-"""The Celery application: `celery --app dogear.worker worker` and `... beat`."""
+"""The Celery application: `celery --app dogear.worker worker` and `... beat`.
 
+The PostgreSQL broker drops the message of a task whose worker is killed. No job depends on one
+message: each task is an idempotent sweep over state in our own tables, and beat repeats it.
+"""
+
+from datetime import timedelta
 from functools import cache
 
 from celery import Celery
@@ -7,22 +12,35 @@ from celery.schedules import crontab
 from sqlalchemy.orm import Session, sessionmaker
 
 from dogear.database import create_database_engine, create_session_factory
-from dogear.settings import WorkerSettings
+from dogear.settings import WorkerSettings, load_settings
 
-TASK_MODULES: list[str] = ["dogear.images.tasks", "dogear.sync.tasks"]
+TASK_MODULES = [
+    "dogear.account.tasks",
+    "dogear.images.tasks",
+    "dogear.maintenance",
+    "dogear.sync.tasks",
+]
 
 BEAT_SCHEDULE: dict[str, dict[str, object]] = {
+    "erase-deleted-accounts": {
+        "task": "dogear.account.tasks.erase_deleted_accounts",
+        "schedule": timedelta(seconds=30),
+    },
+    "delete-expired-rows": {
+        "task": "dogear.maintenance.delete_expired_rows",
+        "schedule": crontab(minute="*/10"),
+    },
+    "purge-records": {"task": "dogear.sync.tasks.purge_records", "schedule": crontab(minute="15")},
     "remove-images": {
         "task": "dogear.images.tasks.remove_images",
         "schedule": crontab(hour="3", minute="30"),
     },
-    "purge-records": {"task": "dogear.sync.tasks.purge_records", "schedule": crontab(minute="15")},
 }
 
 
 @cache
 def get_worker_settings() -> WorkerSettings:
-    return WorkerSettings()
+    return load_settings(WorkerSettings)
 
 
 @cache
@@ -31,5 +49,24 @@ def get_worker_session_factory() -> sessionmaker[Session]:
     return create_session_factory(create_database_engine(get_worker_settings()))
 
 
+def create_celery_config() -> dict[str, object]:
+    settings = get_worker_settings()
+    config: dict[str, object] = {
+        "beat_schedule": BEAT_SCHEDULE,
+        # Keeps no state file. Schedules of an hour or more are crontabs, which survive restarts.
+        "beat_scheduler": "celery.beat:Scheduler",
+        "broker_connection_max_retries": None,
+        "worker_enable_remote_control": False,
+        "worker_prefetch_multiplier": 1,
+    }
+    if settings.celery_broker_url:
+        return config | {"broker_url": settings.celery_broker_url.get_secret_value()}
+    return config | {
+        "broker_url": f"sqla+{settings.database_url}",
+        "broker_transport_options": {"pool_pre_ping": True},
+    }
+
+
 celery_app = Celery("dogear", include=TASK_MODULES)
-celery_app.conf.beat_schedule = BEAT_SCHEDULE
+# A callable is evaluated on first use, so importing a task reads no settings.
+celery_app.add_defaults(create_celery_config)

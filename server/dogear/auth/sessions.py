@@ -21,12 +21,16 @@ class AuthenticatedUser:
     session_id: UUID
 
 
+def get_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def create_session_token(session: Session, settings: Settings, user_id: UUID) -> str:
     user_session = UserSession(user_id=user_id)
     session.add(user_session)
     session.flush()
     claims = {"sub": str(user_id), "sid": str(user_session.id)}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, get_signing_key(settings), TOKEN_ALGORITHM)
 
 
 def revoke_session(session: Session, session_id: UUID) -> None:
@@ -38,7 +42,7 @@ def authenticate_token(
 ) -> AuthenticatedUser:
     """Return the user of `token`, or raise UnauthorizedError. Holds no connection afterwards."""
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, get_signing_key(settings), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError("The session token is invalid.") from error
     user = AuthenticatedUser(id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
