@@ -1,0 +1,66 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+const VARIANTS = {
+  hero: { size: 'text-hero', font: 'font-display-bold' },
+  screen: { size: 'text-screen', font: 'font-display-bold' },
+  cooking: { size: 'text-cooking', font: 'font-display-semibold' },
+  title: { size: 'text-title', font: 'font-display-bold' },
+  section: { size: 'text-section', font: 'font-display-bold' },
+  card: { size: 'text-card', font: 'font-display-bold' },
+  large: { size: 'text-large', font: 'font-regular' },
+  body: { size: 'text-body', font: 'font-regular' },
+  secondary: { size: 'text-secondary', font: 'font-regular' },
+  tag: { size: 'text-tag', font: 'font-semibold' },
+};
+
+const WEIGHT_CLASSES = {
+  regular: 'font-regular',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold',
+};
+
+const COLOR_CLASSES = {
+  textPrimary: 'text-textPrimary',
+  textSecondary: 'text-textSecondary',
+  background: 'text-background',
+  primary: 'text-primary',
+  primaryMuted: 'text-primaryMuted',
+  onPrimary: 'text-onPrimary',
+  success: 'text-success',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  info: 'text-info',
+};
+
+export type TextColor = keyof typeof COLOR_CLASSES;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  /** Replaces the variant's font with this weight of Plus Jakarta Sans. */
+  weight?: keyof typeof WEIGHT_CLASSES;
+  color?: TextColor;
+}
+
+export function AppText({
+  variant = 'body',
+  weight,
+  color = 'textPrimary',
+  className,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { size, font } = VARIANTS[variant];
+  return (
+    <Text
+      className={clsx(
+        size,
+        weight ? WEIGHT_CLASSES[weight] : font,
+        COLOR_CLASSES[color],
+        className,
+      )}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useHapticFeedback } from '../hooks/useHapticFeedback';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip a checkbox. Without it the chip is a button. */
+  isSelected?: boolean;
+  icon?: LucideIcon;
+}
+
+/** A 36 pt pill inside a 44 pt touch target: rows of chips need no vertical gap. */
+export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactElement {
+  const triggerHaptic = useHapticFeedback();
+  const color = isSelected ? 'background' : 'textPrimary';
+
+  function handlePress(): void {
+    triggerHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      className="max-w-full py-1 active:opacity-70"
+    >
+      <View
+        className={clsx(
+          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+          isSelected ? 'border-textPrimary bg-textPrimary' : 'border-border bg-surface',
+        )}
+      >
+        {icon && <Icon icon={icon} size={15} color={color} />}
+        <AppText
+          variant="secondary"
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          className="shrink"
+        >
+          {label}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AppText } from './AppText';
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
+  if (!message) {
+    return null;
+  }
+  return (
+    <AppText role="alert" variant="secondary" weight="medium" color="danger" className="mt-1.5">
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,46 @@
+import { Portal } from '@gorhom/portal';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { Keyboard, View } from 'react-native';
+import { OverlayContext } from '../contexts/OverlayContext';
+import { useRequiredContext } from '../contexts/useRequiredContext';
+import { useBackButton } from '../hooks/useBackButton';
+
+interface OverlayProps {
+  role: 'dialog' | 'alertdialog';
+  label: string;
+  /** False while the content animates out: it then takes no touches. */
+  isActive: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The modal layer of `Sheet` and `ConfirmDialog`. It is a portal and not React Native's `Modal`,
+ * because iOS cannot present a modal or a system picker while another modal is being dismissed.
+ */
+export function Overlay({ role, label, isActive, onClose, children }: OverlayProps): ReactElement {
+  const overlayId = useId();
+  const { topOverlayId, pushOverlay } = useRequiredContext(OverlayContext, 'OverlayContext');
+  const isOnTop = topOverlayId === overlayId;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return isActive ? pushOverlay(overlayId) : undefined;
+  }, [isActive, overlayId, pushOverlay]);
+  useBackButton(isOnTop, onClose);
+
+  return (
+    <Portal>
+      <View
+        role={role}
+        aria-label={label}
+        aria-modal={isOnTop}
+        aria-hidden={!isOnTop}
+        onAccessibilityEscape={onClose}
+        className={`absolute inset-0 ${isActive ? 'pointer-events-auto' : 'pointer-events-none'}`}
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}

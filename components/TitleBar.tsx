@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { BAR_MAX_FONT_SCALE } from '../theme/layout';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface TitleBarProps {
+  title?: string;
+  /** Replaces the Back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The top bar of a pushed screen. */
+export function TitleBar({ title, leading, trailing }: TitleBarProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-3 px-gutter pb-2.5 pt-1.5">
+      <View className="min-w-touch">
+        {leading ?? <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
+      </View>
+      <View className="flex-1">
+        {title ? (
+          <AppText
+            role="heading"
+            variant="large"
+            weight="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            className="text-center"
+          >
+            {title}
+          </AppText>
+        ) : null}
+      </View>
+      <View className="min-w-touch flex-row justify-end gap-2">{trailing}</View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Calls `onPress` in place of Android's back navigation while `isEnabled`. */
+export function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

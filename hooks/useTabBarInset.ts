@@ -1,0 +1,10 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export const TAB_BAR_HEIGHT = 60;
+export const TAB_BAR_MARGIN = 14;
+
+/** Returns the bottom padding that keeps content clear of the floating tab bar. */
+export function useTabBarInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return Math.max(bottom, TAB_BAR_MARGIN) + TAB_BAR_HEIGHT + TAB_BAR_MARGIN;
+}
