@@ -1,18 +1,9 @@
-import { createContext, useContext } from 'react';
-
-import type { Database } from '../services/database/database';
-
-export interface Account {
-  user: { id: string; email: string };
-  database: Database;
-}
+import { createContext } from 'react';
+import type { Account } from '../services/account/openAccount';
+import { useRequiredContext } from './useRequiredContext';
 
 export const AccountContext = createContext<Account | null>(null);
 
 export function useAccount(): Account {
-  const account = useContext(AccountContext);
-  if (account === null) {
-    throw new Error('useAccount must be called inside an AccountContext provider.');
-  }
-  return account;
+  return useRequiredContext(AccountContext, 'AccountContext');
 }

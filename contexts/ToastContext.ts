@@ -1,0 +1,16 @@
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ToastContent {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+type ShowToast = (content: ToastContent) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+/** Returns the function that shows a toast in place of the current one. */
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}

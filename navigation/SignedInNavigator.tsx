@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useAccount } from '../contexts/AccountContext';
+import { useDatabaseInvalidation } from '../hooks/useDatabase';
+import { AddRecipeProvider } from '../screens/add/AddRecipeProvider';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactElement {
+  useDatabaseInvalidation(useAccount().database);
+
+  return (
+    <AddRecipeProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </AddRecipeProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+
+interface TabBarItemProps {
+  label: string;
+  icon: LucideIcon;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabBarItem({ label, icon, isSelected, onPress }: TabBarItemProps): ReactElement {
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      className={clsx(
+        'flex-1 items-center justify-center gap-px rounded-full active:opacity-60',
+        isSelected ? 'bg-primaryMuted' : 'bg-transparent',
+      )}
+    >
+      <Icon icon={icon} size={21} color={color} />
+      <AppText variant="tag" color={color} numberOfLines={1} allowFontScaling={false}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

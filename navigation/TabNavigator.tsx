@@ -1,0 +1,19 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { TabBar } from './TabBar';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen name="Library" component={LibraryScreen} />
+    </Tab.Navigator>
+  );
+}

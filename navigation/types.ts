@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RecipeDraft } from '../domain/recipes/recipeDraft';
+
+export type TabParams = {
+  Library: undefined;
+};
+
+/** An existing recipe, or a new one that starts from `draft`. */
+export type EditorParams =
+  | { mode: 'edit'; recipeId: string }
+  | { mode: 'create'; draft?: RecipeDraft }
+  | { mode: 'review'; draft: RecipeDraft; isServingsGuessed: boolean; pendingImportId?: string };
+
+export type StackParams = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Recipe: { recipeId: string };
+  Editor: EditorParams;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

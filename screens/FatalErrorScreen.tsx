@@ -1,0 +1,23 @@
+import { type ReactElement, useEffect } from 'react';
+import { ErrorState } from '../components/ErrorState';
+import { Screen } from '../components/Screen';
+import { useDeviceServices } from '../contexts/DeviceServicesContext';
+
+interface FatalErrorScreenProps {
+  resetErrorBoundary: () => void;
+}
+
+/** Shown if rendering throws or the stored session cannot be opened. */
+export function FatalErrorScreen({ resetErrorBoundary }: FatalErrorScreenProps): ReactElement {
+  const { splashScreen } = useDeviceServices();
+
+  useEffect(() => {
+    void splashScreen.hide();
+  }, [splashScreen]);
+
+  return (
+    <Screen>
+      <ErrorState title="Something went wrong" onRetry={resetErrorBoundary} />
+    </Screen>
+  );
+}

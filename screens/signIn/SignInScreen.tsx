@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DishCards } from '../../components/DishCards';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useSessionState } from '../../contexts/SessionContext';
+import type { ScreenProps } from '../../navigation/types';
+import type { SessionEndReason } from '../../services/account/SessionManager';
+import { EmailForm } from './EmailForm';
+import { ProviderButtons } from './ProviderButtons';
+
+const SESSION_END_NOTICES: Partial<Record<SessionEndReason, string>> = {
+  sessionRevoked: 'Please sign in again. Your recipes and unsynced changes are safe.',
+  accountDeleted: 'Your account was deleted.',
+};
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const session = useSessionState();
+  const endReason = session.status === 'signedOut' ? session.reason : null;
+  const notice = endReason && SESSION_END_NOTICES[endReason];
+
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <View className="grow items-center justify-center pb-16 pt-6">
+          <DishCards />
+          <AppText role="heading" variant="hero" className="mt-4">
+            Dogear
+          </AppText>
+          <AppText variant="large" color="textSecondary" className="text-center">
+            Every recipe you love, in one place.
+          </AppText>
+        </View>
+        <View className="w-full max-w-form gap-2.5 self-center">
+          {notice ? <Notice message={notice} /> : null}
+          <EmailForm onCodeSent={email => navigation.navigate('SignInCode', { email })} />
+          <ProviderButtons />
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

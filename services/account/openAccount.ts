@@ -1,0 +1,54 @@
+import type { AxiosInstance } from 'axios';
+import type { ApiError } from '../api/ApiError';
+import { createApiClient } from '../api/createApiClient';
+import { type Database, deleteDatabase, openDatabase } from '../database/database';
+import type { DeviceServices } from '../deviceServices';
+import { createImageService, deleteImages, type ImageService } from '../images/imageService';
+import type { Session } from './sessionStorage';
+import { UserStorage } from './UserStorage';
+
+/** The services of the signed-in user. */
+export interface Account {
+  user: Session['user'];
+  api: AxiosInstance;
+  database: Database;
+  images: ImageService;
+  storage: UserStorage;
+  /** Cancels the requests in flight and closes the database. */
+  close(): Promise<void>;
+  /** Removes the user's data from the device. Call `close` first. */
+  eraseData(): Promise<void>;
+}
+
+export async function openAccount(
+  device: DeviceServices,
+  { token, user }: Session,
+  onUnauthorized: (error: ApiError) => void,
+): Promise<Account> {
+  const { apiUrl, fileStore, networkMonitor } = device;
+  const userId = user.id;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const api = createApiClient({ apiUrl, token, signal, onUnauthorized });
+  const database = await openDatabase(device.sqlDriver, userId);
+  const images = createImageService({ userId, apiUrl, token, networkMonitor, fileStore, database });
+  const storage = new UserStorage(device.keyValueStore, userId);
+
+  return {
+    user,
+    api,
+    database,
+    images,
+    storage,
+    async close() {
+      abortController.abort();
+      await images.close();
+      await database.close();
+    },
+    async eraseData() {
+      await storage.removeAllValues();
+      await deleteImages(fileStore, userId);
+      await deleteDatabase(device.sqlDriver, userId);
+    },
+  };
+}
