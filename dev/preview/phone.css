@@ -1,0 +1,34 @@
+html,
+body,
+#root {
+  display: flex;
+  flex: 1;
+  height: 100%;
+  min-width: 0;
+  overflow: hidden;
+  background: var(--color-background);
+}
+
+/* A phone draws no scroll bars, and no focus ring around a text input. */
+* {
+  scrollbar-width: none;
+}
+
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+
+#status-bar {
+  position: fixed;
+  top: 16px;
+  left: 36px;
+  color: var(--color-textPrimary);
+  font: 16px 'PlusJakartaSans-Bold';
+  pointer-events: none;
+}
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
