@@ -10,6 +10,7 @@ from typing import Protocol
 from uuid import UUID
 
 import httpx
+from anyio import to_process
 
 from dogear.imports import limits
 from dogear.imports.errors import FailureReason, ImportFailedError
@@ -36,6 +37,11 @@ class ParserRunner(Protocol):
     """Runs a parser off the event loop."""
 
     async def __call__(self, parser: Callable[[], ExtractedRecipe], /) -> ExtractedRecipe: ...
+
+
+async def run_in_process(parser: Callable[[], ExtractedRecipe]) -> ExtractedRecipe:
+    """Unlike a thread, a process leaves the GIL to other requests and is killed on timeout."""
+    return await to_process.run_sync(parser, cancellable=True)
 
 
 @dataclass(frozen=True)

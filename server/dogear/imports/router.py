@@ -1,13 +1,9 @@
-from collections.abc import Callable
-
-from anyio import to_process
 from fastapi import APIRouter, Depends
 
 from dogear.auth.dependencies import CurrentUser
 from dogear.database import SessionFactory
 from dogear.dependencies import AppSettings, HttpTransport
-from dogear.imports.extracted_recipe import ExtractedRecipe
-from dogear.imports.importer import ImportContext, run_import
+from dogear.imports.importer import ImportContext, run_import, run_in_process
 from dogear.imports.schemas import ImportRequest, ImportResult
 from dogear.rate_limits import RateLimit, enforce_rate_limit
 
@@ -19,11 +15,6 @@ def limit_import_rate(
 ) -> None:
     limit = RateLimit("imports", settings.imports_per_minute)
     enforce_rate_limit(session_factory, limit, str(user.id))
-
-
-async def run_in_process(parser: Callable[[], ExtractedRecipe]) -> ExtractedRecipe:
-    """Unlike a thread, a process leaves the GIL to other requests and is killed on timeout."""
-    return await to_process.run_sync(parser, cancellable=True)
 
 
 @router.post("/import", dependencies=[Depends(limit_import_rate)])

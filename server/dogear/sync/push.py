@@ -13,6 +13,7 @@ from dogear.sync.models import Tombstone
 from dogear.sync.records import (
     KEY_SEPARATOR,
     ConflictRecord,
+    PendingImportRecord,
     PreferenceRecord,
     RecipeRecord,
     SyncedRecord,
@@ -114,6 +115,9 @@ def plan_version(
     device_updated_at: datetime | None,
 ) -> None:
     resolution = resolve_versions(pushed, stored, device_updated_at)
+    if resolution.losing_version and stored and isinstance(pushed, PendingImportRecord):
+        plan_stale_import(plan, pushed, stored)
+        return
     if resolution.losing_version:
         plan.losers.append(resolution.losing_version)
     if resolution.is_pushed_stored:
@@ -124,6 +128,18 @@ def plan_version(
         plan.add_result(pushed, "superseded")
     else:
         plan.add_result(pushed, "accepted")
+
+
+def plan_stale_import(plan: PushPlan, pushed: SyncedRecord, stored: SyncedRecord) -> None:
+    """The worker writes pending imports too, so device clocks cannot order their versions.
+
+    A removal always applies. Any other change yields to `stored`, and no conflict is kept.
+    """
+    if pushed.deleted_at and stored.deleted_at is None:
+        stored = stored.revise(deleted_at=pushed.deleted_at)
+        plan.winners.append(stored)
+    plan.corrections.append(stored)
+    plan.add_result(pushed, "superseded")
 
 
 def plan_dismissal(plan: PushPlan, pushed: ConflictRecord, stored: SyncedRecord | None) -> None:
