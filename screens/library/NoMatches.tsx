@@ -1,0 +1,27 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconBadge } from '../../components/IconBadge';
+import type { SearchCriteria } from '../../domain/search/types';
+import { describeNoMatches } from './libraryText';
+
+interface NoMatchesProps {
+  criteria: SearchCriteria;
+  onClear: () => void;
+}
+
+export function NoMatches({ criteria, onClear }: NoMatchesProps): ReactElement {
+  return (
+    <View className="px-gutter pt-12">
+      <EmptyState
+        illustration={<IconBadge icon={SearchX} size="large" />}
+        title="No matches"
+        message={describeNoMatches(criteria)}
+      >
+        <Button variant="secondary" label="Clear filters" onPress={onClear} />
+      </EmptyState>
+    </View>
+  );
+}

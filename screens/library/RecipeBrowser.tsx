@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { ErrorState } from '../../components/ErrorState';
+import { SearchField } from '../../components/SearchField';
+import { DEFAULT_SEARCH_CRITERIA, type SearchCriteria } from '../../domain/search/types';
+import { useRecipeSearchQuery } from '../../hooks/useRecipeSearchQuery';
+import { LibraryFilters } from './LibraryFilters';
+import { NoMatches } from './NoMatches';
+import { RecipeGrid } from './RecipeGrid';
+import { RecipeGridSkeleton } from './RecipeGridSkeleton';
+import { SortButton } from './SortButton';
+
+/** The search field, filters and grid of a library that has recipes. */
+export function RecipeBrowser(): ReactElement {
+  const [criteria, setCriteria] = useState(DEFAULT_SEARCH_CRITERIA);
+  const search = useRecipeSearchQuery(criteria);
+
+  function updateCriteria(changes: Partial<SearchCriteria>): void {
+    setCriteria(current => ({ ...current, ...changes }));
+  }
+
+  function loadNextPage(): void {
+    if (search.hasNextPage) {
+      void search.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  function renderEmptyGrid(): ReactElement {
+    if (search.isError) {
+      return <ErrorState title="Couldn’t load your recipes" onRetry={search.refetch} />;
+    }
+    if (search.isPending) {
+      return <RecipeGridSkeleton />;
+    }
+    return (
+      <NoMatches
+        criteria={criteria}
+        onClear={() => setCriteria({ ...DEFAULT_SEARCH_CRITERIA, sort: criteria.sort })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center gap-2 px-gutter pb-1.5">
+        <SearchField
+          label="Search recipes"
+          placeholder="Search recipes, ingredients…"
+          value={criteria.text}
+          onChangeText={text => updateCriteria({ text })}
+          className="flex-1"
+        />
+        <SortButton sort={criteria.sort} onChange={sort => updateCriteria({ sort })} />
+      </View>
+      <RecipeGrid
+        recipes={search.isError ? [] : (search.data?.recipes ?? [])}
+        criteria={criteria}
+        onEndReached={loadNextPage}
+        header={
+          <LibraryFilters
+            criteria={criteria}
+            recipeCount={search.data?.totalCount}
+            onChange={updateCriteria}
+          />
+        }
+        emptyState={renderEmptyGrid()}
+      />
+    </>
+  );
+}

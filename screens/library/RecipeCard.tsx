@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { RecipeImage } from '../../components/RecipeImage';
+import { Tag } from '../../components/Tag';
+import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
+import { formatMinutes } from '../../domain/recipes/recipeTimes';
+import type { RecipeSearchResult } from '../../domain/search/types';
+import { describeMatch, describeRecipeCard } from './libraryText';
+
+export function RecipeCard({ recipe }: { recipe: RecipeSearchResult }): ReactElement {
+  const navigation = useNavigation();
+  const [firstMealType, ...otherMealTypes] = recipe.mealTypes;
+  return (
+    <Pressable
+      role="button"
+      aria-label={describeRecipeCard(recipe)}
+      testID="recipe-card"
+      onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
+      className="mx-[7px] mb-[18px] gap-1 active:opacity-70"
+    >
+      <RecipeImage recipe={recipe} className="mb-1 aspect-[9/8] rounded-card" />
+      {recipe.tried && (
+        <View className="absolute inset-x-2 top-2 flex-row">
+          <Tag label="Tried" tone="success" icon={Check} />
+        </View>
+      )}
+      <AppText variant="card" numberOfLines={2}>
+        {recipe.title}
+      </AppText>
+      <View className="flex-row flex-wrap items-center gap-1">
+        {recipe.totalMinutes !== null && (
+          <View className="mr-0.5 flex-row items-center gap-1">
+            <Icon icon={Clock} size={13} color="textSecondary" />
+            <AppText variant="secondary" color="textSecondary">
+              {formatMinutes(recipe.totalMinutes)}
+            </AppText>
+          </View>
+        )}
+        {firstMealType && <Tag label={MEAL_TYPE_LABELS[firstMealType]} />}
+        {otherMealTypes.length > 0 && <Tag label={`+${otherMealTypes.length}`} />}
+      </View>
+      {recipe.match && (
+        <AppText variant="secondary" weight="medium" color="primary" numberOfLines={2}>
+          {describeMatch(recipe.match)}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}

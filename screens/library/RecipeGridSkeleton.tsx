@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Skeleton } from '../../components/Skeleton';
+import { useGridColumnCount } from '../../hooks/useGridColumnCount';
+
+const ROW_COUNT = 3;
+
+export function RecipeGridSkeleton(): ReactElement {
+  const columnCount = useGridColumnCount();
+  return (
+    <View accessible role="progressbar" aria-label="Loading recipes" className="gap-5 px-gutter">
+      {Array.from({ length: ROW_COUNT }, (_row, rowIndex) => (
+        <View key={rowIndex} className="flex-row gap-grid">
+          {Array.from({ length: columnCount }, (_column, columnIndex) => (
+            <View key={columnIndex} className="flex-1 gap-2">
+              <Skeleton className="aspect-[9/8] rounded-card" />
+              <Skeleton className="h-4 w-4/5 rounded-full" />
+              <Skeleton className="h-4 w-1/2 rounded-full" />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { DEFAULT_SEARCH_CRITERIA } from '../../domain/search/types';
+import { describeNoMatches, describeResultCount } from './libraryText';
+
+it.each([
+  [{ text: ' rhubarb ' }, 'No recipe mentions “rhubarb”.'],
+  [{ text: 'rhubarb', mealTypes: ['dinner'] }, 'No dinner recipe mentions “rhubarb”.'],
+  [{ tried: 'tried', mealTypes: ['lunch', 'snack'] }, 'You have no tried lunch or snack recipes.'],
+  [{ text: 'r', tried: 'untried' }, 'You have no untried recipes.'],
+])('describeNoMatches(%j) is %j', (criteria, expected) => {
+  expect(describeNoMatches({ ...DEFAULT_SEARCH_CRITERIA, ...criteria })).toBe(expected);
+});
+
+it.each([
+  [1, '1 recipe · A–Z'],
+  [5000, '5,000 recipes · A–Z'],
+])('describeResultCount(%i) is %j', (recipeCount, expected) => {
+  expect(describeResultCount(recipeCount, 'title')).toBe(expected);
+});

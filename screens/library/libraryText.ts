@@ -1,0 +1,54 @@
+import pluralize from 'pluralize';
+import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
+import { formatMinutes } from '../../domain/recipes/recipeTimes';
+import { parseSearchTerms } from '../../domain/search/parseSearchTerms';
+import type {
+  RecipeSearchResult,
+  RecipeSort,
+  SearchCriteria,
+  SearchMatch,
+} from '../../domain/search/types';
+import { formatNumber } from '../../domain/textSchemas';
+
+export const SORT_LABELS: Record<RecipeSort, string> = {
+  newest: 'Newest',
+  title: 'A–Z',
+  recentlyCooked: 'Recently cooked',
+};
+
+export function describeResultCount(recipeCount: number, sort: RecipeSort): string {
+  return `${formatNumber(recipeCount)} ${pluralize('recipe', recipeCount)} · ${SORT_LABELS[sort]}`;
+}
+
+export function describeMatch(match: SearchMatch): string {
+  switch (match.field) {
+    case 'ingredient':
+      return `Ingredient: ${match.name}`;
+    case 'cookbook':
+      return `Cookbook: ${match.name}`;
+    case 'notes':
+      return 'In your notes';
+  }
+}
+
+/** The card's accessibility label. Unlike the card, it names every meal type. */
+export function describeRecipeCard(recipe: RecipeSearchResult): string {
+  return [
+    recipe.title,
+    recipe.totalMinutes && formatMinutes(recipe.totalMinutes),
+    ...recipe.mealTypes.map(mealType => MEAL_TYPE_LABELS[mealType]),
+    recipe.tried && 'Tried',
+    recipe.match && describeMatch(recipe.match),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function describeNoMatches({ text, mealTypes, tried }: SearchCriteria): string {
+  const subject = [tried !== 'all' && tried, mealTypes.join(' or '), 'recipe']
+    .filter(Boolean)
+    .join(' ');
+  return parseSearchTerms(text).length > 0
+    ? `No ${subject} mentions “${text.trim()}”.`
+    : `You have no ${subject}s.`;
+}
