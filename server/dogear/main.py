@@ -17,6 +17,8 @@ from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
 from dogear.images.router import router as images_router
 from dogear.imports.router import router as imports_router
+from dogear.nutrition.router import router as nutrition_router
+from dogear.nutrition.service import preload_nutrition_data
 from dogear.settings import Settings
 from dogear.sync.change_listener import ChangeListener
 from dogear.sync.router import router as sync_router
@@ -24,6 +26,7 @@ from dogear.sync.router import router as sync_router
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    preload_nutrition_data()
     async with app.state.http_transport, app.state.change_listener.run_in_background():
         yield
     app.state.engine.dispose()
@@ -46,6 +49,7 @@ def create_api() -> FastAPI:
     api.include_router(account_router)
     api.include_router(images_router)
     api.include_router(sync_router)
+    api.include_router(nutrition_router)
     api.include_router(imports_router)
     return api
 

@@ -1,0 +1,61 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from dogear.nutrition.line_parser import parse_with_model
+from dogear.nutrition.plain_lines import parse_plain_line
+from dogear.nutrition.schemas import NutritionIngredient
+from dogear.nutrition.service import estimate_ingredient
+from dogear.nutrition.weights import MAX_GRAMS
+
+FRAGMENTS = [
+    *[
+        "0",
+        "1",
+        "2.5",
+        "1/0",
+        "½",
+        "3-4",
+        "1e9",
+        "(",
+        ")",
+        ",",
+        "-",
+        "x",
+        "g",
+        "cup",
+        "cans",
+        "of",
+        "or",
+        "plus",
+        "minus",
+        "egg",
+        "flour",
+        "🧅",
+    ],
+    "9" * 80,
+]
+
+
+@pytest.mark.parametrize(
+    "text", ["1 1/2 cups sugar", "250g plain flour", "2 Tbsp. olive oil, divided", "2 T butter"]
+)
+def test_fast_path_agrees_with_the_model(text):
+    assert parse_plain_line(text) == parse_with_model(text)
+
+
+@pytest.mark.parametrize(
+    "text", ["1 cup (240 ml) milk", "8 leaves lettuce", "1 cup butter or oil", "2 eggs, 50 g each"]
+)
+def test_fast_path_leaves_other_lines_to_the_model(text):
+    assert parse_plain_line(text) is None
+
+
+@settings(derandomize=True, deadline=None, max_examples=300)
+@given(
+    st.lists(st.sampled_from(FRAGMENTS), max_size=8).map(" ".join)
+    | st.text(st.characters(codec="utf-8", exclude_characters="\x00"), max_size=40)
+)
+def test_any_text_gives_a_bounded_weight_or_none(raw_text):
+    grams = estimate_ingredient(NutritionIngredient(raw_text=raw_text)).grams
+    assert grams is None or 0 <= grams <= MAX_GRAMS
