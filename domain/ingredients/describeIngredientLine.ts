@@ -1,3 +1,4 @@
+import { formatQuantity } from './formatting/formatQuantity';
 import type { ParsedIngredientLine } from './types';
 
 export interface IngredientLineLabels {
@@ -7,9 +8,18 @@ export interface IngredientLineLabels {
 }
 
 /** Returns the labels that show how a line was read, or null if the line is kept as written. */
-export function describeIngredientLine(line: ParsedIngredientLine): IngredientLineLabels | null {
-  if (line.quantity === null) {
+export function describeIngredientLine({
+  quantity,
+  quantityMax,
+  writtenUnit,
+  name,
+}: ParsedIngredientLine): IngredientLineLabels | null {
+  if (quantity === null) {
     return null;
   }
-  return { quantity: String(line.quantity), unit: line.unit, name: line.name };
+  return {
+    quantity: formatQuantity({ quantity, quantityMax }, writtenUnit?.unit),
+    unit: writtenUnit?.unit.symbol ?? null,
+    name,
+  };
 }
