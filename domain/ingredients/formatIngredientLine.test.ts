@@ -31,6 +31,7 @@ describe('scaling', () => {
   test.each([
     ['0.004 kg yeast', 0.5, '2 g yeast'],
     ['¼ cup oil', 1 / 12, '1 tsp oil'],
+    ['¼ cup oil', 0.25, '1 tbsp oil'],
     ['0.1 g saffron', 0.01, '1 mg saffron'],
     ['⅛ tsp salt', 0.01, '0.001 tsp salt'],
   ])('keeps "%s" ×%d above 0', (rawText, scaleFactor, expected) => {
@@ -248,10 +249,12 @@ describe('properties', () => {
         unit,
         anyScaleFactor,
         (quantity, unitText, scaleFactor) => {
-          const scaled = parseIngredientLine(
-            formatLine(`${quantity} ${unitText} garlic`, scaleFactor),
+          const line = parseIngredientLine(`${quantity} ${unitText} garlic`);
+          const scaled = parseIngredientLine(formatLine(line.rawText, scaleFactor));
+          const unitRatio = line.writtenUnit.unit.size / scaled.writtenUnit.unit.size;
+          expect(Math.abs(scaled.quantity - quantity * scaleFactor * unitRatio)).toBeLessThan(
+            0.0201,
           );
-          expect(Math.abs(scaled.quantity - quantity * scaleFactor)).toBeLessThan(0.0201);
         },
       ),
       settings,

@@ -1,6 +1,6 @@
 import { tokenize } from '../ingredients/parsing/tokenize';
 import type { Ingredient, Step } from '../records';
-import { findMentions } from './findMentions';
+import { findMentions, indexNames } from './findMentions';
 
 /**
  * Returns the ingredients that a step names, in the recipe's order. A name that fits several, such
@@ -11,7 +11,7 @@ export function findMentionedIngredients<T extends Pick<Ingredient, 'name' | 'se
   ingredients: T[],
 ): T[] {
   const mentioned = new Set(
-    findMentions(tokenize(step.text), ingredients).flatMap(mention => {
+    findMentions(tokenize(step.text), indexNames(ingredients)).flatMap(mention => {
       const inSection = mention.ingredients.filter(({ section }) => section === step.section);
       return inSection.length > 0 ? inSection : mention.ingredients;
     }),

@@ -17,9 +17,12 @@ export interface Mention<T> {
 interface Phrase<T> {
   ingredient: T;
   keys: string[];
-  /** A mention must contain one of these words. */
+  /** An English or German mention must contain one of these words. */
   headKeys: string[];
 }
+
+/** The phrases of a recipe's ingredient names, by each of their words. */
+export type NameIndex<T> = Map<string, Phrase<T>[]>;
 
 interface PhraseMatch<T> {
   phrase: Phrase<T>;
@@ -43,10 +46,7 @@ function splitName(name: string): string[][] {
   return phrases;
 }
 
-function findHeadKeys(keys: string[], isNounFirst: boolean): string[] {
-  if (isNounFirst) {
-    return keys.slice(0, 1);
-  }
+function findHeadKeys(keys: string[]): string[] {
   const prepositionIndex = keys.findIndex(
     (key, index) => PREPOSITIONS.has(key) && keys[index - 1] !== '-',
   );
@@ -60,14 +60,11 @@ function findHeadKeys(keys: string[], isNounFirst: boolean): string[] {
   return words.slice(headIndex);
 }
 
-function indexPhrases<T extends NamedIngredient>(
-  ingredients: T[],
-  isNounFirst: boolean,
-): Map<string, Phrase<T>[]> {
+export function indexNames<T extends NamedIngredient>(ingredients: T[]): NameIndex<T> {
   const phrasesByKey = new Map<string, Phrase<T>[]>();
   for (const ingredient of ingredients) {
     for (const keys of splitName(ingredient.name ?? '')) {
-      const phrase = { ingredient, keys, headKeys: findHeadKeys(keys, isNounFirst) };
+      const phrase = { ingredient, keys, headKeys: findHeadKeys(keys) };
       for (const key of new Set(keys)) {
         phrasesByKey.set(key, [...(phrasesByKey.get(key) ?? []), phrase]);
       }
@@ -77,7 +74,13 @@ function indexPhrases<T extends NamedIngredient>(
 }
 
 /** Matches the step's words from `startIndex` to the phrase's, in order: "red pepper" is "red bell pepper". */
-function matchPhrase<T>(stepKeys: string[], startIndex: number, phrase: Phrase<T>): PhraseMatch<T> {
+function matchPhrase<T>(
+  stepKeys: string[],
+  startIndex: number,
+  phrase: Phrase<T>,
+  isNounFirst: boolean,
+): PhraseMatch<T> {
+  const headKeys = isNounFirst ? phrase.keys.slice(0, 1) : phrase.headKeys;
   let length = 0;
   for (const key of phrase.keys) {
     length += key === stepKeys[startIndex + length] ? 1 : 0;
@@ -87,7 +90,7 @@ function matchPhrase<T>(stepKeys: string[], startIndex: number, phrase: Phrase<T
     length > 1 || phrase.keys.length === 1 || !GENERAL_WORDS.has(matchedKeys[0] ?? '');
   return {
     phrase,
-    length: isSpecific && matchedKeys.some(key => phrase.headKeys.includes(key)) ? length : 0,
+    length: isSpecific && matchedKeys.some(key => headKeys.includes(key)) ? length : 0,
   };
 }
 
@@ -100,15 +103,9 @@ function selectBestMatches<T>(matches: PhraseMatch<T>[]): PhraseMatch<T>[] {
 }
 
 /** Finds where a step names the ingredients, in order. */
-export function findMentions<T extends NamedIngredient>(
-  tokens: Token[],
-  ingredients: T[],
-): Mention<T>[] {
+export function findMentions<T>(tokens: Token[], phrasesByKey: NameIndex<T>): Mention<T>[] {
   const stepKeys = tokens.map(getMatchKey);
-  const phrasesByKey = indexPhrases(
-    ingredients,
-    tokens.some(token => ROMANCE_WORDS.has(token.key)),
-  );
+  const isNounFirst = tokens.some(token => ROMANCE_WORDS.has(token.key));
   const mentions = [];
   let index = 0;
   while (index < tokens.length) {
@@ -116,7 +113,7 @@ export function findMentions<T extends NamedIngredient>(
     const phrases =
       tokens[index]?.kind === 'word' ? phrasesByKey.get(stepKeys[index] ?? '') : undefined;
     const matches = selectBestMatches(
-      phrases?.map(phrase => matchPhrase(stepKeys, startIndex, phrase)) ?? [],
+      phrases?.map(phrase => matchPhrase(stepKeys, startIndex, phrase, isNounFirst)) ?? [],
     );
     index += matches[0]?.length ?? 1;
     if (matches.length > 0) {

@@ -22,7 +22,7 @@ import {
   PORTION_WORDS,
   UNIT_MODIFIERS,
 } from '../ingredients/vocabulary/words';
-import { findMentions, type Mention, type NamedIngredient } from './findMentions';
+import { findMentions, type Mention, type NamedIngredient, type NameIndex } from './findMentions';
 import { CLAUSE_ENDS, FILLER_WORDS, NON_PORTION_WORDS } from './vocabulary';
 
 interface MentionIndex {
@@ -135,10 +135,10 @@ function isFixed(tokens: Token[], chain: AmountChain, mention: Mention<NamedIngr
 }
 
 /** Finds the amounts of the recipe's ingredients in a step. Times, temperatures and sizes are not among them. */
-export function findStepAmounts(text: string, ingredients: NamedIngredient[]): AmountGroup[] {
+export function findStepAmounts(text: string, names: NameIndex<NamedIngredient>): AmountGroup[] {
   const tokens = tokenize(text);
   const chains = chainAmounts(tokens, findAmounts(tokens));
-  const mentionList = chains.length > 0 ? findMentions(tokens, ingredients) : [];
+  const mentionList = chains.length > 0 ? findMentions(tokens, names) : [];
   const mentions = {
     byStart: new Map(mentionList.map(mention => [mention.startIndex, mention])),
     byEnd: new Map(mentionList.map(mention => [mention.endIndex, mention])),

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { joinSegments } from '../ingredients/formatIngredientLine';
 import { formatStepSegments } from './formatStepSegments';
+import { parseSteps } from './parseSteps';
 
 const INGREDIENTS = [
   'chicken stock',
@@ -15,8 +16,12 @@ const INGREDIENTS = [
   'huile d’olive',
 ].map(name => ({ name }));
 
+function parseStep(text) {
+  return parseSteps([{ text }], INGREDIENTS)[0];
+}
+
 function formatStep(text, scaleFactor, unitPref = 'original') {
-  return joinSegments(formatStepSegments(text, INGREDIENTS, { scaleFactor, unitPref }));
+  return joinSegments(formatStepSegments(parseStep(text), { scaleFactor, unitPref }));
 }
 
 test('scales an ingredient but not the time, the heat or the tin', () => {
@@ -64,7 +69,7 @@ test('converts an ingredient to the preferred units', () => {
 
 test('marks amounts and durations', () => {
   expect(
-    formatStepSegments('Boil 1 l stock for 5 min', INGREDIENTS, {
+    formatStepSegments(parseStep('Boil 1 l stock for 5 min'), {
       scaleFactor: 1,
       unitPref: 'original',
     }),

@@ -1,8 +1,7 @@
 import { rewriteAmounts } from '../ingredients/formatting/rewriteAmounts';
 import type { AmountOptions, TextSegment } from '../ingredients/types';
 import { findDurations, type Duration } from './findDurations';
-import type { NamedIngredient } from './findMentions';
-import { findStepAmounts } from './findStepAmounts';
+import type { ParsedStep } from './parseSteps';
 
 export interface StepSegment extends TextSegment {
   duration?: Duration;
@@ -24,11 +23,10 @@ function splitAtDurations(text: string): StepSegment[] {
 
 /** Returns a step with its ingredient amounts scaled, converted and marked, and its durations marked. */
 export function formatStepSegments(
-  text: string,
-  ingredients: NamedIngredient[],
+  { text, groups }: ParsedStep,
   options: AmountOptions,
 ): StepSegment[] {
-  return rewriteAmounts(text, findStepAmounts(text, ingredients), options).flatMap(segment =>
+  return rewriteAmounts(text, groups, options).flatMap(segment =>
     segment.isAmount ? [segment] : splitAtDurations(segment.text),
   );
 }

@@ -27,6 +27,9 @@ const {
 // A metric cup (250 ml) is 5.7% larger than a US cup, and recipes treat the two as equal.
 const CONVERSION_TOLERANCE = 0.06;
 
+// Just under ⅛, the smallest fraction of a cup.
+const MIN_CUP_QUANTITY = 0.1;
+
 function isNearFraction(value: number): boolean {
   return Math.abs(findNearestFraction(value).value - value) <= value * CONVERSION_TOLERANCE;
 }
@@ -88,23 +91,31 @@ export function convertMeasure(
   };
 }
 
-function findSmallerUnit({ dimension, system, size }: Unit): Unit | undefined {
+function findSmallerUnit({
+  quantity,
+  unit: { dimension, system, size },
+}: Measure): Unit | undefined {
   const massUnits = system === 'us' ? [ounce, gram] : [gram, milligram];
-  const volumeUnits = system === 'us' ? [teaspoon] : [milliliter];
+  const volumeUnits = system === 'us' ? [tablespoon, teaspoon] : [milliliter];
   const units: Unit[] = { mass: massUnits, volume: volumeUnits, length: [], count: [] }[dimension];
-  return units.find(unit => unit.size < size);
+  return units.find(
+    unit => unit.size < size && (unit !== tablespoon || quantity * size > 0.99 * unit.size),
+  );
 }
 
-/** Moves a measure that would round to 0 to a smaller unit, where there is one. */
-export function avoidZeroQuantity(measure: Measure): Measure {
-  const smallerUnit =
-    isRoundedToZero(measure.quantity, measure.unit) && findSmallerUnit(measure.unit);
-  return smallerUnit ? avoidZeroQuantity(changeUnit(measure, smallerUnit)) : measure;
+function isTooSmall({ quantity, unit }: Measure): boolean {
+  return isRoundedToZero(quantity, unit) || (unit === cup && quantity < MIN_CUP_QUANTITY);
+}
+
+/** Moves a measure that would round to 0, or that no cup can measure, to a smaller unit. */
+export function moveToMeasurableUnit(measure: Measure): Measure {
+  const smallerUnit = isTooSmall(measure) && findSmallerUnit(measure);
+  return smallerUnit ? moveToMeasurableUnit(changeUnit(measure, smallerUnit)) : measure;
 }
 
 /** Formats a measure with its unit's symbol: "1.42 kg", "2 cups". */
 export function formatMeasure(measure: Measure): string {
-  const shown = avoidZeroQuantity(measure);
+  const shown = moveToMeasurableUnit(measure);
   const { unit } = shown;
   return `${formatQuantity(shown, unit)} ${unit === cup && isPluralQuantity(shown, unit) ? 'cups' : unit.symbol}`;
 }

@@ -1,6 +1,6 @@
 import { changeUnit, getTotalQuantity, scaleQuantity } from '../measures';
 import type { Amount, AmountOptions, Measure, Term } from '../types';
-import { avoidZeroQuantity, convertMeasure, formatMeasure } from './convertMeasure';
+import { moveToMeasurableUnit, convertMeasure, formatMeasure } from './convertMeasure';
 import { formatQuantity, isPluralQuantity, roundToDecimals } from './formatQuantity';
 import { inflectWord } from './inflectWord';
 
@@ -16,7 +16,7 @@ export function formatTerm(text: string, term: Term): string {
     return applyDecimalMark(formatQuantity(term));
   }
   const { unit } = writtenUnit;
-  const measure = avoidZeroQuantity({
+  const measure = moveToMeasurableUnit({
     quantity: term.quantity,
     quantityMax: term.quantityMax,
     unit,
