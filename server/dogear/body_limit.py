@@ -1,19 +1,37 @@
-"""The size limit of request bodies. Starlette's own answers in plain text and names no limit."""
+"""The size limit of request bodies. FastAPI's `max_body_size` answers without naming the limit."""
+
+from dataclasses import dataclass
 
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-# Leaves room for a 20 MB image, and for a 10 MB page after JSON escaping.
-MAX_BODY_BYTES = 32 * 1024 * 1024
-MAX_AUTH_BODY_BYTES = 16 * 1024
+KB = 1024
+MB = 1024 * KB
+
+
+@dataclass(frozen=True)
+class BodyLimit:
+    max_bytes: int
+    description: str
+
+
+# Leaves room for a 10 MB page after JSON escaping.
+DEFAULT_BODY_LIMIT = BodyLimit(32 * MB, "32 MB")
+
+# Keyed by the first path segment.
+BODY_LIMITS = {
+    "auth": BodyLimit(16 * KB, "16 KB"),
+    # The allowance is for multipart framing; the route checks the file's exact size.
+    "images": BodyLimit(20 * MB + 64 * KB, "20 MB"),
+}
 
 
 class BodyTooLargeError(HTTPException):
     """An HTTPException, because FastAPI turns any other error in body parsing into a 400."""
 
-    def __init__(self, max_bytes: int) -> None:
-        super().__init__(413, f"The request body exceeds the limit of {max_bytes:,} bytes.")
+    def __init__(self, limit: BodyLimit) -> None:
+        super().__init__(413, f"The request body exceeds the limit of {limit.description}.")
 
 
 class BodyLimitMiddleware:
@@ -27,18 +45,19 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        max_bytes = MAX_AUTH_BODY_BYTES if scope["path"].startswith("/auth/") else MAX_BODY_BYTES
+        first_segment = scope["path"].removeprefix("/").partition("/")[0]
+        limit = BODY_LIMITS.get(first_segment, DEFAULT_BODY_LIMIT)
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            if declared_bytes > max_bytes:
-                raise BodyTooLargeError(max_bytes)
+            if declared_bytes > limit.max_bytes:
+                raise BodyTooLargeError(limit)
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            if received_bytes > max_bytes:
-                raise BodyTooLargeError(max_bytes)
+            if received_bytes > limit.max_bytes:
+                raise BodyTooLargeError(limit)
             return message
 
         await self.app(scope, receive_within_limit, send)

@@ -26,8 +26,8 @@ BEAT_SCHEDULE: dict[str, dict[str, object]] = {
         "task": "dogear.account.tasks.erase_deleted_accounts",
         "schedule": timedelta(seconds=30),
     },
-    "delete-expired-rows": {
-        "task": "dogear.maintenance.delete_expired_rows",
+    "run-maintenance": {
+        "task": "dogear.maintenance.run_maintenance",
         "schedule": crontab(minute="*/10"),
     },
     "purge-records": {"task": "dogear.sync.tasks.purge_records", "schedule": crontab(minute="15")},

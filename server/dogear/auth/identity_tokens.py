@@ -3,8 +3,9 @@
 from dataclasses import dataclass
 
 from authlib.oidc.core import CodeIDToken
-from joserfc import jws, jwt
+from joserfc import jwt
 from joserfc.errors import JoseError
+from jwt import InvalidTokenError, get_unverified_header
 
 from dogear.auth.errors import InvalidIdentityTokenError
 from dogear.auth.identity_keys import IdentityKeyCache, IdentityProvider
@@ -26,7 +27,7 @@ class VerifiedIdentity:
 
 
 def get_client_ids(settings: Settings, provider: IdentityProvider) -> list[str]:
-    is_apple = provider is IdentityProvider.APPLE
+    is_apple = provider == IdentityProvider.APPLE
     return settings.apple_client_ids if is_apple else settings.google_client_ids
 
 
@@ -45,7 +46,7 @@ async def verify_identity_token(
     if not client_ids:
         raise InvalidIdentityTokenError(f"{provider.name}_CLIENT_IDS is not set on the server.")
     try:
-        key_id = jws.extract_compact(token.encode()).headers().get("kid")
+        key_id = get_unverified_header(token).get("kid")
         key_set = await key_cache.get_key_set(provider, key_id)
         # jwt.decode checks only the signature.
         decoded_token = jwt.decode(token, key_set, algorithms=["RS256"])
@@ -57,7 +58,7 @@ async def verify_identity_token(
         )
         claims.validate(leeway=CLOCK_LEEWAY_SECONDS)
         return VerifiedIdentity(provider, claims["sub"], get_verified_email(claims))
-    except (JoseError, ValueError) as error:
+    except (InvalidTokenError, JoseError, ValueError) as error:
         raise InvalidIdentityTokenError(
             f"identityToken is invalid: {type(error).__name__}."
         ) from error
