@@ -3,6 +3,7 @@
 import os
 
 from dev.database import prepare_database_or_exit
+from dev.sample_sites.transport import SampleSitesTransport
 from dev.settings import DevSettings
 from dogear.settings import load_settings
 from dogear.worker import celery_app
@@ -18,6 +19,7 @@ def main() -> None:
     if settings.celery_broker_url:
         os.environ["CELERY_BROKER_URL"] = settings.celery_broker_url.get_secret_value()
 
+    celery_app.conf["create_http_transport"] = lambda: SampleSitesTransport(settings)
     celery_app.start(["--quiet", "worker", "--beat", "--pool=solo"])
 
 

@@ -17,11 +17,15 @@ from dogear.settings import WorkerSettings, load_settings
 TASK_MODULES = [
     "dogear.account.tasks",
     "dogear.images.tasks",
+    "dogear.imports.tasks",
     "dogear.maintenance",
     "dogear.sync.tasks",
 ]
 
+PENDING_IMPORTS_TASK = "dogear.imports.tasks.run_pending_imports"
+
 BEAT_SCHEDULE: dict[str, dict[str, object]] = {
+    "run-pending-imports": {"task": PENDING_IMPORTS_TASK, "schedule": timedelta(seconds=10)},
     "erase-deleted-accounts": {
         "task": "dogear.account.tasks.erase_deleted_accounts",
         "schedule": timedelta(seconds=30),
@@ -49,8 +53,7 @@ def get_worker_session_factory() -> sessionmaker[Session]:
     return create_session_factory(create_database_engine(get_worker_settings()))
 
 
-def create_celery_config() -> dict[str, object]:
-    settings = get_worker_settings()
+def create_celery_config(settings: WorkerSettings) -> dict[str, object]:
     config: dict[str, object] = {
         "beat_schedule": BEAT_SCHEDULE,
         # Keeps no state file. Schedules of an hour or more are crontabs, which survive restarts.
@@ -69,4 +72,4 @@ def create_celery_config() -> dict[str, object]:
 
 celery_app = Celery("dogear", include=TASK_MODULES)
 # A callable is evaluated on first use, so importing a task reads no settings.
-celery_app.add_defaults(create_celery_config)
+celery_app.add_defaults(lambda: create_celery_config(get_worker_settings()))

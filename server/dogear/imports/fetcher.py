@@ -4,7 +4,6 @@ from collections.abc import Callable
 from dataclasses import dataclass
 
 import httpx
-from bs4 import UnicodeDammit
 from ssrfguard import Policy, Resolver, SSRFGuardError
 from ssrfguard.httpx import AsyncSafeTransport
 from w3lib.encoding import html_to_unicode
@@ -44,13 +43,9 @@ class Download:
     content_type: str
 
     def decode_text(self) -> str:
-        """Decode by the byte order mark, the Content-Type header or the page's own declaration."""
-        _, text = html_to_unicode(self.content_type, self.content, auto_detect_fun=guess_encoding)
+        """Decode `content` as a browser would."""
+        _, text = html_to_unicode(self.content_type, self.content, url=self.url)
         return text
-
-
-def guess_encoding(content: bytes) -> str | None:
-    return UnicodeDammit(content, ["utf-8", "windows-1252"]).original_encoding
 
 
 class Fetcher:

@@ -1,6 +1,6 @@
 from typing import Annotated, Literal
 
-from fastapi import APIRouter, Query, WebSocket
+from fastapi import APIRouter, BackgroundTasks, Query, WebSocket
 from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime
 
@@ -8,6 +8,7 @@ from dogear.auth.dependencies import CurrentUser
 from dogear.auth.sessions import AuthenticatedUser, authenticate_token
 from dogear.database import DatabaseSession, SessionFactory
 from dogear.dependencies import AppSettings
+from dogear.imports.enqueue import enqueue_pending_imports
 from dogear.sync.change_socket import serve_change_socket
 from dogear.sync.pull import pull_page
 from dogear.sync.push import push_records
@@ -31,8 +32,16 @@ def pull_changes(
 
 
 @router.post("")
-def push_changes(user: CurrentUser, session: DatabaseSession, body: PushRequest) -> PushResponse:
+def push_changes(
+    user: CurrentUser,
+    session: DatabaseSession,
+    settings: AppSettings,
+    background_tasks: BackgroundTasks,
+    body: PushRequest,
+) -> PushResponse:
     """Store each record that is newer than the stored one. Repeating a push changes nothing."""
+    if any(record.status == "queued" for record in body.pending_imports):
+        background_tasks.add_task(enqueue_pending_imports, settings)
     return push_records(session, user.id, body)
 
 

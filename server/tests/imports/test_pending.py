@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import httpx
 import pytest
+from sqlalchemy import text
 
 from dogear.imports.pending import MAX_IMPORTS_PER_USER, start_due_attempts
 from dogear.imports.pending_runner import run_due_imports
@@ -172,3 +173,15 @@ def test_one_users_backlog_does_not_delay_another_user(push_import, other_user, 
 
     assert len(attempts) == MAX_IMPORTS_PER_USER + 1
     assert attempts[-1].user_id == other_user.id
+
+
+@pytest.mark.parametrize(("status", "message_count"), [("queued", 1), ("failed", 0)])
+def test_push_of_a_queued_import_wakes_the_worker(
+    push_import, session_factory, status, message_count
+):
+    query = text("SELECT count(*) FROM kombu_message WHERE payload LIKE '%run_pending_imports%'")
+    with session_factory() as session:
+        initial_count = session.scalar(query)
+        push_import(status=status)
+
+        assert session.scalar(query) == initial_count + message_count
