@@ -1,0 +1,113 @@
+import clsx from 'clsx';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { type TextInputKeyPressEvent, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { AppTextInput } from '../../components/AppTextInput';
+import { DragHandle } from '../../components/DragHandle';
+import { FieldError } from '../../components/FieldError';
+import { IconButton } from '../../components/IconButton';
+import type { RowListName } from '../../domain/editor/editorForm';
+import { countLineBreaks } from '../../domain/editor/rowList';
+import { IngredientReading } from './IngredientReading';
+import { ROW_LIST_LABELS } from './rowListLabels';
+import type { EditorControl } from './types';
+import type { RowListActions } from './useRowListActions';
+
+interface RowFieldProps {
+  control: EditorControl;
+  listName: RowListName;
+  rowKey: string;
+  isHeading: boolean;
+  /** Counts from 1, lines and headings separately. */
+  ordinal: number;
+  actions: RowListActions;
+  onFocus: () => void;
+}
+
+export const RowField = memo(function RowFieldView({
+  control,
+  listName,
+  rowKey,
+  isHeading,
+  ordinal,
+  actions,
+  onFocus,
+}: RowFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: `${listName}.texts.${rowKey}` });
+  const text = field.value;
+  const labels = ROW_LIST_LABELS[listName];
+  const label = isHeading ? `${labels.line} heading ${ordinal}` : `${labels.line} ${ordinal}`;
+  const hasReading = listName === 'ingredients' && !isHeading && text.trim() !== '';
+
+  function handleChangeText(changedText: string): void {
+    // An imported step can hold line breaks of its own; only added ones split it.
+    if (countLineBreaks(changedText) > countLineBreaks(text)) {
+      actions.splitText(rowKey, changedText);
+    } else {
+      field.onChange(changedText);
+    }
+  }
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (event.nativeEvent.key === 'Backspace' && text === '') {
+      event.preventDefault();
+      actions.joinWithPrevious(rowKey);
+    }
+  }
+
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center border-b border-border pr-1',
+        isHeading ? 'bg-surfaceMuted' : 'bg-surface',
+      )}
+    >
+      <DragHandle
+        label={`Reorder ${label.toLowerCase()}`}
+        onMove={offset => actions.moveRow(rowKey, offset)}
+      />
+      {listName === 'steps' && !isHeading && (
+        <View aria-hidden className="mr-2.5 mt-2.5 min-h-7 min-w-7 items-center justify-center self-start rounded-full bg-primaryMuted px-1">
+          <AppText variant="secondary" weight="bold" color="primary">
+            {ordinal}
+          </AppText>
+        </View>
+      )}
+      <View className="flex-1">
+        <AppTextInput
+          ref={field.ref}
+          aria-label={label}
+          value={text}
+          placeholder={isHeading ? labels.headingPlaceholder : labels.placeholder}
+          multiline
+          scrollEnabled={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          autoCapitalize={listName === 'ingredients' && !isHeading ? 'none' : 'sentences'}
+          fontClassName={clsx('text-body', isHeading ? 'font-bold' : 'font-regular')}
+          className="px-0 py-[13px]"
+          onChangeText={handleChangeText}
+          onKeyPress={handleKeyPress}
+          onSubmitEditing={() => actions.submitRow(rowKey)}
+          onFocus={onFocus}
+        />
+        {(hasReading || fieldState.error) && (
+          <View pointerEvents="none" className="-mt-2.5 pb-3">
+            {hasReading && <IngredientReading rawText={text} />}
+            <FieldError message={fieldState.error?.message} />
+          </View>
+        )}
+      </View>
+      <IconButton
+        variant="plain"
+        icon={X}
+        color="textSecondary"
+        label={`Remove ${label.toLowerCase()}`}
+        onPress={() => actions.removeRow(rowKey)}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,99 @@
+import { type ReactElement, useCallback, useRef } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { AppText } from '../../components/AppText';
+import { TextButton } from '../../components/TextButton';
+import type { RowListName } from '../../domain/editor/editorForm';
+import type { EditorRow } from '../../domain/editor/rowList';
+import { useHapticFeedback } from '../../hooks/useHapticFeedback';
+import { shadows } from '../../theme/shadows';
+import { AddRowButton } from './AddRowButton';
+import { RowField } from './RowField';
+import { ROW_LIST_LABELS } from './rowListLabels';
+import type { EditorForm } from './types';
+import { useRowListActions } from './useRowListActions';
+
+interface RowListFieldProps {
+  form: EditorForm;
+  listName: RowListName;
+  scrollViewRef: AnimatedRef<KeyboardAwareScrollViewRef>;
+}
+
+function numberRows(rows: EditorRow[]): { key: string; row: EditorRow; ordinal: number }[] {
+  let headingCount = 0;
+  let lineCount = 0;
+  return rows.map(row => ({ key: row.key, row, ordinal: row.isHeading ? ++headingCount : ++lineCount }));
+}
+
+export function RowListField({ form, listName, scrollViewRef }: RowListFieldProps): ReactElement {
+  const { control } = form;
+  const { value: rows, onChange: setRows } = useController({ control, name: `${listName}.rows` }).field;
+  const actions = useRowListActions(form, listName, setRows);
+  const triggerHaptic = useHapticFeedback();
+  const labels = ROW_LIST_LABELS[listName];
+
+  // Sortable keeps a new row off screen until it has measured it, which then resizes the list.
+  const keyToFocus = useRef<string | null>(null);
+  const cancelPendingFocus = useCallback(() => {
+    keyToFocus.current = null;
+  }, []);
+
+  function appendRow(isHeading: boolean): void {
+    keyToFocus.current = actions.appendRow(isHeading);
+  }
+
+  function handleListLayout(): void {
+    if (keyToFocus.current) {
+      form.setFocus(`${listName}.texts.${keyToFocus.current}`);
+    } else {
+      scrollViewRef.current?.assureFocusedInputVisible();
+    }
+  }
+
+  return (
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between">
+        <AppText role="heading" variant="section">
+          {labels.title}
+        </AppText>
+        <TextButton variant="secondary" label="Add heading" onPress={() => appendRow(true)} />
+      </View>
+      <View className="overflow-hidden rounded-card bg-surface" style={shadows.card}>
+        <View onLayout={handleListLayout}>
+          <Sortable.Grid
+            data={numberRows(rows)}
+            renderItem={({ item: { row, ordinal } }) => (
+              <RowField
+                control={control}
+                listName={listName}
+                rowKey={row.key}
+                isHeading={row.isHeading}
+                ordinal={ordinal}
+                actions={actions}
+                onFocus={cancelPendingFocus}
+              />
+            )}
+            customHandle
+            dragActivationDelay={0}
+            overDrag="none"
+            activeItemScale={1}
+            inactiveItemOpacity={0.6}
+            enableActiveItemSnap={false}
+            itemEntering={null}
+            itemExiting={null}
+            itemsLayoutTransitionMode="reorder"
+            scrollableRef={scrollViewRef}
+            onDragStart={() => triggerHaptic('impact')}
+            onOrderChange={() => triggerHaptic('selection')}
+            onDragEnd={({ data }) => setRows(data.map(item => item.row))}
+          />
+        </View>
+        <AddRowButton label={`Add ${labels.line.toLowerCase()}`} onPress={() => appendRow(false)} />
+      </View>
+    </View>
+  );
+}
