@@ -18,7 +18,10 @@ interface PhotoProblemNoticeProps {
   className?: string;
 }
 
-export function PhotoProblemNotice({ problem, className }: PhotoProblemNoticeProps): ReactElement | null {
+export function PhotoProblemNotice({
+  problem,
+  className,
+}: PhotoProblemNoticeProps): ReactElement | null {
   const { linkOpener } = useDeviceServices();
   useAnnouncement(problem ? MESSAGES[problem] : undefined);
   if (!problem) {

@@ -1,8 +1,9 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Image, View } from 'react-native';
 import { chooseDish } from '../domain/dishes/chooseDish';
 import type { Recipe } from '../domain/records';
+import { useImageUri } from '../hooks/useImageUri';
 import { DishIllustration } from './DishIllustration';
 
 interface RecipeImageProps {
@@ -13,10 +14,25 @@ interface RecipeImageProps {
   className: string;
 }
 
-export function RecipeImage({ recipe, dishSize, className }: RecipeImageProps): ReactElement {
+/** The recipe's photo, or its dish illustration if it has none that can be shown. */
+export function RecipeImage({
+  recipe,
+  size = 'thumbnail',
+  dishSize,
+  className,
+}: RecipeImageProps): ReactElement {
+  const { uri, isLoading } = useImageUri(recipe.imageUrl, size);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const hasPhoto = Boolean(uri) && uri !== failedUri;
+
   return (
     <View aria-hidden className={clsx('overflow-hidden bg-surfaceMuted', className)}>
-      <DishIllustration dish={chooseDish(recipe.title, recipe.mealTypes)} dishSize={dishSize} />
+      {uri && hasPhoto ? (
+        <Image source={{ uri }} onError={() => setFailedUri(uri)} className="flex-1" />
+      ) : null}
+      {!hasPhoto && !isLoading && (
+        <DishIllustration dish={chooseDish(recipe.title, recipe.mealTypes)} dishSize={dishSize} />
+      )}
     </View>
   );
 }

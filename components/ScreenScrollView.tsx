@@ -1,7 +1,10 @@
 import clsx from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../theme/layout';
 
@@ -11,13 +14,19 @@ const KEYBOARD_OFFSET = 100;
 interface ScreenScrollViewProps {
   children: ReactNode;
   className?: string;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A centred, scrolling column that stays clear of the keyboard and the home indicator. */
-export function ScreenScrollView({ children, className }: ScreenScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  children,
+  className,
+  ref,
+}: ScreenScrollViewProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import type { ImageSize } from '../services/images/imageFiles';
 import { queryKeys } from './queryKeys';
-import { DATABASE_QUERY_OPTIONS } from './useDatabase';
 import { useIsOnline } from './useIsOnline';
 
 interface ImageUriResult {
@@ -20,12 +19,14 @@ export function useImageUri(imageUrl: string | null, size: ImageSize): ImageUriR
   const queryClient = useQueryClient();
 
   const file = useQuery({
-    ...DATABASE_QUERY_OPTIONS,
     queryKey: queryKeys.imageFile(imageUrl, size),
     queryFn: imageUrl
       ? async () => {
           const uri = await images.findUri(imageUrl, size);
-          return { uri: uri ?? (await images.findUri(imageUrl, 'thumbnail')), isFinal: uri !== null };
+          return {
+            uri: uri ?? (await images.findUri(imageUrl, 'thumbnail')),
+            isFinal: uri !== null,
+          };
         }
       : skipToken,
   });
@@ -45,7 +46,6 @@ export function useImageUri(imageUrl: string | null, size: ImageSize): ImageUriR
     queryKey: queryKeys.imageDownload(imageUrl, size),
     queryFn: imageUrl ? () => images.resolveUri(imageUrl, size) : skipToken,
     enabled: isOnline && file.data?.isFinal === false,
-    networkMode: 'always',
     // A failed download is tried again on the next mount and on reconnection.
     staleTime: 0,
   });

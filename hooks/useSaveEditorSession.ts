@@ -32,7 +32,8 @@ export function useSaveEditorSession({
 
   return useDatabaseMutation((database, draft: RecipeDraft) =>
     database.write(async writer => {
-      const imageUrl = draft.imageUrl === initialImageUrl ? adoptedImageUrl.current : draft.imageUrl;
+      const imageUrl =
+        draft.imageUrl === initialImageUrl ? adoptedImageUrl.current : draft.imageUrl;
       await writeRecipe(writer, { draft: { ...draft, imageUrl }, original });
       await writer.softDelete('pendingImports', pendingImportId ? [pendingImportId] : []);
     }),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import { useDatabaseInvalidation } from '../hooks/useDatabase';
 import { AddRecipeProvider } from '../screens/add/AddRecipeProvider';
+import { EditorScreen } from '../screens/editor/EditorScreen';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -12,6 +13,7 @@ export function SignedInNavigator(): ReactElement {
     <AddRecipeProvider>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
       </Stack.Navigator>
     </AddRecipeProvider>
   );

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useEditRestoration } from '../screens/editor/useEditRestoration';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
@@ -11,6 +12,8 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  useEditRestoration();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Library" component={LibraryScreen} />

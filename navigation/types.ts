@@ -1,16 +1,18 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { UnsavedEdit } from '../domain/editor/editorSession';
 import type { RecipeDraft } from '../domain/recipes/recipeDraft';
 
 export type TabParams = {
   Library: undefined;
 };
 
-/** An existing recipe, or a new one that starts from `draft`. */
+/** An existing recipe, a new one that starts from `draft`, or an edit from an earlier launch. */
 export type EditorParams =
   | { mode: 'edit'; recipeId: string }
   | { mode: 'create'; draft?: RecipeDraft }
-  | { mode: 'review'; draft: RecipeDraft; isServingsGuessed: boolean; pendingImportId?: string };
+  | { mode: 'review'; draft: RecipeDraft; isServingsGuessed: boolean; pendingImportId?: string }
+  | { mode: 'restore'; edit: UnsavedEdit };
 
 export type StackParams = {
   SignIn: undefined;

@@ -80,6 +80,9 @@ test('reports the first step over the limit', () => {
   const { steps } = createEditorValues({ ...draft, steps: tooManySteps });
 
   expect(parseEdits({ steps }).error?.issues).toMatchObject([
-    { path: ['steps', 'texts', steps.rows[200]!.key], message: 'A recipe can have up to 200 steps' },
+    {
+      path: ['steps', 'texts', steps.rows[200]!.key],
+      message: 'A recipe can have up to 200 steps',
+    },
   ]);
 });

@@ -5,7 +5,13 @@ import { Pressable } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 
-export function AddRowButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+export function AddRowButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
   return (
     <Pressable
       role="button"

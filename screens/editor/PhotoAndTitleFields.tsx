@@ -14,7 +14,6 @@ import { Spinner } from '../../components/Spinner';
 import type { RecipeDraft } from '../../domain/recipes/recipeDraft';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { FormTextField } from './FormTextField';
-import { SourceLine } from './SourceLine';
 import type { EditorControl } from './types';
 
 interface PhotoAndTitleFieldsProps {
@@ -22,13 +21,18 @@ interface PhotoAndTitleFieldsProps {
   initialDraft: RecipeDraft;
 }
 
-export function PhotoAndTitleFields({ control, initialDraft }: PhotoAndTitleFieldsProps): ReactElement {
+export function PhotoAndTitleFields({
+  control,
+  initialDraft,
+}: PhotoAndTitleFieldsProps): ReactElement {
   const { value: imageUrl, onChange } = useController({ control, name: 'imageUrl' }).field;
   const [title, mealTypes] = useWatch({ control, name: ['title', 'mealTypes'] });
   const { pickPhoto, isPicking, problem } = usePhotoPicker(imageUrl, onChange);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const menuItems: MenuItem[] = [{ label: 'Choose from library', icon: Images, onPress: pickPhoto }];
+  const menuItems: MenuItem[] = [
+    { label: 'Choose from library', icon: Images, onPress: pickPhoto },
+  ];
   if (initialDraft.imageUrl && imageUrl !== initialDraft.imageUrl) {
     const onPress = () => onChange(initialDraft.imageUrl);
     menuItems.push({ label: 'Use original photo', icon: Undo2, onPress });
@@ -49,7 +53,10 @@ export function PhotoAndTitleFields({ control, initialDraft }: PhotoAndTitleFiel
           onPress={menuItems.length > 1 ? () => setIsMenuOpen(true) : pickPhoto}
           className="active:opacity-70"
         >
-          <RecipeImage recipe={{ title, imageUrl, mealTypes }} className="size-[104px] rounded-card" />
+          <RecipeImage
+            recipe={{ title, imageUrl, mealTypes }}
+            className="size-[104px] rounded-card"
+          />
           <View className="absolute -bottom-1.5 -right-1.5 size-9 items-center justify-center rounded-full border border-border bg-surface">
             {isPicking ? <Spinner /> : <Icon icon={Camera} size={17} />}
           </View>
@@ -68,7 +75,6 @@ export function PhotoAndTitleFields({ control, initialDraft }: PhotoAndTitleFiel
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
           />
-          <SourceLine draft={initialDraft} />
         </View>
       </View>
       <PhotoProblemNotice problem={problem} className="mt-4" />

@@ -70,7 +70,10 @@ export const RowField = memo(function RowFieldView({
         onMove={offset => actions.moveRow(rowKey, offset)}
       />
       {listName === 'steps' && !isHeading && (
-        <View aria-hidden className="mr-2.5 mt-2.5 min-h-7 min-w-7 items-center justify-center self-start rounded-full bg-primaryMuted px-1">
+        <View
+          aria-hidden
+          className="mr-2.5 mt-2.5 min-h-7 min-w-7 items-center justify-center self-start rounded-full bg-primaryMuted px-1"
+        >
           <AppText variant="secondary" weight="bold" color="primary">
             {ordinal}
           </AppText>

@@ -26,12 +26,19 @@ interface RowListFieldProps {
 function numberRows(rows: EditorRow[]): { key: string; row: EditorRow; ordinal: number }[] {
   let headingCount = 0;
   let lineCount = 0;
-  return rows.map(row => ({ key: row.key, row, ordinal: row.isHeading ? ++headingCount : ++lineCount }));
+  return rows.map(row => ({
+    key: row.key,
+    row,
+    ordinal: row.isHeading ? ++headingCount : ++lineCount,
+  }));
 }
 
 export function RowListField({ form, listName, scrollViewRef }: RowListFieldProps): ReactElement {
   const { control } = form;
-  const { value: rows, onChange: setRows } = useController({ control, name: `${listName}.rows` }).field;
+  const { value: rows, onChange: setRows } = useController({
+    control,
+    name: `${listName}.rows`,
+  }).field;
   const actions = useRowListActions(form, listName, setRows);
   const triggerHaptic = useHapticFeedback();
   const labels = ROW_LIST_LABELS[listName];

@@ -21,7 +21,10 @@ interface ServingsAndTimeFieldsProps {
   session: EditorSession;
 }
 
-export function ServingsAndTimeFields({ control, session }: ServingsAndTimeFieldsProps): ReactElement {
+export function ServingsAndTimeFields({
+  control,
+  session,
+}: ServingsAndTimeFieldsProps): ReactElement {
   const { initialDraft, isServingsGuessed } = session;
   const servings = useWatch({ control, name: 'servings' });
   const hasOwnTotal =
@@ -32,8 +35,18 @@ export function ServingsAndTimeFields({ control, session }: ServingsAndTimeField
     <View className="gap-3">
       <View className="flex-row flex-wrap gap-2">
         <FormTextField control={control} name="servings" label="Servings" {...NUMBER_INPUT_PROPS} />
-        <FormTextField control={control} name="prepMin" label="Prep (min)" {...NUMBER_INPUT_PROPS} />
-        <FormTextField control={control} name="cookMin" label="Cook (min)" {...NUMBER_INPUT_PROPS} />
+        <FormTextField
+          control={control}
+          name="prepMin"
+          label="Prep (min)"
+          {...NUMBER_INPUT_PROPS}
+        />
+        <FormTextField
+          control={control}
+          name="cookMin"
+          label="Cook (min)"
+          {...NUMBER_INPUT_PROPS}
+        />
       </View>
       {isServingsGuessed && servings === String(initialDraft.servings) && (
         <Notice tone="warning" message="The serving count is a guess. Check it before you save." />
@@ -41,10 +54,22 @@ export function ServingsAndTimeFields({ control, session }: ServingsAndTimeField
       {(hasYield || hasOwnTotal) && (
         <View className="flex-row gap-2">
           {hasYield && (
-            <FormTextField control={control} name="yieldText" label="Makes" returnKeyType="done" fontClassName="font-medium text-[16px]" containerClassName="flex-[2]" />
+            <FormTextField
+              control={control}
+              name="yieldText"
+              label="Makes"
+              returnKeyType="done"
+              fontClassName="font-medium text-[16px]"
+              containerClassName="flex-[2]"
+            />
           )}
           {hasOwnTotal && (
-            <FormTextField control={control} name="totalMin" label="Total (min)" {...NUMBER_INPUT_PROPS} />
+            <FormTextField
+              control={control}
+              name="totalMin"
+              label="Total (min)"
+              {...NUMBER_INPUT_PROPS}
+            />
           )}
         </View>
       )}

@@ -42,7 +42,9 @@ export function useRowListActions(
         showToast({ message: lineCountMessage });
         return false;
       }
-      Object.entries(inserted.texts).forEach(([key, text]) => form.setValue(getFieldName(key), text));
+      Object.entries(inserted.texts).forEach(([key, text]) =>
+        form.setValue(getFieldName(key), text),
+      );
       setRows(rows);
       return true;
     }
