@@ -27,4 +27,9 @@ const config = mergeConfig(defaultConfig, {
   },
 });
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  // tsconfig.json already includes nativewind-env.d.ts through a glob.
+  disableTypeScriptGeneration: true,
+});
