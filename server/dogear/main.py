@@ -15,6 +15,8 @@ from dogear.auth.router import router as auth_router
 from dogear.body_limit import BodyLimitMiddleware
 from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
+from dogear.grocery.router import router as grocery_router
+from dogear.grocery.router import static_files as grocery_static_files
 from dogear.images.router import router as images_router
 from dogear.imports.router import router as imports_router
 from dogear.nutrition.router import router as nutrition_router
@@ -51,6 +53,8 @@ def create_api() -> FastAPI:
     api.include_router(sync_router)
     api.include_router(nutrition_router)
     api.include_router(imports_router)
+    api.include_router(grocery_router)
+    api.mount("/grocery/static", grocery_static_files)
     return api
 
 

@@ -64,6 +64,7 @@ class Settings(WorkerSettings):
     sign_in_codes_per_hour_per_ip: PositiveInt = 100
     imports_per_minute: PositiveInt = 200
     nutrition_requests_per_minute: PositiveInt = 200
+    grocery_lists_per_minute: PositiveInt = 30
 
     # A page ends with the write that holds this many records, so it can be one write larger.
     sync_page_size: PositiveInt = 2_000

@@ -16,6 +16,7 @@ from dogear.settings import WorkerSettings, load_settings
 
 TASK_MODULES = [
     "dogear.account.tasks",
+    "dogear.grocery.tasks",
     "dogear.images.tasks",
     "dogear.imports.tasks",
     "dogear.maintenance",
@@ -26,6 +27,10 @@ PENDING_IMPORTS_TASK = "dogear.imports.tasks.run_pending_imports"
 
 BEAT_SCHEDULE: dict[str, dict[str, object]] = {
     "run-pending-imports": {"task": PENDING_IMPORTS_TASK, "schedule": timedelta(seconds=10)},
+    "purge-grocery-lists": {
+        "task": "dogear.grocery.tasks.purge_grocery_lists",
+        "schedule": crontab(minute="25"),
+    },
     "erase-deleted-accounts": {
         "task": "dogear.account.tasks.erase_deleted_accounts",
         "schedule": timedelta(seconds=30),
