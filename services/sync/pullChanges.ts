@@ -1,0 +1,93 @@
+import { getRecordKey, type SyncedTableName } from '../../domain/records';
+import type { ApiSchemas } from '../api/types';
+import { SYNCED_TABLE_NAMES } from '../database/rowMapping';
+import type { RowWriter } from '../database/RowWriter';
+import { listPendingKeys } from './pendingRows';
+import { purgeRecipes } from './purgeRecipes';
+import { storeServerRecords } from './storeServerRecords';
+import type { SyncContext } from './syncContext';
+import { requestPull, type RecordLists } from './syncRequests';
+import type { FirstSyncProgress } from './SyncStateStore';
+
+type PullResponse = ApiSchemas['PullResponse'];
+
+/** Pulls pages until none remains, and calls `onPage` after each is stored. */
+export async function pullChanges(
+  { api, database, stateStore }: SyncContext,
+  signal: AbortSignal,
+  onPage: () => void,
+): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    const { lastPulledAt, firstSync } = stateStore.getState();
+    const page = await requestPull(api, lastPulledAt, signal);
+    if (countRecords(page) > 0) {
+      await database.writeRemote(writer => applyPage(writer, page, database.getCurrentTime()));
+    }
+    // The cursor is stored after the commit: a crash in between only repeats the page.
+    await stateStore.updateState({
+      lastPulledAt: page.pulledAt,
+      firstSync: firstSync && page.hasMore ? addToProgress(firstSync, page) : null,
+    });
+    onPage();
+    hasMore = page.hasMore;
+  }
+}
+
+function countRecords(page: PullResponse): number {
+  return SYNCED_TABLE_NAMES.reduce(
+    (sum, table) => sum + page[table].length,
+    page.tombstones.length,
+  );
+}
+
+function addToProgress(progress: FirstSyncProgress, page: PullResponse): FirstSyncProgress {
+  return {
+    receivedCount: progress.receivedCount + countRecords(page),
+    totalCount: page.totalCount ?? progress.totalCount,
+  };
+}
+
+function getPurgedKeys(page: PullResponse, table: SyncedTableName): string[] {
+  return page.tombstones
+    .filter(tombstone => tombstone.recordType === table)
+    .map(tombstone => tombstone.recordKey);
+}
+
+async function applyPage(writer: RowWriter, page: PullResponse, time: number): Promise<void> {
+  for (const table of SYNCED_TABLE_NAMES) {
+    await applyRecords(writer, table, page);
+  }
+  await purgeRecipes(writer, getPurgedKeys(page, 'recipes'), time);
+  for (const table of SYNCED_TABLE_NAMES) {
+    await applyTombstones(writer, table, getPurgedKeys(page, table));
+  }
+}
+
+/** Skips pending rows. Their next push is answered with the stored version if that wins. */
+async function applyRecords<Table extends SyncedTableName>(
+  writer: RowWriter,
+  table: Table,
+  lists: RecordLists,
+): Promise<void> {
+  if (lists[table].length > 0) {
+    const pendingKeys = await listPendingKeys(writer.transaction, table);
+    const records = lists[table].filter(record => !pendingKeys.has(getRecordKey(record)));
+    await storeServerRecords(writer, table, records);
+  }
+}
+
+/** Skips pending rows. Their next push creates them on the server again. */
+async function applyTombstones(
+  writer: RowWriter,
+  table: SyncedTableName,
+  keys: readonly string[],
+): Promise<void> {
+  if (keys.length > 0) {
+    const pendingKeys = await listPendingKeys(writer.transaction, table);
+    await writer.purgeRows(
+      table,
+      keys.filter(key => !pendingKeys.has(key)),
+    );
+  }
+}
