@@ -1,0 +1,48 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+import type { Session } from '../../services/account/sessionStorage';
+import { createApiClient } from '../../services/api/createApiClient';
+
+export interface TemporaryApi {
+  apiUrl: string;
+  databaseUrl: string;
+  /** Starts a new session of `email`, or of a new user. */
+  signIn(email?: string): Promise<Session>;
+  /** Stops the process, which drops its database. */
+  stop(): Promise<void>;
+}
+
+async function signIn(apiUrl: string, email: string): Promise<Session> {
+  const api = createApiClient({ apiUrl });
+  await api.post('/auth/code', { email });
+  const { code } = (await api.get('/dev/sign-in-code', { params: { email } })).data;
+  return (await api.post<Session>('/auth/verify', { email, code })).data;
+}
+
+/** Starts the real API on an empty database, with `environment` added to its settings. */
+export async function startTemporaryApi(
+  environment: Record<string, string> = {},
+): Promise<TemporaryApi> {
+  const child = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev.temporary_api'], {
+    env: { ...process.env, ...environment },
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+  const [line] = await Promise.race([once(createInterface(child.stdout), 'line'), exit]);
+  if (typeof line !== 'string') {
+    throw new Error(`dev.temporary_api exited with code ${line} before it was ready.`);
+  }
+  const { apiUrl, databaseUrl } = JSON.parse(line);
+  return {
+    apiUrl,
+    databaseUrl,
+    signIn: (email = `${randomUUID()}@example.com`) => signIn(apiUrl, email),
+    async stop() {
+      child.stdin.end();
+      await exit;
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import type { RefusedRecord } from '../../../domain/sync/types';
+import { getRecipeId, listPendingRows } from '../../sync/pendingRows';
+import type { Database } from '../database';
+import { toRecord } from '../rowMapping';
+import { selectRecordSubject } from './recordSubjects';
+
+export function listRefusedRecords(database: Database): Promise<RefusedRecord[]> {
+  return database.read(async executor => {
+    const refusedRecords: RefusedRecord[] = [];
+    for (const { table, row } of await listPendingRows(executor)) {
+      if (row.syncError !== null) {
+        refusedRecords.push({
+          key: `${table}/${row.id}`,
+          subject: await selectRecordSubject(executor, toRecord(table, row)),
+          recipeId: getRecipeId({ table, row }),
+          reason: row.syncError,
+        });
+      }
+    }
+    return refusedRecords;
+  });
+}
