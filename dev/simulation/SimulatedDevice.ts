@@ -11,10 +11,7 @@ import { createMemoryKeyValueStore } from '../standIns/createMemoryKeyValueStore
 import { createNodeSqlDriver } from '../standIns/nodeSqlDriver';
 
 /** Decides what happens to one request. `send` delivers it to the server. */
-export type Network = (
-  send: () => Promise<AxiosResponse>,
-  method: string | undefined,
-) => Promise<AxiosResponse>;
+export type Network = (send: () => Promise<AxiosResponse>) => Promise<AxiosResponse>;
 
 export const RELIABLE_NETWORK: Network = send => send();
 
@@ -69,7 +66,9 @@ export class SimulatedDevice {
     const { token, user } = this.session;
     const sendRequest = axios.getAdapter('http');
     const api = createApiClient({ apiUrl: this.apiUrl, token });
-    api.defaults.adapter = config => this.network(() => sendRequest(config), config.method);
+    // Without the signal, a delayed request still reaches the server after a restart.
+    api.defaults.adapter = config =>
+      this.network(() => sendRequest({ ...config, signal: undefined }));
     const database = await openDatabase(this.sqlDriver, user.id, () => this.getCurrentTime());
     const stateStore = await SyncStateStore.load(new UserStorage(this.keyValueStore, user.id));
     this.engine = await SyncEngine.open({ api, database, stateStore, images: NO_IMAGES });

@@ -131,7 +131,8 @@ async function listEdits(database: Database, random: Random, userId: string): Pr
   }
   if (planEntryId) {
     edits.push(
-      () => database.write(writer => writer.update('scheduledRecipes', [{ id: planEntryId, date }])),
+      () =>
+        database.write(writer => writer.update('scheduledRecipes', [{ id: planEntryId, date }])),
       () => database.write(writer => writer.softDelete('scheduledRecipes', [planEntryId])),
     );
   }

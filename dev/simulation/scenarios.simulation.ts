@@ -118,7 +118,8 @@ it('resumes a dropped first sync from its last page, with progress', async () =>
   await phone.sync();
   const newDevice = await SimulatedDevice.start(api.apiUrl, phone.session);
   let requestCount = 0;
-  newDevice.network = send => (++requestCount === 2 ? Promise.reject(createNetworkError()) : send());
+  newDevice.network = send =>
+    ++requestCount === 2 ? Promise.reject(createNetworkError()) : send();
 
   await newDevice.sync();
   await newDevice.restart();

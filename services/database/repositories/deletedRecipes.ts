@@ -16,7 +16,7 @@ export function getRetentionCutoff(database: Database): string {
 }
 
 /** Changes `deletedAt` on the recipe and on those of its entries that have the same value. */
-async function setDeletedAt(
+export async function setRecipeDeletedAt(
   writer: RecordWriter,
   recipeId: string,
   deletedAt: string | null,
@@ -42,12 +42,12 @@ async function setDeletedAt(
 }
 
 export function deleteRecipe(database: Database, recipeId: string): Promise<void> {
-  return database.write(writer => setDeletedAt(writer, recipeId, writer.now));
+  return database.write(writer => setRecipeDeletedAt(writer, recipeId, writer.now));
 }
 
 /** Restores the recipe with the cookbook entries that its deletion removed. */
 export function writeRecipeRestore(writer: RecordWriter, recipeId: string): Promise<void> {
-  return setDeletedAt(writer, recipeId, null);
+  return setRecipeDeletedAt(writer, recipeId, null);
 }
 
 export function restoreRecipe(database: Database, recipeId: string): Promise<void> {
