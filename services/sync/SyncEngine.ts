@@ -18,8 +18,10 @@ export interface SyncStatus extends PendingCounts, Pick<SyncState, 'lastSyncedAt
   failure: SyncFailure | null;
 }
 
+export type SyncedImages = Pick<ImageService, 'uploadQueuedImages' | 'prefetchThumbnails'>;
+
 interface SyncEngineOptions extends SyncContext {
-  images: Pick<ImageService, 'uploadQueuedImages' | 'prefetchThumbnails'>;
+  images: SyncedImages;
 }
 
 function isUnreachable(error: unknown): boolean {

@@ -1,8 +1,8 @@
-import type { RefusedRecord } from '../../../domain/sync/types';
-import { getRecipeId, listPendingRows } from '../../sync/pendingRows';
-import type { Database } from '../database';
-import { toRecord } from '../rowMapping';
-import { selectRecordSubject } from './recordSubjects';
+import type { RefusedRecord } from '../../domain/sync/types';
+import type { Database } from '../database/database';
+import { toRecord } from '../database/rowMapping';
+import { selectRecordSubject } from '../database/repositories/recordSubjects';
+import { getRecipeId, listPendingRows } from './pendingRows';
 
 export function listRefusedRecords(database: Database): Promise<RefusedRecord[]> {
   return database.read(async executor => {

@@ -1,0 +1,46 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { RecipeImage } from '../../components/RecipeImage';
+import { TONES } from '../../components/tones';
+import type { Difference } from '../../domain/sync/findDifferences';
+
+const VERSIONS = [
+  { field: 'current', heading: 'Current', tone: TONES.success },
+  { field: 'other', heading: 'Other version', tone: TONES.neutral },
+] as const;
+
+export function DifferenceRow({ difference }: { difference: Difference }): ReactElement {
+  const { label, isImage } = difference;
+  return (
+    <View className="gap-2 p-4">
+      <AppText weight="semibold">{label}</AppText>
+      <View className={clsx('gap-2', isImage && 'flex-row')}>
+        {VERSIONS.map(({ field, heading, tone }) => {
+          const value = difference[field];
+          return (
+            <View
+              key={field}
+              accessible
+              className={clsx('gap-1 rounded-input p-3', tone.background, isImage && 'flex-1')}
+            >
+              <AppText variant="tag" color={tone.color}>
+                {heading}
+              </AppText>
+              {isImage && value ? (
+                <RecipeImage
+                  recipe={{ title: label, imageUrl: value }}
+                  className="aspect-square w-full rounded-input"
+                />
+              ) : (
+                <AppText color={value ? 'textPrimary' : 'textSecondary'}>{value ?? 'None'}</AppText>
+              )}
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
