@@ -3,6 +3,7 @@ import type { ImageSize } from '../services/images/imageFiles';
 
 export const queryKeys = {
   collectionCounts: ['collectionCounts'],
+  conflicts: (recipeId?: string) => ['conflicts', recipeId] as const,
   cookbook: (cookbookId: string) => ['cookbook', cookbookId] as const,
   cookbooks: ['cookbooks'],
   deletedRecipes: ['deletedRecipes'],
@@ -12,5 +13,6 @@ export const queryKeys = {
   imageUploadError: (imageUrl: string | null) => ['imageUploadError', imageUrl] as const,
   recipe: (recipeId: string) => ['recipe', recipeId] as const,
   recipeSearch: (criteria: SearchCriteria) => ['recipeSearch', criteria] as const,
+  refusedRecords: ['refusedRecords'],
   unitPref: ['unitPref'],
 } as const;

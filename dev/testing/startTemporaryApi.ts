@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 import type { Session } from '../../services/account/sessionStorage';
-import { createApiClient } from '../../services/api/createApiClient';
+import { signInWithDevApi } from '../signInWithDevApi';
 
 export interface TemporaryApi {
   apiUrl: string;
@@ -13,13 +13,6 @@ export interface TemporaryApi {
   signIn(email?: string): Promise<Session>;
   /** Stops the process, which drops its database. */
   stop(): Promise<void>;
-}
-
-async function signIn(apiUrl: string, email: string): Promise<Session> {
-  const api = createApiClient({ apiUrl });
-  await api.post('/auth/code', { email });
-  const { code } = (await api.get('/dev/sign-in-code', { params: { email } })).data;
-  return (await api.post<Session>('/auth/verify', { email, code })).data;
 }
 
 /** Starts the real API on an empty database, with `environment` added to its settings. */
@@ -39,7 +32,7 @@ export async function startTemporaryApi(
   return {
     apiUrl,
     databaseUrl,
-    signIn: (email = `${randomUUID()}@example.com`) => signIn(apiUrl, email),
+    signIn: (email = `${randomUUID()}@example.com`) => signInWithDevApi(apiUrl, email),
     async stop() {
       child.stdin.end();
       await exit;

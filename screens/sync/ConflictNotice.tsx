@@ -23,7 +23,11 @@ export function ConflictNotice({ recipeId, className }: ConflictNoticeProps): Re
           className={className}
         />
       )}
-      <ConflictSheet recipeId={recipeId} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <ConflictSheet
+        recipeId={recipeId}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

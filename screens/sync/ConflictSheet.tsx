@@ -23,7 +23,11 @@ interface ConflictSheetProps {
 }
 
 /** Shows one conflict at a time, and closes when none remains. */
-export function ConflictSheet({ recipeId, isOpen, onClose }: ConflictSheetProps): ReactElement | null {
+export function ConflictSheet({
+  recipeId,
+  isOpen,
+  onClose,
+}: ConflictSheetProps): ReactElement | null {
   const { data: conflicts = [] } = useConflictsQuery(recipeId);
   const dismiss = useDismissConflictMutation();
   const restore = useRestoreLosingVersionMutation();

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { FirstSyncProgress } from '../../services/sync/SyncStateStore';
 
-export function FirstSyncProgressBar({ receivedCount, totalCount }: FirstSyncProgress): ReactElement {
+export function FirstSyncProgressBar({
+  receivedCount,
+  totalCount,
+}: FirstSyncProgress): ReactElement {
   // Records written during the sync can take receivedCount past totalCount.
   const percent = totalCount ? Math.min(Math.floor((100 * receivedCount) / totalCount), 99) : 0;
   return (

@@ -20,7 +20,12 @@ export function LibrarySyncNotice({ className }: { className?: string }): ReactE
     const cause = isOnline ? 'Can’t sync right now' : 'Offline';
     const detail = pendingChanges > 0 ? 'Your changes will sync later' : 'Showing saved recipes';
     return (
-      <Notice tone="neutral" icon={CloudOff} message={`${cause} · ${detail}`} className={className} />
+      <Notice
+        tone="neutral"
+        icon={CloudOff}
+        message={`${cause} · ${detail}`}
+        className={className}
+      />
     );
   }
   if (firstSync?.totalCount) {

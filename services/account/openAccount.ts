@@ -4,6 +4,8 @@ import { createApiClient } from '../api/createApiClient';
 import { type Database, deleteDatabase, openDatabase } from '../database/database';
 import type { DeviceServices } from '../deviceServices';
 import { createImageService, deleteImages, type ImageService } from '../images/imageService';
+import { startSync } from '../sync/startSync';
+import type { SyncEngine } from '../sync/SyncEngine';
 import type { Session } from './sessionStorage';
 import { UserStorage } from './UserStorage';
 
@@ -14,6 +16,7 @@ export interface Account {
   database: Database;
   images: ImageService;
   storage: UserStorage;
+  sync: SyncEngine;
   /** Cancels the requests in flight and closes the database. */
   close(): Promise<void>;
   /** Removes the user's data from the device. Call `close` first. */
@@ -33,6 +36,7 @@ export async function openAccount(
   const database = await openDatabase(device.sqlDriver, userId);
   const images = createImageService({ userId, apiUrl, token, networkMonitor, fileStore, database });
   const storage = new UserStorage(device.keyValueStore, userId);
+  const { sync, stopSync } = await startSync(device, { token, api, database, images, storage });
 
   return {
     user,
@@ -40,8 +44,10 @@ export async function openAccount(
     database,
     images,
     storage,
+    sync,
     async close() {
       abortController.abort();
+      await stopSync();
       await images.close();
       await database.close();
     },

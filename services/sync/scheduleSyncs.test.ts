@@ -19,7 +19,9 @@ async function startScheduler() {
     uploadQueuedImages: jest.fn(() => new Promise<void>(() => {})),
     prefetchThumbnails: jest.fn(async () => {}),
   };
-  const stateStore = await SyncStateStore.load(new UserStorage(services.keyValueStore, TEST_USER_ID));
+  const stateStore = await SyncStateStore.load(
+    new UserStorage(services.keyValueStore, TEST_USER_ID),
+  );
   const engine = await SyncEngine.open({ api: server.api, database, stateStore, images });
   const serverListeners = new Set<() => void>();
   const stop = scheduleSyncs(engine, {
