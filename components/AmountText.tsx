@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import type { StepSegment } from '../domain/steps/formatStepSegments';
+import { AppText, type TextColor } from './AppText';
+
+interface AmountTextProps {
+  segments: StepSegment[];
+  variant?: 'body' | 'large' | 'cooking';
+  color?: TextColor;
+  markColor?: TextColor;
+  className?: string;
+}
+
+/** An ingredient line or a step, with its amounts and durations marked. */
+export function AmountText({
+  segments,
+  variant = 'body',
+  color,
+  markColor = 'primary',
+  className,
+}: AmountTextProps): ReactElement {
+  // The display font of `cooking` has one weight.
+  const markWeight = variant === 'cooking' ? undefined : 'bold';
+  return (
+    <AppText variant={variant} color={color} className={className}>
+      {segments.map(({ text, isAmount, duration }, index) =>
+        isAmount || duration ? (
+          <AppText key={index} variant={variant} weight={markWeight} color={markColor}>
+            {text}
+          </AppText>
+        ) : (
+          text
+        ),
+      )}
+    </AppText>
+  );
+}

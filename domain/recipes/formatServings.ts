@@ -1,0 +1,3 @@
+export function formatServings(servings: number): string {
+  return servings === 1 ? '1 serving' : `${servings} servings`;
+}

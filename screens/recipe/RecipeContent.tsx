@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import type { RecipeDetails } from '../../domain/recipes/types';
+import type { UnitPref } from '../../domain/records';
+import { ConflictNotice } from '../sync/ConflictNotice';
+import { CollapsingPhotoLayout } from './CollapsingPhotoLayout';
+import { IngredientsSection } from './IngredientsSection';
+import { NotesSection } from './NotesSection';
+import { RecipeMenuButton } from './RecipeMenuButton';
+import { RecipeSummary } from './RecipeSummary';
+import { StepsSection } from './StepsSection';
+import { TriedTile } from './TriedTile';
+
+interface RecipeContentProps {
+  details: RecipeDetails;
+  unitPref: UnitPref;
+  onDelete: () => void;
+}
+
+export function RecipeContent({ details, unitPref, onDelete }: RecipeContentProps): ReactElement {
+  const { recipe } = details;
+  const navigation = useNavigation();
+  // Null follows the saved servings, which an edit or a sync can change.
+  const [chosenServings, setChosenServings] = useState<number | null>(null);
+  const servings = chosenServings ?? recipe.servings;
+  const sectionProps = { details, servings, unitPref };
+  const openEditor = (): void =>
+    navigation.navigate('Editor', { mode: 'edit', recipeId: recipe.id });
+
+  return (
+    <CollapsingPhotoLayout
+      recipe={recipe}
+      onEdit={openEditor}
+      menuButton={<RecipeMenuButton {...sectionProps} onEdit={openEditor} onDelete={onDelete} />}
+    >
+      <RecipeSummary recipe={recipe} />
+      <ConflictNotice recipeId={recipe.id} className="my-1" />
+      <View className="mt-2 flex-row flex-wrap gap-2">
+        <TriedTile recipe={recipe} />
+      </View>
+      <IngredientsSection
+        {...sectionProps}
+        onChangeServings={count => setChosenServings(count === recipe.servings ? null : count)}
+        onEdit={openEditor}
+      />
+      <StepsSection {...sectionProps} onEdit={openEditor} />
+      {recipe.notes ? <NotesSection notes={recipe.notes} /> : null}
+    </CollapsingPhotoLayout>
+  );
+}

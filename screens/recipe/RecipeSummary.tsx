@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Tag } from '../../components/Tag';
+import { describeRecipeTimes } from '../../domain/recipes/describeRecipeTimes';
+import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
+import type { Recipe } from '../../domain/records';
+import { describeTriedDate } from './describeTriedDate';
+import { SourceLink } from './SourceLink';
+
+export function RecipeSummary({ recipe }: { recipe: Recipe }): ReactElement {
+  return (
+    <View>
+      <AppText role="heading" variant="title">
+        {recipe.title}
+      </AppText>
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5 py-2">
+        {recipe.sourceUrl ? <SourceLink url={recipe.sourceUrl} /> : null}
+        {describeRecipeTimes(recipe).map(label => (
+          <AppText key={label} variant="secondary" color="textSecondary">
+            {label}
+          </AppText>
+        ))}
+        {recipe.mealTypes.map(mealType => (
+          <Tag key={mealType} label={MEAL_TYPE_LABELS[mealType]} />
+        ))}
+        {recipe.triedAt ? <Tag label={describeTriedDate(recipe.triedAt)} tone="success" /> : null}
+      </View>
+    </View>
+  );
+}
