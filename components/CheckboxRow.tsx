@@ -8,10 +8,16 @@ import { Icon } from './Icon';
 interface CheckboxRowProps {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
+  isDisabled?: boolean;
   children: ReactNode;
 }
 
-export function CheckboxRow({ isChecked, onChange, children }: CheckboxRowProps): ReactElement {
+export function CheckboxRow({
+  isChecked,
+  onChange,
+  isDisabled = false,
+  children,
+}: CheckboxRowProps): ReactElement {
   const triggerHaptic = useHapticFeedback();
 
   function toggleChecked(): void {
@@ -23,6 +29,7 @@ export function CheckboxRow({ isChecked, onChange, children }: CheckboxRowProps)
     <Pressable
       role="checkbox"
       aria-checked={isChecked}
+      disabled={isDisabled}
       onPress={toggleChecked}
       className="min-h-control flex-row items-center gap-3 px-4 py-2.5 active:bg-surfaceMuted"
     >
@@ -30,6 +37,7 @@ export function CheckboxRow({ isChecked, onChange, children }: CheckboxRowProps)
         className={clsx(
           'size-6 items-center justify-center rounded-lg border',
           isChecked ? 'border-primary bg-primary' : 'border-textSecondary bg-transparent',
+          isDisabled && 'opacity-40',
         )}
       >
         {isChecked && <Icon icon={Check} size={16} color="onPrimary" strokeWidth={3} />}

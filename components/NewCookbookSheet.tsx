@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { CookbookDraft } from '../domain/cookbooks/cookbookDraft';
+import { useCreateCookbookMutation } from '../hooks/useCookbooks';
+import { CookbookForm } from './CookbookForm';
+import { Sheet } from './Sheet';
+
+interface NewCookbookSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onCreated: (cookbookId: string) => void;
+}
+
+export function NewCookbookSheet({
+  isOpen,
+  onClose,
+  onCreated,
+}: NewCookbookSheetProps): ReactElement {
+  const createCookbook = useCreateCookbookMutation();
+
+  async function submitDraft(draft: CookbookDraft): Promise<void> {
+    const cookbookId = await createCookbook.mutateAsync(draft);
+    onClose();
+    onCreated(cookbookId);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title="New cookbook">
+      <CookbookForm submitLabel="Create cookbook" onSubmit={submitDraft} />
+    </Sheet>
+  );
+}

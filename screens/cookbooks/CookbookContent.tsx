@@ -1,0 +1,80 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { TitleBar } from '../../components/TitleBar';
+import type { CookbookDetails } from '../../domain/cookbooks/types';
+import { AddRecipesForm } from './AddRecipesForm';
+import { CookbookCover } from './CookbookCover';
+import { CookbookMenu } from './CookbookMenu';
+import { CookbookRecipeList } from './CookbookRecipeList';
+import { formatRecipeCount } from './formatRecipeCount';
+
+export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactElement {
+  const [isAdding, setIsAdding] = useState(false);
+  const [isRemoving, setIsRemoving] = useState(false);
+
+  const header = (
+    <View className="px-2 pb-1">
+      <CookbookCover layout="banner" cookbook={cookbook} recipes={recipes} />
+      <AppText role="heading" variant="screen" className="mt-3.5">
+        {cookbook.name}
+      </AppText>
+      {cookbook.description ? (
+        <AppText color="textSecondary">{cookbook.description}</AppText>
+      ) : null}
+      <View className="mt-2.5 flex-row flex-wrap items-center justify-between gap-2">
+        <AppText variant="secondary" weight="medium" color="textSecondary">
+          {formatRecipeCount(recipes.length)}
+        </AppText>
+        {isRemoving ? (
+          <Button size="compact" label="Done" onPress={() => setIsRemoving(false)} />
+        ) : (
+          <Button
+            variant={recipes.length === 0 ? 'primary' : 'accent'}
+            size="compact"
+            icon={Plus}
+            label="Add recipes"
+            onPress={() => setIsAdding(true)}
+          />
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen>
+      <TitleBar
+        trailing={
+          <CookbookMenu
+            cookbook={cookbook}
+            hasRecipes={recipes.length > 0}
+            onRemoveRecipes={() => setIsRemoving(true)}
+          />
+        }
+      />
+      <CookbookRecipeList
+        cookbookId={cookbook.id}
+        recipes={recipes}
+        isRemoving={isRemoving}
+        header={header}
+      />
+      <Sheet
+        isOpen={isAdding}
+        onClose={() => setIsAdding(false)}
+        title="Add recipes"
+        subtitle={`To ${cookbook.name}`}
+        height="full"
+      >
+        <AddRecipesForm
+          cookbookId={cookbook.id}
+          currentRecipes={recipes}
+          onAdded={() => setIsAdding(false)}
+        />
+      </Sheet>
+    </Screen>
+  );
+}

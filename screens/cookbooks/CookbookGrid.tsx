@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { IconBadge } from '../../components/IconBadge';
+import { useCookbooksQuery } from '../../hooks/useCookbooks';
+import { GRID_EDGE_PADDING, useGridColumnCount } from '../../hooks/useGridColumnCount';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { GRID_GAP } from '../../theme/layout';
+import { LibraryPlaceholder } from '../library/LibraryPlaceholder';
+import { RecipeGridSkeleton } from '../library/RecipeGridSkeleton';
+import { CookbookTile } from './CookbookTile';
+import { NewCookbookTile } from './NewCookbookTile';
+
+export function CookbookGrid({ onCreate }: { onCreate: () => void }): ReactElement {
+  const cookbooks = useCookbooksQuery();
+  const columnCount = useGridColumnCount();
+  const paddingBottom = useTabBarInset();
+
+  if (cookbooks.isPending) {
+    return <RecipeGridSkeleton />;
+  }
+  if (cookbooks.isError) {
+    return <ErrorState title="Couldn’t load your cookbooks" onRetry={cookbooks.refetch} />;
+  }
+  if (cookbooks.data.length === 0) {
+    return (
+      <LibraryPlaceholder>
+        <EmptyState
+          illustration={<IconBadge icon={LibraryBig} size="large" />}
+          title="Create your first cookbook"
+          message="Group recipes your way: weeknights, baking, dinner for friends."
+        >
+          <Button label="New cookbook" icon={Plus} onPress={onCreate} />
+        </EmptyState>
+      </LibraryPlaceholder>
+    );
+  }
+  return (
+    <FlashList
+      data={[...cookbooks.data, 'new' as const]}
+      keyExtractor={item => (item === 'new' ? item : item.id)}
+      numColumns={columnCount}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: GRID_EDGE_PADDING, paddingBottom }}
+      renderItem={({ item }) => (
+        <View className="pb-[18px]" style={{ paddingHorizontal: GRID_GAP / 2 }}>
+          {item === 'new' ? (
+            <NewCookbookTile onPress={onCreate} />
+          ) : (
+            <CookbookTile cookbook={item} />
+          )}
+        </View>
+      )}
+    />
+  );
+}

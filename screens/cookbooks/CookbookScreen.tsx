@@ -1,0 +1,42 @@
+import BookX from 'lucide-react-native/icons/book-x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { IconBadge } from '../../components/IconBadge';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { TitleBar } from '../../components/TitleBar';
+import { useCookbookQuery } from '../../hooks/useCookbooks';
+import type { ScreenProps } from '../../navigation/types';
+import { CookbookContent } from './CookbookContent';
+
+export function CookbookScreen({ route, navigation }: ScreenProps<'Cookbook'>): ReactElement {
+  const query = useCookbookQuery(route.params.cookbookId);
+
+  if (query.data) {
+    return <CookbookContent {...query.data} />;
+  }
+  return (
+    <Screen>
+      <TitleBar />
+      {query.isPending && (
+        <View className="w-full max-w-content gap-4 self-center px-gutter">
+          <Skeleton className="aspect-[7/3] w-full rounded-card" />
+          <Skeleton className="h-9 w-3/5 rounded-lg" />
+        </View>
+      )}
+      {query.isError && <ErrorState title="Couldn’t open this cookbook" onRetry={query.refetch} />}
+      {query.isSuccess && (
+        <EmptyState
+          illustration={<IconBadge icon={BookX} size="large" />}
+          title="This cookbook was deleted"
+          message="Its recipes are still in your Library."
+        >
+          <Button variant="secondary" label="Go back" onPress={navigation.goBack} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { AppText } from '../../components/AppText';
+import type { CookbookSummary } from '../../domain/cookbooks/types';
+import { CookbookCover } from './CookbookCover';
+import { formatRecipeCount } from './formatRecipeCount';
+
+export function CookbookTile({ cookbook }: { cookbook: CookbookSummary }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Cookbook', { cookbookId: cookbook.id })}
+      className="active:opacity-70"
+    >
+      <CookbookCover layout="tile" cookbook={cookbook} recipes={cookbook.coverRecipes} />
+      <AppText variant="card" numberOfLines={2} className="mt-2.5">
+        {cookbook.name}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary" className="mt-0.5">
+        {formatRecipeCount(cookbook.recipeCount)}
+      </AppText>
+    </Pressable>
+  );
+}
