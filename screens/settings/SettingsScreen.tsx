@@ -1,0 +1,51 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { FieldLabel } from '../../components/FieldLabel';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { TitleBar } from '../../components/TitleBar';
+import { useCollectionCountsQuery } from '../../hooks/useCollectionCountsQuery';
+import type { ScreenProps } from '../../navigation/types';
+import { SyncCard } from '../sync/SyncCard';
+import { AccountCard } from './AccountCard';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { SignOutRow } from './SignOutRow';
+import { UnitsControl } from './UnitsControl';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const deletedRecipeCount = useCollectionCountsQuery().data?.deletedRecipeCount;
+  return (
+    <Screen>
+      <TitleBar title="Settings" />
+      <ScreenScrollView className="gap-4 pt-0.5">
+        <AccountCard />
+        <View>
+          <FieldLabel>Sync</FieldLabel>
+          <SyncCard />
+        </View>
+        <View>
+          <FieldLabel>Units</FieldLabel>
+          <UnitsControl />
+        </View>
+        <View>
+          <FieldLabel>Your recipes</FieldLabel>
+          <Card>
+            <ListRow
+              title="Recently deleted"
+              icon={Trash}
+              value={deletedRecipeCount ? String(deletedRecipeCount) : undefined}
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+          </Card>
+        </View>
+        <Card>
+          <SignOutRow />
+          <DeleteAccountRow />
+        </Card>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
