@@ -11,6 +11,7 @@ export const queryKeys = {
     ['imageDownload', imageUrl, size] as const,
   imageFile: (imageUrl: string | null, size: ImageSize) => ['imageFile', imageUrl, size] as const,
   imageUploadError: (imageUrl: string | null) => ['imageUploadError', imageUrl] as const,
+  pendingImports: ['pendingImports'],
   recipe: (recipeId: string) => ['recipe', recipeId] as const,
   recipeSearch: (criteria: SearchCriteria) => ['recipeSearch', criteria] as const,
   refusedRecords: ['refusedRecords'],

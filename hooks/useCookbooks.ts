@@ -40,11 +40,11 @@ export function useCookbookQuery(cookbookId: string): UseQueryResult<CookbookDet
 }
 
 export function useCreateCookbookMutation(): UseMutationResult<string, Error, CookbookDraft> {
-  return useDatabaseMutation(createCookbook);
+  return useDatabaseMutation(createCookbook, { hasInlineError: true });
 }
 
 export function useUpdateCookbookMutation(): UseMutationResult<void, Error, CookbookUpdate> {
-  return useDatabaseMutation(updateCookbook);
+  return useDatabaseMutation(updateCookbook, { hasInlineError: true });
 }
 
 export function useDeleteCookbookMutation(): UseMutationResult<void, Error, string> {

@@ -2,6 +2,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type MutationMeta,
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
@@ -49,11 +50,13 @@ export function useDatabaseQuery<Data>({
 
 export function useDatabaseMutation<Variables, Result>(
   mutationFn: (database: Database, variables: Variables) => Promise<Result>,
+  meta?: MutationMeta,
 ): UseMutationResult<Result, Error, Variables> {
   const { database } = useAccount();
   return useMutation({
     networkMode: 'always',
     mutationFn: variables => mutationFn(database, variables),
+    meta,
   });
 }
 

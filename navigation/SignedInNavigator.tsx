@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import { useDatabaseInvalidation } from '../hooks/useDatabase';
 import { AddRecipeProvider } from '../screens/add/AddRecipeProvider';
+import { CookbookScreen } from '../screens/cookbooks/CookbookScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { RecipeScreen } from '../screens/recipe/RecipeScreen';
+import { RecentlyDeletedScreen } from '../screens/settings/RecentlyDeletedScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -16,6 +19,9 @@ export function SignedInNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Recipe" component={RecipeScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Cookbook" component={CookbookScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       </Stack.Navigator>
     </AddRecipeProvider>
   );

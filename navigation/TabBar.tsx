@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -13,6 +14,7 @@ import type { TabParams } from './types';
 
 const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Library: BookOpen,
+  Cookbooks: Library,
 };
 
 /** The floating tab bar, with the Add button beside it. */

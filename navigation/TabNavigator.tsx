@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useEditRestoration } from '../screens/editor/useEditRestoration';
+import { CookbooksScreen } from '../screens/cookbooks/CookbooksScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Cookbooks" component={CookbooksScreen} />
     </Tab.Navigator>
   );
 }

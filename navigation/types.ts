@@ -5,12 +5,13 @@ import type { RecipeDraft } from '../domain/recipes/recipeDraft';
 
 export type TabParams = {
   Library: undefined;
+  Cookbooks: undefined;
 };
 
 /** An existing recipe, a new one that starts from `draft`, or an edit from an earlier launch. */
 export type EditorParams =
   | { mode: 'edit'; recipeId: string }
-  | { mode: 'create'; draft?: RecipeDraft }
+  | { mode: 'create'; draft?: RecipeDraft; pendingImportId?: string }
   | { mode: 'review'; draft: RecipeDraft; isServingsGuessed: boolean; pendingImportId?: string }
   | { mode: 'restore'; edit: UnsavedEdit };
 
@@ -20,7 +21,9 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Recipe: { recipeId: string };
   Editor: EditorParams;
+  Cookbook: { cookbookId: string };
   Settings: undefined;
+  RecentlyDeleted: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

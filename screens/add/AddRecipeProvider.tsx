@@ -1,28 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { MenuSheet } from '../../components/MenuSheet';
+import type { ReactElement, ReactNode } from 'react';
 import { AddRecipeContext } from '../../contexts/AddRecipeContext';
+import type { PendingImport } from '../../domain/records';
+import { AddSheet } from './AddSheet';
+import { useAddFlow } from './useAddFlow';
+import { useSharedContent } from './useSharedContent';
 
+/** Hosts the Add sheet above every signed-in screen, and imports what other apps share. */
 export function AddRecipeProvider({ children }: { children: ReactNode }): ReactElement {
-  const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
-  const actions = useMemo(() => ({ openAddSheet: () => setIsOpen(true) }), []);
+  const flow = useAddFlow();
+  useSharedContent(flow);
+
+  const actions = {
+    openAddSheet: () => flow.showView({ name: 'link' }),
+    openPendingImport: (pendingImport: PendingImport) =>
+      flow.startImport({ source: { type: 'pending', pendingImport } }),
+  };
   return (
     <AddRecipeContext value={actions}>
       {children}
-      <MenuSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Add a recipe"
-        items={[
-          {
-            label: 'Add manually',
-            icon: Pencil,
-            onPress: () => navigation.navigate('Editor', { mode: 'create' }),
-          },
-        ]}
-      />
+      <AddSheet flow={flow} />
     </AddRecipeContext>
   );
 }

@@ -1,0 +1,51 @@
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useAccount } from '../contexts/AccountContext';
+import { useDeviceServices } from '../contexts/DeviceServicesContext';
+import type { PendingImport } from '../domain/records';
+import {
+  listPendingImports,
+  queueImport,
+  removePendingImport,
+} from '../services/database/repositories/pendingImports';
+import {
+  type ImportJob,
+  type ImportOutcome,
+  importText,
+  runImport,
+  type TextImport,
+} from '../services/imports/runImport';
+import { queryKeys } from './queryKeys';
+import { useDatabaseMutation, useDatabaseQuery } from './useDatabase';
+
+export function useImportMutation(): UseMutationResult<ImportOutcome, Error, ImportJob> {
+  const { api, database } = useAccount();
+  const { networkMonitor, pageFetcher } = useDeviceServices();
+  return useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: job => runImport({ api, database, networkMonitor, pageFetcher }, job),
+  });
+}
+
+export function useTextImportMutation(): UseMutationResult<ImportOutcome, Error, TextImport> {
+  const { api } = useAccount();
+  return useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: textImport => importText(api, textImport),
+  });
+}
+
+export function usePendingImportsQuery(): UseQueryResult<PendingImport[]> {
+  return useDatabaseQuery({
+    queryKey: queryKeys.pendingImports,
+    tables: ['pendingImports'],
+    queryFn: listPendingImports,
+  });
+}
+
+export function useQueueImportMutation(): UseMutationResult<void, Error, string> {
+  return useDatabaseMutation(queueImport);
+}
+
+export function useRemovePendingImportMutation(): UseMutationResult<void, Error, string> {
+  return useDatabaseMutation(removePendingImport);
+}
