@@ -62,7 +62,7 @@ def create_celery_config(settings: WorkerSettings) -> dict[str, object]:
     config: dict[str, object] = {
         "beat_schedule": BEAT_SCHEDULE,
         # Keeps no state file. Schedules of an hour or more are crontabs, which survive restarts.
-        "beat_scheduler": "celery.beat:Scheduler",
+        "beat_scheduler": "dogear.beat_scheduler:ReconnectingScheduler",
         "broker_connection_max_retries": None,
         "worker_enable_remote_control": False,
         "worker_prefetch_multiplier": 1,
