@@ -68,6 +68,7 @@ def app(settings, http_transport, identity_issuer):
     with app.state.engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(table.delete())
+        connection.exec_driver_sql("DELETE FROM kombu_message")
     app.state.engine.dispose()
 
 
