@@ -19,6 +19,8 @@ const commonConfig = {
 };
 
 module.exports = {
+  // React Native's modules load lazily, so on a cold cache the first render also compiles them.
+  testTimeout: 60_000,
   projects: [
     {
       ...commonConfig,
@@ -32,6 +34,8 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
+      // The preset transforms no .mjs file, and Lucide's icons are such files.
+      transform: { '\\.mjs$': 'babel-jest' },
     },
   ],
 };

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import type { RecipeDetails } from '../../domain/recipes/types';
 import type { UnitPref } from '../../domain/records';
+import { NutritionPanel } from '../nutrition/NutritionPanel';
 import { ConflictNotice } from '../sync/ConflictNotice';
 import { CollapsingPhotoLayout } from './CollapsingPhotoLayout';
+import { GroceriesTile } from './GroceriesTile';
 import { IngredientsSection } from './IngredientsSection';
 import { NotesSection } from './NotesSection';
 import { RecipeMenuButton } from './RecipeMenuButton';
@@ -39,6 +41,7 @@ export function RecipeContent({ details, unitPref, onDelete }: RecipeContentProp
       <ConflictNotice recipeId={recipe.id} className="my-1" />
       <View className="mt-2 flex-row flex-wrap gap-2">
         <TriedTile recipe={recipe} />
+        <GroceriesTile {...sectionProps} />
       </View>
       <IngredientsSection
         {...sectionProps}
@@ -47,6 +50,7 @@ export function RecipeContent({ details, unitPref, onDelete }: RecipeContentProp
       />
       <StepsSection {...sectionProps} onEdit={openEditor} />
       {recipe.notes ? <NotesSection notes={recipe.notes} /> : null}
+      {details.ingredients.length > 0 && <NutritionPanel details={details} />}
     </CollapsingPhotoLayout>
   );
 }

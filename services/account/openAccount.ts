@@ -3,6 +3,7 @@ import type { ApiError } from '../api/ApiError';
 import { createApiClient } from '../api/createApiClient';
 import { type Database, deleteDatabase, openDatabase } from '../database/database';
 import type { DeviceServices } from '../deviceServices';
+import { createGroceryService, type GroceryService } from '../grocery/groceryService';
 import { createImageService, deleteImages, type ImageService } from '../images/imageService';
 import { startSync } from '../sync/startSync';
 import type { SyncEngine } from '../sync/SyncEngine';
@@ -14,6 +15,7 @@ export interface Account {
   user: Session['user'];
   api: AxiosInstance;
   database: Database;
+  grocery: GroceryService;
   images: ImageService;
   storage: UserStorage;
   sync: SyncEngine;
@@ -42,6 +44,7 @@ export async function openAccount(
     user,
     api,
     database,
+    grocery: createGroceryService(api),
     images,
     storage,
     sync,

@@ -119,9 +119,8 @@ const INITIAL_SCHEMA = [
 
   `create table nutritionCaches (
     recipeId text not null primary key,
-    status text not null,
     request text not null,
-    response text,
+    response text not null,
     computedAt text not null
   )`,
 

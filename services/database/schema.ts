@@ -27,11 +27,10 @@ export type SyncedRow<Table extends SyncedTableName> = {
 
 interface NutritionCacheRow {
   recipeId: string;
-  status: 'ready' | 'partial' | 'failed';
   /** The JSON of the `POST /nutrition` request; the cache is stale once the recipe's differs. */
   request: string;
-  /** The JSON of the response; null after a failure. */
-  response: string | null;
+  /** The JSON of the response. */
+  response: string;
   computedAt: string;
 }
 

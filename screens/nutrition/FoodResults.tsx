@@ -1,0 +1,70 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Spinner } from '../../components/Spinner';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useFoodSearchQuery } from '../../hooks/useNutrition';
+import type { Food } from '../../services/nutrition/nutritionApi';
+import { FoodRow } from './FoodRow';
+
+const SEARCH_DELAY_MS = 200;
+
+interface FoodResultsProps {
+  searchText: string;
+  selectedFood: Food | null;
+  onSelect: (food: Food) => void;
+}
+
+/** The search results, after the selected food if it is not one of them. */
+export function FoodResults({
+  searchText,
+  selectedFood,
+  onSelect,
+}: FoodResultsProps): ReactElement {
+  const isOnline = useIsOnline();
+  const searchQuery = useFoodSearchQuery(useDebouncedValue(searchText, SEARCH_DELAY_MS));
+  const results = searchQuery.data ?? [];
+  const foods =
+    selectedFood && !results.some(food => food.id === selectedFood.id)
+      ? [selectedFood, ...results]
+      : results;
+
+  return (
+    <>
+      {!isOnline && <Notice icon={WifiOff} message="You’re offline. Connect to search foods." />}
+      {isOnline && searchQuery.isError && (
+        <Notice
+          tone="danger"
+          message="Couldn’t search foods."
+          action={{ label: 'Try again', onPress: () => void searchQuery.refetch() }}
+        />
+      )}
+      {foods.length > 0 && (
+        <View role="radiogroup" aria-label="Foods">
+          <Card>
+            {foods.map(food => (
+              <FoodRow
+                key={food.id}
+                food={food}
+                isSelected={food.id === selectedFood?.id}
+                onPress={() => onSelect(food)}
+              />
+            ))}
+          </Card>
+        </View>
+      )}
+      {searchQuery.isLoading && <Spinner label="Searching" />}
+      {searchQuery.data?.length === 0 && (
+        <AppText color="textSecondary" className="px-6 py-8 text-center">
+          {searchText.trim() === ''
+            ? 'Search for a food, such as “chickpeas”.'
+            : 'No foods found. Try one simple word, or something similar.'}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { formatGrams } from '../../domain/nutrition/nutrients';
+import type { IngredientEstimate } from '../../services/nutrition/nutritionApi';
+
+interface IngredientMatchRowProps {
+  estimate: IngredientEstimate;
+  onPress: () => void;
+}
+
+function describeMatch({ status, food, grams }: IngredientEstimate): string {
+  if (!food) {
+    return 'No match · Choose a food';
+  }
+  if (grams !== null) {
+    return `${food.description} · ${formatGrams(grams)}`;
+  }
+  return status === 'ignored' ? 'No amount · Not counted' : 'Weight unknown · Add grams';
+}
+
+export function IngredientMatchRow({ estimate, onPress }: IngredientMatchRowProps): ReactElement {
+  const isUnmatched = estimate.status === 'unmatched';
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="flex-row items-center gap-3 px-4 py-2.5 active:bg-surfaceMuted"
+    >
+      <View className="flex-1">
+        <AppText weight="semibold">{estimate.rawText}</AppText>
+        <AppText
+          variant="secondary"
+          weight={isUnmatched ? 'semibold' : 'regular'}
+          color={isUnmatched ? 'primary' : 'textSecondary'}
+        >
+          {describeMatch(estimate)}
+        </AppText>
+      </View>
+      <Icon icon={ChevronRight} size={18} color="textSecondary" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { formatNutrient, getEnergyShare, type Nutrients } from '../../domain/nutrition/nutrients';
+
+const MACRONUTRIENTS = [
+  { nutrient: 'protein', label: 'Protein', trackClass: 'bg-primaryMuted', barClass: 'bg-primary' },
+  { nutrient: 'fat', label: 'Fat', trackClass: 'bg-warningMuted', barClass: 'bg-warning' },
+  {
+    nutrient: 'carbohydrate',
+    label: 'Carbohydrate',
+    trackClass: 'bg-successMuted',
+    barClass: 'bg-success',
+  },
+] as const;
+
+const OTHER_NUTRIENTS = [
+  { nutrient: 'fibre', label: 'Fibre' },
+  { nutrient: 'sugar', label: 'Sugar' },
+  { nutrient: 'sodium', label: 'Sodium' },
+] as const;
+
+interface NutrientCardProps {
+  /** The totals of the recipe as saved, which makes `servings`. */
+  nutrients: Nutrients;
+  servings: number;
+  isPerServing: boolean;
+}
+
+export function NutrientCard({
+  nutrients,
+  servings,
+  isPerServing,
+}: NutrientCardProps): ReactElement {
+  const portionCount = isPerServing ? servings : 1;
+  return (
+    <Card>
+      <View className="gap-1.5 px-4 pb-4 pt-2">
+        <View accessible className="flex-row flex-wrap items-baseline gap-x-2.5">
+          <AppText variant="hero">{formatNutrient(nutrients, 'calories', portionCount)}</AppText>
+          <AppText color="textSecondary">
+            {isPerServing || servings === 1 ? 'calories' : `calories in ${servings} servings`}
+          </AppText>
+        </View>
+        <View className="flex-row flex-wrap gap-3">
+          {MACRONUTRIENTS.map(({ nutrient, label, trackClass, barClass }) => (
+            <View key={nutrient} accessible className="min-w-[28%] grow">
+              <AppText variant="large" weight="bold">
+                {formatNutrient(nutrients, nutrient, portionCount)}
+              </AppText>
+              <AppText variant="secondary" color="textSecondary">
+                {label}
+              </AppText>
+              <View className={`mt-1.5 h-1.5 overflow-hidden rounded-full ${trackClass}`}>
+                <View
+                  className={`h-full rounded-full ${barClass}`}
+                  style={{ width: `${getEnergyShare(nutrients, nutrient) * 100}%` }}
+                />
+              </View>
+            </View>
+          ))}
+        </View>
+      </View>
+      {OTHER_NUTRIENTS.map(({ nutrient, label }) => (
+        <View
+          key={nutrient}
+          accessible
+          className="min-h-touch flex-row items-center justify-between gap-3 px-4 py-2"
+        >
+          <AppText>{label}</AppText>
+          <AppText weight="bold">{formatNutrient(nutrients, nutrient, portionCount)}</AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
