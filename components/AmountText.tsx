@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import type { StepSegment } from '../domain/steps/formatStepSegments';
 import { AppText, type TextColor } from './AppText';
 
+const SPACE_AFTER_DIGIT = /(?<=\d) /g;
+const NO_BREAK_SPACE = '\u00a0';
+
 interface AmountTextProps {
   segments: StepSegment[];
   variant?: 'body' | 'large' | 'cooking';
@@ -26,7 +29,7 @@ export function AmountText({
       {segments.map(({ text, isAmount, duration }, index) =>
         isAmount || duration ? (
           <AppText key={index} variant={variant} weight={markWeight} color={markColor}>
-            {text}
+            {duration ? text.replace(SPACE_AFTER_DIGIT, NO_BREAK_SPACE) : text}
           </AppText>
         ) : (
           text

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import type { RecipeDetails } from '../../domain/recipes/types';
 import type { UnitPref } from '../../domain/records';
 import { NutritionPanel } from '../nutrition/NutritionPanel';
 import { ConflictNotice } from '../sync/ConflictNotice';
 import { CollapsingPhotoLayout } from './CollapsingPhotoLayout';
 import { GroceriesTile } from './GroceriesTile';
+import { CookbookTile } from './CookbookTile';
+import { describeTriedDate } from './describeTriedDate';
 import { IngredientsSection } from './IngredientsSection';
 import { NotesSection } from './NotesSection';
 import { RecipeMenuButton } from './RecipeMenuButton';
@@ -41,8 +44,14 @@ export function RecipeContent({ details, unitPref, onDelete }: RecipeContentProp
       <ConflictNotice recipeId={recipe.id} className="my-1" />
       <View className="mt-2 flex-row flex-wrap gap-2">
         <TriedTile recipe={recipe} />
+        <CookbookTile details={details} />
         <GroceriesTile {...sectionProps} />
       </View>
+      {recipe.triedAt ? (
+        <AppText variant="secondary" weight="medium" color="success" className="mt-2.5">
+          {describeTriedDate(recipe.triedAt)}
+        </AppText>
+      ) : null}
       <IngredientsSection
         {...sectionProps}
         onChangeServings={count => setChosenServings(count === recipe.servings ? null : count)}

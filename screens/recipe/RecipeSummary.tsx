@@ -6,7 +6,6 @@ import { Tag } from '../../components/Tag';
 import { describeRecipeTimes } from '../../domain/recipes/describeRecipeTimes';
 import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
 import type { Recipe } from '../../domain/records';
-import { describeTriedDate } from './describeTriedDate';
 import { SourceLink } from './SourceLink';
 
 export function RecipeSummary({ recipe }: { recipe: Recipe }): ReactElement {
@@ -25,7 +24,6 @@ export function RecipeSummary({ recipe }: { recipe: Recipe }): ReactElement {
         {recipe.mealTypes.map(mealType => (
           <Tag key={mealType} label={MEAL_TYPE_LABELS[mealType]} />
         ))}
-        {recipe.triedAt ? <Tag label={describeTriedDate(recipe.triedAt)} tone="success" /> : null}
       </View>
     </View>
   );
