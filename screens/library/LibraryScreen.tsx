@@ -3,6 +3,8 @@ import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useCollectionCountsQuery } from '../../hooks/useCollectionCountsQuery';
+import { useIsFirstSyncPending } from '../../hooks/useSync';
+import { FirstSyncState } from '../sync/FirstSyncState';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { RecipeBrowser } from './RecipeBrowser';
@@ -10,6 +12,7 @@ import { RecipeGridSkeleton } from './RecipeGridSkeleton';
 
 export function LibraryScreen(): ReactElement {
   const counts = useCollectionCountsQuery();
+  const isFirstSyncPending = useIsFirstSyncPending();
 
   function renderContent(): ReactElement {
     if (counts.isPending) {
@@ -22,6 +25,8 @@ export function LibraryScreen(): ReactElement {
       <LibraryPlaceholder>
         {counts.isError ? (
           <ErrorState title="Couldn’t open your library" onRetry={counts.refetch} />
+        ) : isFirstSyncPending ? (
+          <FirstSyncState />
         ) : (
           <EmptyLibrary />
         )}

@@ -4,6 +4,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { SearchField } from '../../components/SearchField';
 import { DEFAULT_SEARCH_CRITERIA, type SearchCriteria } from '../../domain/search/types';
 import { useRecipeSearchQuery } from '../../hooks/useRecipeSearchQuery';
+import { LibrarySyncNotice } from '../sync/LibrarySyncNotice';
 import { LibraryFilters } from './LibraryFilters';
 import { NoMatches } from './NoMatches';
 import { RecipeGrid } from './RecipeGrid';
@@ -57,11 +58,14 @@ export function RecipeBrowser(): ReactElement {
         criteria={criteria}
         onEndReached={loadNextPage}
         header={
-          <LibraryFilters
-            criteria={criteria}
-            recipeCount={search.data?.totalCount}
-            onChange={updateCriteria}
-          />
+          <>
+            <LibrarySyncNotice className="mx-gutter my-1.5" />
+            <LibraryFilters
+              criteria={criteria}
+              recipeCount={search.data?.totalCount}
+              onChange={updateCriteria}
+            />
+          </>
         }
         emptyState={renderEmptyGrid()}
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RecipeSearchResult, SearchCriteria } from '../../domain/search/types';
 import { GRID_EDGE_PADDING, useGridColumnCount } from '../../hooks/useGridColumnCount';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { RecipeCard } from './RecipeCard';
 
 interface RecipeGridProps {
@@ -49,6 +50,7 @@ export function RecipeGrid({
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      refreshControl={<SyncRefreshControl />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: GRID_EDGE_PADDING, paddingBottom }}
