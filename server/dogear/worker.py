@@ -4,6 +4,7 @@ The PostgreSQL broker drops the message of a task whose worker is killed. No job
 message: each task is an idempotent sweep over state in our own tables, and beat repeats it.
 """
 
+import warnings
 from datetime import timedelta
 from functools import cache
 
@@ -13,6 +14,9 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from dogear.database import create_database_engine, create_session_factory
 from dogear.settings import WorkerSettings, load_settings
+
+# Raised by the models of kombu's PostgreSQL transport in every process that uses it.
+warnings.filterwarnings("ignore", message="The ``noload`` loader strategy is deprecated")
 
 TASK_MODULES = [
     "dogear.account.tasks",
