@@ -11,6 +11,8 @@ import { isWord, tokenize, type Token } from './parsing/tokenize';
 import type { ParsedIngredientLine } from './types';
 import { OPENING_BRACKETS } from './vocabulary/words';
 
+const MAX_CHAINS_BEFORE_NAME = 3;
+
 /** A line without a quantity can still have a unit and a name: "Pinch of salt". */
 function parseTextOnlyLine(
   rawText: string,
@@ -47,7 +49,7 @@ function parseTextOnlyLine(
   };
 }
 
-/** Tries the text after the amount, after the next one ("1 large or 2 small onions"), and before it. */
+/** Tries the text after the amount, after the next ones ("1 large or 2 small onions"), and before it. */
 function findName(
   rawText: string,
   tokens: Token[],
@@ -63,11 +65,9 @@ function findName(
       limitIndexes,
       isInContainer: writtenUnit?.unit.isContainer === true,
     });
-  const [nextChain] = otherChains;
+  
   if (isLeading(tokens, primaryChain)) {
-    return (
-      readFrom(nameIndex) ?? (nextChain ? readFrom(findItem(tokens, nextChain).nameIndex) : null)
-    );
+    return otherChains.slice(0, MAX_CHAINS_BEFORE_NAME).reduce((name, chain) => name ?? readFrom(findItem(tokens, chain).nameIndex), readFrom(nameIndex));
   }
   const isInBrackets = tokens.slice(0, nameIndex).some(token => OPENING_BRACKETS.has(token.key));
   return (isWord(tokens, nameIndex) && !isInBrackets ? readFrom(nameIndex) : null) ?? readFrom(0);

@@ -56,7 +56,9 @@ export function formatAmount(
     ...scaleQuantity(getTotalQuantity(amount), scaleFactor),
     unit: term.writtenUnit.unit,
   };
-  const converted = total && convertMeasure(total, unitPref);
+  // "3 tbsp plus ½ cup" converts like cups, although spoons alone do not.
+const convertedUnit = total?.unit.isSpoon ? remainder?.term.writtenUnit?.unit : undefined;
+const converted = total && convertMeasure(changeUnit(total, convertedUnit ?? total.unit), unitPref);
   if (converted) {
     return formatMeasure(converted);
   }

@@ -89,7 +89,7 @@ export const NON_AMOUNT_SUFFIXES = createWordSet(`
 
 /** A number after one of these is a label or a price. */
 export const NON_AMOUNT_PREFIXES = createWordSet(`
-  # $ £ € ° no nr number note notes tip step page type typ tipo size grade mark omega serves makes
+  # $ £ € ° no nr number note notes tip step day page type typ tipo size grade mark omega serves makes
 `);
 
 /** Products whose name starts with a number. */
