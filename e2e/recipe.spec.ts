@@ -9,8 +9,8 @@ function getRecipeCard(page: Page) {
   return page.getByRole('button', { name: /^Pancakes/ });
 }
 
-function getLine(page: Page, text: string) {
-  return page.getByText(text, { exact: true });
+function getIngredient(page: Page, text: string) {
+  return page.getByTestId('ingredients').getByText(text, { exact: true });
 }
 
 async function deleteRecipe(page: Page) {
@@ -20,7 +20,7 @@ async function deleteRecipe(page: Page) {
 }
 
 // Before the app loads, because the database keeps a reference to `Date.now`.
-test.beforeEach(({ context }) => context.clock.setSystemTime('2027-03-04T12:00:00Z'));
+test.beforeEach(({ context }) => context.clock.setSystemTime('2026-03-04T12:00:00Z'));
 
 test.beforeEach(async ({ app }) => {
   await openNewRecipe(app, 'Pancakes');
@@ -35,7 +35,7 @@ test('the stepper scales the ingredients and leaves the saved servings', async (
   await pressButton(app, 'More servings');
   await pressButton(app, 'More servings');
 
-  await expect(getLine(app, '3 cups flour')).toBeVisible();
+  await expect(getIngredient(app, '3 cups flour')).toBeVisible();
   await pressButton(app, 'Edit');
   await expect(getField(app, 'Servings')).toHaveValue('4');
 });
@@ -44,7 +44,7 @@ test('doubling scales the amount in a step, but not its time', async ({ app }) =
   await pressButton(app, '4 servings');
   await pressButton(app, 'Double · 8 servings');
 
-  await expect(getLine(app, FLOUR_STEP.replace('1 cup', '2 cups'))).toBeVisible();
+  await expect(app.getByText(FLOUR_STEP.replace('1 cup', '2 cups'))).toBeVisible();
 });
 
 test('Reset returns to the saved servings', async ({ app }) => {
@@ -53,12 +53,32 @@ test('Reset returns to the saved servings', async ({ app }) => {
 
   await pressButton(app, 'Reset');
 
-  await expect(getLine(app, '2 cups flour')).toBeVisible();
+  await expect(getIngredient(app, '2 cups flour')).toBeVisible();
+});
+
+test('amounts follow the units preference', async ({ app }) => {
+  await pressButton(app, 'Back');
+  await pressButton(app, 'Settings');
+  await app.getByRole('radio', { name: 'Metric' }).click();
+  await pressButton(app, 'Back');
+
+  await getRecipeCard(app).click();
+
+  await expect(getIngredient(app, '473 ml flour')).toBeVisible();
+});
+
+test('the recipe can be added to a new cookbook', async ({ app }) => {
+  await pressButton(app, 'Add to cookbook');
+  await pressButton(app, 'New cookbook');
+  await getField(app, 'Name').fill('Brunch');
+  await pressButton(app, 'Create cookbook');
+
+  await expect(app.getByRole('checkbox', { name: 'Brunch' })).toBeChecked();
 });
 
 test('a recipe marked tried shows its date and passes the Tried filter', async ({ app }) => {
   await pressButton(app, 'Mark tried');
-  await expect(app.getByText('Last cooked 4 Mar 2027')).toBeVisible();
+  await expect(app.getByText('Last cooked 4 Mar 2026')).toBeVisible();
 
   await pressButton(app, 'Back');
   await app.getByRole('radio', { name: 'Tried', exact: true }).click();
@@ -68,13 +88,13 @@ test('a recipe marked tried shows its date and passes the Tried filter', async (
 
 test('Cooked again updates the date', async ({ app }) => {
   await pressButton(app, 'Mark tried');
-  await expect(app.getByText('Last cooked 4 Mar 2027')).toBeVisible();
-  await app.clock.setSystemTime('2027-03-09T12:00:00Z');
+  await expect(app.getByText('Last cooked 4 Mar 2026')).toBeVisible();
+  await app.clock.setSystemTime('2026-03-09T12:00:00Z');
 
   await pressButton(app, 'Tried');
   await pressButton(app, 'Cooked again');
 
-  await expect(app.getByText('Last cooked 9 Mar 2027').first()).toBeVisible();
+  await expect(app.getByText('Last cooked 9 Mar 2026').first()).toBeVisible();
 });
 
 test('un-marking clears the date', async ({ app }) => {
@@ -108,7 +128,7 @@ test('Undo brings a deleted recipe back', async ({ app }) => {
   await pressButton(app, 'Undo');
 
   await getRecipeCard(app).click();
-  await expect(getLine(app, '2 cups flour')).toBeVisible();
+  await expect(getIngredient(app, '2 cups flour')).toBeVisible();
 });
 
 test('a recipe that another device deletes can be restored', async ({ app, openSecondDevice }) => {
@@ -119,5 +139,5 @@ test('a recipe that another device deletes can be restored', async ({ app, openS
 
   await pressButton(app, 'Restore');
 
-  await expect(getLine(app, '2 cups flour')).toBeVisible();
+  await expect(getIngredient(app, '2 cups flour')).toBeVisible();
 });

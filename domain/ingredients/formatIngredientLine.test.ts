@@ -116,7 +116,7 @@ describe('conversion', () => {
     ['1 lb 2 oz beef', '510 g beef'],
     ['1-2 cups stock', '237–473 ml stock'],
     ['3 tbsp plus ½ cup oil', '163 ml oil'],
-['2 quarts water', '1.89 l water'],
+    ['2 quarts water', '1.89 l water'],
     ['2 (14 oz) cans beans', '2 (397 g) cans beans'],
   ])('shows "%s" in metric units', (rawText, expected) => {
     expect(formatLine(rawText, 1, 'metric')).toBe(expected);
@@ -142,7 +142,7 @@ describe('conversion', () => {
     ['200g/7oz spinach', 'us', '14oz spinach'],
     ['200g/7oz spinach', 'metric', '400g spinach'],
     ['1 cup/2 sticks/225 g butter', 'metric', '450 g/4 sticks butter'],
-['2 cups (8 oz) grated cheese', 'metric', '454 g grated cheese'],
+    ['2 cups (8 oz) grated cheese', 'metric', '454 g grated cheese'],
   ])('prefers the equivalent that "%s" gives (%s, ×2)', (rawText, unitPref, expected) => {
     expect(formatLine(rawText, 2, unitPref)).toBe(expected);
   });

@@ -187,7 +187,7 @@ test.each([
   ['1 cup 2% milk', '2% milk'],
   ['1 large or 2 small leeks', 'leeks'],
   ['1 cup/2 sticks/225 g butter', 'butter'],
-['200 g de farine', 'farine'],
+  ['200 g de farine', 'farine'],
   ['rolled oats 3 cups', 'rolled oats'],
   ['juice of 1 lemon', 'lemon'],
   ['Salt to taste', 'Salt'],

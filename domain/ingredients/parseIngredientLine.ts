@@ -65,9 +65,14 @@ function findName(
       limitIndexes,
       isInContainer: writtenUnit?.unit.isContainer === true,
     });
-  
+
   if (isLeading(tokens, primaryChain)) {
-    return otherChains.slice(0, MAX_CHAINS_BEFORE_NAME).reduce((name, chain) => name ?? readFrom(findItem(tokens, chain).nameIndex), readFrom(nameIndex));
+    return otherChains
+      .slice(0, MAX_CHAINS_BEFORE_NAME)
+      .reduce(
+        (name, chain) => name ?? readFrom(findItem(tokens, chain).nameIndex),
+        readFrom(nameIndex),
+      );
   }
   const isInBrackets = tokens.slice(0, nameIndex).some(token => OPENING_BRACKETS.has(token.key));
   return (isWord(tokens, nameIndex) && !isInBrackets ? readFrom(nameIndex) : null) ?? readFrom(0);

@@ -38,7 +38,7 @@ export function IngredientsSection({
   const options = { scaleFactor: servings / recipe.servings, unitPref };
 
   return (
-    <View className="mt-5 gap-3">
+    <View testID="ingredients" className="mt-5 gap-3">
       <IngredientsHeader recipe={recipe} servings={servings} onChangeServings={onChangeServings} />
       {sections.map(({ title, startIndex, rows }) => (
         <View key={startIndex} className="gap-1.5">

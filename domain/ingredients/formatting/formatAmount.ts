@@ -57,8 +57,9 @@ export function formatAmount(
     unit: term.writtenUnit.unit,
   };
   // "3 tbsp plus ½ cup" converts like cups, although spoons alone do not.
-const convertedUnit = total?.unit.isSpoon ? remainder?.term.writtenUnit?.unit : undefined;
-const converted = total && convertMeasure(changeUnit(total, convertedUnit ?? total.unit), unitPref);
+  const convertedUnit = total?.unit.isSpoon ? remainder?.term.writtenUnit?.unit : undefined;
+  const converted =
+    total && convertMeasure(changeUnit(total, convertedUnit ?? total.unit), unitPref);
   if (converted) {
     return formatMeasure(converted);
   }

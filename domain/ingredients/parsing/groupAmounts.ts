@@ -28,7 +28,10 @@ function isRestatement(
     (!isWord(tokens, introducerIndex) && !ADDITION_WORDS.has(introducer)) ||
     (ALTERNATIVE_WORDS.has(introducer) && CLOSING_BRACKETS.has(getKey(tokens, chain.endIndex)));
   // The name after "1 cup/2 sticks/225 g" is that of all three.
-const hasName = introducer !== '/' && isWord(tokens, chain.endIndex) && !TOTAL_WORDS.has(getKey(tokens, chain.endIndex));
+  const hasName =
+    introducer !== '/' &&
+    isWord(tokens, chain.endIndex) &&
+    !TOTAL_WORDS.has(getKey(tokens, chain.endIndex));
   return (
     chain.isScaled === previous.isScaled &&
     isSetApart &&
