@@ -23,7 +23,9 @@ textarea:focus-visible {
   position: fixed;
   top: 16px;
   left: 36px;
-  color: var(--color-textPrimary);
+  /* Inverts what is behind it, because react-native-web ignores StatusBar's style. */
+  color: white;
+  mix-blend-mode: difference;
   font: 16px 'PlusJakartaSans-Bold';
   pointer-events: none;
 }
