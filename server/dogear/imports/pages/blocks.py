@@ -19,7 +19,7 @@ PARAGRAPH_TAGS = HEADING_TAGS | {
 }
 SKIPPED_TAGS = {
     *("head", "script", "style", "template", "noscript", "svg", "iframe", "nav", "footer"),
-    *("button", "select", "textarea", "figcaption"),
+    *("button", "select", "textarea"),
 }
 SKIPPED_CLASS = re.compile(
     r"(?:^| )(?:(?:post-|entry-|jp-)?(?:comments?|share|sharing|related|newsletter)"
@@ -44,6 +44,8 @@ def is_skipped(element: HtmlElement) -> bool:
     """Return whether `element` is hidden, a control, a menu, or readers' comments."""
     if element.tag in SKIPPED_TAGS:
         return True
+    if element.tag == "figcaption":
+        return element.find(".//li") is None
     names = f"{element.get('class', '')} {element.get('id', '')}"
     if SKIPPED_CLASS.search(names) and element.tag not in ("html", "body", "main", "article"):
         return element.find(".//h1") is None

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from itertools import groupby
 
 from dogear.imports.pages.blocks import Block
-from dogear.imports.text.classify import classify_lines
+from dogear.imports.text.classify import classify_lines, match_heading_start
 from dogear.imports.text.lines import HEADING_KINDS, ITEM_KINDS, NUMBER_MARKER, Kind, Line
 from dogear.imports.text.patterns import RANGE, UNIT
 from dogear.imports.text.segment import is_run_on, split_run_on_line
@@ -52,11 +52,18 @@ def classify_block(block: Block) -> list[Line]:
         return []
     first_line = replace(
         lines[0],
-        marker=block.marker or lines[0].marker,
+        marker=lines[0].marker
+        if lines[0].marker == NUMBER_MARKER
+        else block.marker or lines[0].marker,
         follows_gap=block.follows_gap,
         is_emphasized=block.is_emphasized,
     )
-    if block.is_heading and first_line.kind is Kind.AMOUNT and not first_line.is_measured:
+    if block.is_emphasized and (heading_kind := match_heading_start(first_line.folded)):
+        is_kept = (
+            first_line.kind in (Kind.DETAIL, Kind.NOISE) or heading_kind is Kind.RECIPE_HEADING
+        )
+        first_line = first_line if is_kept else replace(first_line, kind=heading_kind)
+    elif block.is_heading and first_line.kind is Kind.AMOUNT and not first_line.is_measured:
         first_line = replace(first_line, kind=Kind.PROSE)
     return [first_line, *lines[1:]]
 

@@ -1,6 +1,7 @@
 """Reads a page without markup: locates the recipe among its lines and splits that part."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from lxml.html import HtmlElement
 
@@ -13,6 +14,7 @@ from dogear.imports.text.lines import COOKING_KINDS, HEADING_KINDS, NUMBER_MARKE
 from dogear.imports.text.refine import refine_lines
 from dogear.imports.text.splitter import build_recipe
 
+METHOD_KINDS = {Kind.STEP_HEADING, Kind.NOTE_HEADING, Kind.INSTRUCTION}
 MAX_LINES_BETWEEN_LISTS = 3
 MAX_LINES_BEFORE_METHOD = 12
 MAX_METHOD_LINES = 40
@@ -30,7 +32,12 @@ def read_unmarked_recipe(document: HtmlElement) -> ExtractedRecipe:
         return ExtractedRecipe()
 
     start = find_list_introduction(lines, ingredient_list.start)
-    method = read_method(page_lines, ingredient_list) or read_earlier_method(lines, start)
+    method = read_method(page_lines, ingredient_list)
+    is_doubtful = not any(
+        line.text and (line.kind is Kind.STEP_HEADING or line.marker) for line in method
+    )
+    if is_doubtful:
+        method = read_earlier_method(lines, start) or method
     # The heading makes the splitter accept a list that starts with an item without an amount.
     heading = Line("", Kind.INGREDIENT_HEADING)
     recipe = build_recipe([heading, *lines[start : ingredient_list.stop], *method])
@@ -58,15 +65,22 @@ def find_ingredient_list(lines: list[Line]) -> range | None:
 
 
 def continues_list(lines: list[Line]) -> bool:
-    has_method = any(line.kind in (Kind.STEP_HEADING, Kind.INSTRUCTION) for line in lines)
-    return len(lines) <= MAX_LINES_BETWEEN_LISTS + 1 and not has_method
+    """`lines` runs from the end of a list to the first item of the next."""
+    kinds = [line.kind for line in lines[:-1]]
+    if Kind.INSTRUCTION in kinds and kinds[-1] in (Kind.LABEL, Kind.INGREDIENT_HEADING):
+        # A recipe in parts, each with its own ingredients and steps.
+        has_notes = Kind.NOTE_HEADING in kinds
+        return lines[-1].is_measured and len(kinds) <= MAX_LINES_BEFORE_METHOD and not has_notes
+    has_new_start = Kind.INGREDIENT_HEADING in kinds[1:] or not METHOD_KINDS.isdisjoint(kinds)
+    return len(kinds) <= MAX_LINES_BETWEEN_LISTS and not has_new_start
 
 
 def score_list(lines: list[Line], indexes: range) -> int:
     introduction = lines[find_list_introduction(lines, indexes.start) : indexes.start]
     has_heading = any(line.kind is Kind.INGREDIENT_HEADING for line in introduction)
     measured_count = sum(lines[index].is_measured for index in indexes)
-    return measured_count + (HEADING_SCORE if has_heading and len(indexes) > 1 else 0)
+    heading_score = HEADING_SCORE if has_heading and len(indexes) > 1 else 0
+    return measured_count + heading_score + (len(indexes) >= MIN_LIST_SCORE)
 
 
 def find_list_introduction(lines: list[Line], list_start: int) -> int:
@@ -111,7 +125,7 @@ def find_method_start(lines: list[Line]) -> int | None:
     clear_steps = (
         index
         for index, line in candidates
-        if line.marker == NUMBER_MARKER or line.kind in COOKING_KINDS
+        if is_listed_sentence(line) or (line.kind in COOKING_KINDS and len(line.words) > 2)
     )
     paragraphs = (
         index
@@ -119,6 +133,10 @@ def find_method_start(lines: list[Line]) -> int | None:
         if line.kind is Kind.PROSE and len(line.words) >= MIN_PARAGRAPH_WORDS
     )
     return next(clear_steps, next(paragraphs, None))
+
+
+def is_listed_sentence(line: Line) -> bool:
+    return line.marker == NUMBER_MARKER or (line.marker == "•" and line.kind is Kind.PROSE)
 
 
 def ends_method(
@@ -142,4 +160,9 @@ def read_earlier_method(lines: list[Line], list_start: int) -> list[Line]:
     for index in range(list_start - 1, max(list_start - MAX_METHOD_LINES, -1), -1):
         if lines[index].kind is Kind.STEP_HEADING:
             return lines[index:list_start]
-    return []
+    listed_steps = list(
+        takewhile(
+            lambda line: line.marker and line.kind in COOKING_KINDS, reversed(lines[:list_start])
+        )
+    )
+    return listed_steps[::-1] if len(listed_steps) > 1 else []

@@ -20,6 +20,10 @@ CHALLENGE_TITLE = re.compile(
 def read_web_page(html: str, url: str) -> ExtractedRecipe:
     """Raises ImportFailedError if the page is a bot challenge."""
     recipe = read_structured_recipe(html, url)
+    if has_article_as_steps(recipe):
+        recipe = replace(
+            recipe, steps=read_unmarked_recipe(parse_document(html)).steps or recipe.steps
+        )
     has_both_lists = len(recipe.ingredients) > 1 and bool(recipe.steps)
     if not (has_both_lists and recipe.title and recipe.image_url):
         document = parse_document(html)
@@ -35,6 +39,13 @@ def read_web_page(html: str, url: str) -> ExtractedRecipe:
     if recipe.is_empty and CHALLENGE_TITLE.match(recipe.title or ""):
         raise ImportFailedError(FailureReason.BLOCKED, "The site answered with a bot challenge.")
     return replace(recipe, image_url=resolve_reference(url, recipe.image_url))
+
+
+def has_article_as_steps(recipe: ExtractedRecipe) -> bool:
+    """Some pages mark their whole article, ingredients included, as the instructions."""
+    step_texts = {step.text for step in recipe.steps}
+    repeated_count = sum(ingredient.text in step_texts for ingredient in recipe.ingredients)
+    return 2 * repeated_count > len(recipe.ingredients)
 
 
 def fill_missing_fields(recipe: ExtractedRecipe, fallback: ExtractedRecipe) -> ExtractedRecipe:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 
 from dogear.imports.text.details import is_detail_line
-from dogear.imports.text.instructions import is_cooking_prose, starts_instruction
+from dogear.imports.text.instructions import INGREDIENT_PHRASE, is_cooking_prose, starts_instruction
 from dogear.imports.text.lines import NUMBER_MARKER, Kind, Line, split_marker
 from dogear.imports.text.patterns import (
     DURATION_OR_TEMPERATURE,
@@ -43,7 +43,6 @@ LEADING_AMOUNT = re.compile(
 TRAILING_AMOUNT = re.compile(
     rf"[^\d:]{{2,40}}?(?:(?: ?[:=–-] ?| x ?){QUANTITY}|[ (,]{QUANTITY} ?{UNIT}\W*$)"
 )
-INGREDIENT_PHRASE = re.compile(build_pattern("ingredient_phrases"))
 PROMOTION = re.compile(rf"{build_pattern('promotions')}|^comment\b|https?://|www\.|\w\.com\b")
 SIGN_OFF = re.compile(build_pattern("sign_offs"))
 NUTRIENT = re.compile(build_pattern("nutrients"))
@@ -112,12 +111,23 @@ def match_heading(main_clause: str) -> Kind | None:
     for kind, pattern in HEADINGS.items():
         if pattern.fullmatch(heading):
             return kind
+    if main_clause.endswith(":") and (kind := match_heading_start(heading)):
+        return kind
     match = QUALIFIED_HEADING.fullmatch(heading)
     if match is None or starts_instruction(heading):
         return None
     if not TERMS["chatter"].isdisjoint(match["qualifier"].split()) and ":" not in main_clause:
         return None
     return Kind.STEP_HEADING if match["step"] else Kind.INGREDIENT_HEADING
+
+
+def match_heading_start(folded: str) -> Kind | None:
+    """For a line that is known to be a heading, its first word is evidence enough."""
+    words = re.findall(r"[^\W\d_]+", folded)
+    if not 0 < len(words) <= MAX_LABEL_WORDS:
+        return None
+    kinds = (kind for kind, key in HEADING_KEYS.items() if words[0] in TERMS[key])
+    return next(kinds, None)
 
 
 def is_nutrition_line(folded: str, words: list[str]) -> bool:
@@ -158,11 +168,15 @@ def is_label(main_clause: str, words: list[str]) -> bool:
 
 
 def is_phrase(main_clause: str, words: list[str]) -> bool:
-    if "?" in main_clause or DURATION_OR_TEMPERATURE.search(main_clause):
+    if not words or "?" in main_clause or DURATION_OR_TEMPERATURE.search(main_clause):
         return False
     first_clause_words = WORD.findall(re.split(r",| - ", main_clause)[0])
     if not TERMS["chatter"].isdisjoint(first_clause_words) and "choice" not in words:
         return False
-    if any(map(is_food, words[:5])) or INGREDIENT_PHRASE.search(main_clause):
+    if INGREDIENT_PHRASE.search(main_clause):
+        return len(words) <= MAX_FOOD_PHRASE_WORDS
+    if main_clause.endswith(".") and len(first_clause_words) > MAX_PHRASE_WORDS // 2:
+        return False
+    if any(map(is_food, words[:5])):
         return len(words) <= MAX_FOOD_PHRASE_WORDS
     return len(words) <= MAX_PHRASE_WORDS and not main_clause.endswith("!")

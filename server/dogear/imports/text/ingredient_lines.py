@@ -1,7 +1,13 @@
 """Stage 5: selects the ingredient lines, judging each run of short lines as a whole."""
 
-from dogear.imports.text.lines import HEADING_KINDS, ITEM_KINDS, NUMBER_MARKER, Kind, Line
+import re
 
+from dogear.imports.text.lines import HEADING_KINDS, ITEM_KINDS, NUMBER_MARKER, Kind, Line
+from dogear.imports.text.patterns import MEASURE
+from dogear.imports.text.vocabulary import WORD, build_pattern, is_food
+
+FIRST_CLAUSE_END = re.compile(rf"[,(]| {build_pattern('connectors')} ")
+MAX_NAME_WORDS = 4
 MIN_FOOD_SHARE = 0.5
 MIN_UNMEASURED_RUN_LENGTH = 3
 
@@ -17,7 +23,8 @@ def select_ingredient_indexes(lines: list[Line]) -> list[int]:
                 heading_kind = line.kind
         continues_list = bool(selected) and selected[-1] == previous_end - 1
         items = [lines[index] for index in run]
-        if is_ingredient_run(items, preceding, heading_kind, continues_list):
+        is_first_section = not selected and precedes_amounts(lines, run)
+        if is_first_section or is_ingredient_run(items, preceding, heading_kind, continues_list):
             selected += trim_run(lines, run)
         previous_end = run.stop
     return selected
@@ -36,6 +43,15 @@ def find_runs(lines: list[Line]) -> list[range]:
     return runs
 
 
+def precedes_amounts(lines: list[Line], run: range) -> bool:
+    """Return whether `run` has an amount in a unit, and more amounts follow a gap or a label."""
+    following = [line for line in lines[run.stop : run.stop + 3] if line.kind is not Kind.LABEL]
+    has_amounts_next = len(following) > 1 and all(line.is_measured for line in following[:2])
+    return has_amounts_next and any(
+        MEASURE.match(lines[index].folded) and lines[index].has_food for index in run
+    )
+
+
 def is_ingredient_run(
     items: list[Line], preceding: list[Line], heading_kind: Kind | None, continues_list: bool
 ) -> bool:
@@ -45,7 +61,7 @@ def is_ingredient_run(
     kinds = {line.kind for line in preceding}
     previous_kind = preceding[-1].kind if preceding else None
 
-    if previous_kind is Kind.NOTE_HEADING:
+    if previous_kind is Kind.NOTE_HEADING or 2 * sum(i.is_equipment for i in items) > len(items):
         return False
     if heading_kind is Kind.STEP_HEADING:
         is_numbered = items[0].marker == NUMBER_MARKER
@@ -62,7 +78,16 @@ def is_ingredient_run(
     is_introduced = previous_kind in (Kind.LABEL, Kind.RECIPE_HEADING)
     if measured_count >= (1 if is_introduced else 2):
         return True
-    return len(items) >= MIN_UNMEASURED_RUN_LENGTH and food_share > MIN_FOOD_SHARE
+    name_share = sum(map(is_food_name, items)) / len(items)
+    return len(items) >= MIN_UNMEASURED_RUN_LENGTH and name_share > MIN_FOOD_SHARE
+
+
+def is_food_name(line: Line) -> bool:
+    """`Smoked salmon` and `Salmon, sliced` name a food; `Salmon bowls` names a dish."""
+    clause_words = WORD.findall(FIRST_CLAUSE_END.split(line.folded)[0])
+    return line.is_measured or (
+        0 < len(clause_words) <= MAX_NAME_WORDS and is_food(clause_words[-1])
+    )
 
 
 def trim_run(lines: list[Line], run: range) -> range:

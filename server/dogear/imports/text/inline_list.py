@@ -5,15 +5,29 @@ from dataclasses import dataclass
 
 from dogear.imports.text.instructions import STEP_OPENER, starts_instruction
 from dogear.imports.text.patterns import MEASURE, QUANTITY
-from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
+from dogear.imports.text.vocabulary import (
+    FOOD_HEADS,
+    TERMS,
+    WORD,
+    build_pattern,
+    fold_text,
+    is_food,
+)
 
 # A parenthesis is part of the token before it, so no item starts inside one.
-TOKEN = re.compile(r"(?:\([^()]{0,120}\)|\S)+")
+TOKEN = re.compile(r"(?:\([^()]{0,200}\)|\S)+")
 AMOUNT_START = re.compile(rf"~?{QUANTITY}(?!\W{{0,3}}$|[,.] )")
+TITLE_CASE_PAIR = re.compile(r"[A-Z][a-z]{1,20} \(?[A-Z][a-z]")
+ITEM_START = re.compile(build_pattern("item_starts"))
 AMOUNT_PHRASE = re.compile(build_pattern("amount_phrases"))
 CONNECTORS = TERMS["connectors"] | {"&", "+", "/", "-", "–", "=", "~"}
 CONJUNCTIONS = TERMS["conjunctions"] | {"&", "+"}
 TRAILING_SEPARATOR = re.compile(rf"[,;]? (?:{'|'.join(map(re.escape, CONJUNCTIONS))})$|[,;]$")
+# "Farina 250 g Uova 3 Burro 40 g": it starts with a name and ends with an amount.
+NAME_FIRST_LIST = re.compile(
+    r"[A-ZÀ-Þ]\D{2,30} \d+ ?[a-z]{0,10} [A-ZÀ-Þ].*(?:\d ?[a-z]{0,2}|q\.?b\.?)$"
+)
+SALT_FLAVOURS = {"garlic", "celery", "onion", "chicken", "seasoning"}
 LOOKAHEAD_LENGTH = 120
 MIN_ITEMS_IN_INSTRUCTION = 3
 
@@ -26,6 +40,8 @@ class Token:
     word: str
     # The folded text from this token on, up to LOOKAHEAD_LENGTH.
     following: str
+    # Whether this and the next token are in title case, as in "Cool Whip".
+    is_in_name: bool
 
     @property
     def is_amount(self) -> bool:
@@ -48,7 +64,7 @@ class Item:
         self.has_amount |= token.is_amount
         self.has_food |= is_food(token.word)
         is_filler = token.word in TERMS["units"] or token.word in CONNECTORS
-        self.has_name |= WORD.match(token.text) is not None and not is_filler
+        self.has_name |= WORD.match(token.text.lstrip("@")) is not None and not is_filler
 
 
 def tokenize(text: str) -> list[Token]:
@@ -59,6 +75,7 @@ def tokenize(text: str) -> list[Token]:
             text[match.start() : match.end()],
             match[0].strip(",.;:!*\"'"),
             folded[match.start() : match.start() + LOOKAHEAD_LENGTH],
+            TITLE_CASE_PAIR.match(text, match.start()) is not None,
         )
         for match in TOKEN.finditer(folded)
     ]
@@ -68,8 +85,9 @@ def split_list_item(text: str, is_list_expected: bool) -> list[str]:
     """Split a bulleted item from a method that follows it without a separator."""
     tokens = tokenize(text)
     item = Item()
-    for token in tokens:
-        if item.has_name and (item.has_amount or is_list_expected) and starts_method(token, item):
+    for previous, token in zip(tokens[:1] + tokens, tokens, strict=False):
+        is_item = item.has_name and (item.has_amount or is_list_expected)
+        if is_item and previous.word not in CONNECTORS and starts_method(token, item):
             return [text[: token.start].strip(), text[token.start :]]
         item.add(token)
     return [text]
@@ -79,6 +97,8 @@ def split_inline_list(text: str, is_list_expected: bool) -> list[str]:
     tokens = tokenize(text)
     if not is_inline_list(tokens, is_list_expected):
         return [text]
+    if is_list_expected and NAME_FIRST_LIST.match(text):
+        return re.split(r"(?<=[^A-ZÀ-Þ ]) (?=[A-ZÀ-Þ])", text)
     amount_predecessors = [tokens[i - 1] for i in range(1, len(tokens)) if tokens[i].is_amount]
     has_comma_separators = not amount_predecessors or any(
         token.text.endswith(",") for token in amount_predecessors
@@ -107,10 +127,12 @@ def is_inline_list(tokens: list[Token], is_list_expected: bool) -> bool:
     if not tokens:
         return False
     amount_indexes = [index for index, token in enumerate(tokens) if token.is_amount]
-    if starts_instruction(tokens[0].following):
+    introduction = tokens[: amount_indexes[0]] if amount_indexes else []
+    has_verb = any(token.word in TERMS["verbs"] for token in introduction[-4:])
+    if starts_instruction(tokens[0].following) or (has_verb and not is_list_expected):
         # The amounts of a step follow a verb, a comma or a connector.
         predecessors = [tokens[index - 1] for index in amount_indexes if index > 0]
-        unjoined_count = sum(is_food(token.text) for token in predecessors)
+        unjoined_count = sum(is_food(fold_text(token.text)) for token in predecessors)
         return unjoined_count >= MIN_ITEMS_IN_INSTRUCTION
     if is_list_expected:
         return bool(amount_indexes) or TERMS["chatter"].isdisjoint(t.word for t in tokens[:6])
@@ -120,13 +142,13 @@ def is_inline_list(tokens: list[Token], is_list_expected: bool) -> bool:
 
 def starts_method(token: Token, item: Item) -> bool:
     words = token.following.split(maxsplit=3)
-    if len(words) < 3 or token.word in TERMS["preparations"] | TERMS["food_heads"]:
+    if len(words) < 3 or token.word in TERMS["preparations"] | FOOD_HEADS:
         return False
     if token.is_capitalized:
-        # German steps end with their verb, so they can start at any capitalized noun.
+        # A German step ends with its verb, so it starts with an article or an opener.
         has_own_start = starts_instruction(" ".join(words[:3])) or token.word in CONNECTORS
         is_opener = STEP_OPENER.match(token.following) is not None
-        is_verb = has_own_start and not AMOUNT_START.match(words[1])
+        is_verb = has_own_start and not AMOUNT_START.match(words[1]) and not token.is_in_name
         return (is_opener or is_verb) and starts_instruction(token.following)
     return item.has_food and token.word in TERMS["verbs"] and words[1] in TERMS["verb_objects"]
 
@@ -141,18 +163,24 @@ def starts_amount(previous: Token, token: Token, item: Item) -> bool:
 
 def starts_name(previous: Token, token: Token, item: Item) -> bool:
     """Return whether an item without an amount starts at `token`."""
-    if token.word in TERMS["preparations"] - {"optional"} or previous.text.endswith(","):
+    next_word = WORD.search(token.following, len(token.text))
+    is_remark = token.word in TERMS["preparations"] - {"optional", "freshly"}
+    if (is_remark and not (next_word and is_food(next_word[0]))) or previous.text.endswith(","):
         return False
-    starts_seasoning = re.match(r"s&p|salt(?:,| and| &| \+|/| to| pepper)", token.following)
-    if item.has_food and item.has_amount and starts_seasoning:
-        return True
+    if token.text.isupper() and previous.text.istitle():
+        return False
     if not token.is_capitalized:
-        return False
+        is_complete = previous.word in TERMS["final_food_words"] or previous.text.endswith(")")
+        is_staple = is_food(previous.word) and previous.word not in SALT_FLAVOURS
+        starts_staple = ITEM_START.match(token.following) and (is_complete or is_staple)
+        starts_food = is_complete and token.word in TERMS["foods"]
+        return item.has_food and bool(starts_staple or starts_food)
     if not previous.is_capitalized:
         return item.has_food or not item.has_amount
-    if token.word in TERMS["food_heads"] or not item.has_food:
+    if token.word in FOOD_HEADS or not item.has_food:
         return False
-    return not item.has_amount or token.word in TERMS["staples"] - {"salt", "pepper", "water"}
+    names_food = is_food(token.word) or (next_word is not None and is_food(next_word[0]))
+    return not item.has_amount or (previous.word in TERMS["final_food_words"] and names_food)
 
 
 def follows_separator(previous: Token, token: Token) -> bool:

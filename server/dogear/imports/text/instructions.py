@@ -10,8 +10,9 @@ STEP_CUE = re.compile(build_pattern("step_cues"))
 INGREDIENT_PHRASE = re.compile(build_pattern("ingredient_phrases"))
 # "For the sauce, whisk…" and "Sauce: whisk…".
 LEADING_CLAUSE = re.compile(r"[^\d,:.!?]{2,40}[,:] ")
-# "Let's", "scoop of", "cook time", "garnish: parsley".
-NOUN_CONTINUATION = re.compile(r"'| ?:| (?:of|de|time)\b")
+# "Let's", "scoop of", "garnish: parsley".
+NOUN_CONTINUATION = re.compile(r"'| ?:| of\b")
+NOUN_PHRASE = re.compile(build_pattern("noun_phrases"))
 ALL_VERBS = TERMS["verbs"] | TERMS["final_verbs"]
 MAX_SENTENCE_LENGTH = 400
 
@@ -35,10 +36,10 @@ def starts_with_verb(sentence: str) -> bool:
     first_word = WORD.match(sentence)
     if first_word is None or NOUN_CONTINUATION.match(sentence, first_word.end()):
         return False
-    if first_word[0] in TERMS["verbs"]:
-        return True
-    if first_word[0] not in TERMS["ambiguous_verbs"]:
+    if NOUN_PHRASE.match(sentence):
         return False
+    if first_word[0] not in TERMS["ambiguous_verbs"]:
+        return first_word[0] in TERMS["verbs"]
     # "Brown the beef" is a step; "Brown sugar" and "Oil for the pan" are not.
     next_word = WORD.search(sentence, first_word.end())
     if next_word is None or DURATION_OR_TEMPERATURE.search(sentence):

@@ -5,15 +5,17 @@ from dataclasses import dataclass
 from enum import Enum, auto
 from functools import cached_property
 
-from dogear.imports.text.patterns import BULLETS, EMOJI_RANGES, MEASURE, PARENTHESES
-from dogear.imports.text.vocabulary import WORD, build_pattern, fold_text, is_food
+from dogear.imports.text.patterns import BULLETS, EMOJI_RANGES, MEASURE, PARENTHESES, UNIT
+from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
 
 NUMBER_MARKER = "1."
 EMOJI_MARKER = "emoji"
 
 STEP_NUMBER = (
     rf"(?:{build_pattern('step_number_prefixes')} ?\d{{1,2}}(?!\d) ?[.):–-]?"
-    r"|\(?\d{1,2}(?:[.)]-?(?!\d)|\)|(?: ?[–:/-] | ?[:/-](?=[a-z]{3,}+ ))(?![\d ])))"
+    r"|\(?\d{1,2}(?:[.)]-?(?!\d)|\)| ?[–:/-] (?![\d ¼½¾])"
+    rf"|(?: ?[:/-]| )(?!{UNIT}|{build_pattern('noun_phrases')})"
+    rf"(?={build_pattern('verbs')} [a-z])))"
 )
 MARKER = re.compile(
     rf"(?P<emoji>[{EMOJI_RANGES} ]+)?"
@@ -64,6 +66,10 @@ class Line:
     @cached_property
     def has_food(self) -> bool:
         return any(map(is_food, self.words))
+
+    @cached_property
+    def is_equipment(self) -> bool:
+        return not self.has_food and not TERMS["equipment"].isdisjoint(self.words[-2:])
 
     @cached_property
     def is_measured(self) -> bool:

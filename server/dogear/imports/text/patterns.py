@@ -24,3 +24,8 @@ DURATION_OR_TEMPERATURE = re.compile(rf"(?<!\d)(?:{DURATION}|{TEMPERATURE})")
 
 PARENTHESES = re.compile(r"\([^()]{0,200}\)")
 SENTENCE_END = re.compile(r"(?<=[.!?…])\s+")
+
+
+def mask_parentheses(text: str) -> str:
+    """Blank out parentheses and their content, keeping the offsets of the rest."""
+    return PARENTHESES.sub(lambda match: "_" * len(match[0]), text)

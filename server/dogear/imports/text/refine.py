@@ -22,16 +22,26 @@ MIN_DOUBLE_SPACED_SHARE = 0.6
 
 def refine_lines(lines: list[Line]) -> list[Line]:
     lines = remove_double_spacing(lines)
+    if lines and is_how_to_title(lines[0]):
+        lines = [replace(lines[0], kind=Kind.PROSE), *lines[1:]]
     refined: list[Line] = []
     for line, following in zip(lines, [*lines[1:], BOUNDARY], strict=False):
         previous = refined[-1] if refined else BOUNDARY
         if line.kind is Kind.PHRASE and is_section_label(previous, line, following):
             refined.append(replace(line, kind=Kind.LABEL))
+        elif is_nutrition_fact(previous, line, following) or is_footnote(previous, line, following):
+            refined.append(replace(line, kind=Kind.NOISE))
         elif line.kind not in ITEM_KINDS and is_list_item(previous, line, following):
             refined.append(replace(line, kind=Kind.PHRASE))
         else:
             refined.append(line)
     return refined
+
+
+def is_how_to_title(first_line: Line) -> bool:
+    """`How to make crêpes` heads the steps, except at the start of the text."""
+    is_bare_heading = " ".join(first_line.words) in TERMS["step_headings"]
+    return first_line.kind is Kind.STEP_HEADING and not is_bare_heading
 
 
 def remove_double_spacing(lines: list[Line]) -> list[Line]:
@@ -56,15 +66,17 @@ def is_section_label(previous: Line, line: Line, following: Line) -> bool:
         return False
     if line.is_emphasized and not following.is_emphasized:
         return True
-    if following.kind not in ITEM_KINDS or (line.marker and line.marker == following.marker):
+    if following.kind not in ITEM_KINDS or line.marker not in ("", EMOJI_MARKER):
         return False
-    if following.marker and line.marker in ("", EMOJI_MARKER):
+    is_capitals = line.text.isupper() and not following.text.isupper() and len(line.text) > 3
+    if is_capitals or TERMS["section_names"].issuperset(line.words):
+        return True
+    if following.marker == line.marker == EMOJI_MARKER:
+        return False
+    if following.marker:
         return following.marker != EMOJI_MARKER or line.follows_gap or not line.has_food
-    if TERMS["section_names"].issuperset(line.words):
-        return True
-    if line.text.isupper() and not following.text.isupper() and len(line.text) > 4:
-        return True
-    if not TERMS["staples"].isdisjoint(line.words) or INGREDIENT_PHRASE.search(line.folded):
+    has_quantity = line.words[0] in TERMS["number_words"] or INGREDIENT_PHRASE.search(line.folded)
+    if has_quantity or not TERMS["staples"].isdisjoint(line.words):
         return False
     has_section_name = line.words[-1] in TERMS["section_names"]
     if previous.kind in HEADING_KINDS or previous.kind is Kind.LABEL:
@@ -75,9 +87,27 @@ def is_section_label(previous: Line, line: Line, following: Line) -> bool:
     return has_section_name and line.text.istitle() and following.follows_gap
 
 
+def is_nutrition_fact(previous: Line, line: Line, following: Line) -> bool:
+    """`6g sugar` among the macros is not an ingredient."""
+    if line.kind is not Kind.AMOUNT or TERMS["nutrient_foods"].isdisjoint(line.words):
+        return False
+    ends_block = following.kind is Kind.NOISE or following.follows_gap
+    return previous.kind is Kind.NOISE and not line.follows_gap and ends_block
+
+
+def is_footnote(previous: Line, line: Line, following: Line) -> bool:
+    """A lone asterisk after the ingredients marks a remark rather than an item."""
+    is_lone_asterisk = line.marker == "*" and "*" not in (previous.marker, following.marker)
+    return is_lone_asterisk and previous.kind in ITEM_KINDS and line.kind is not Kind.AMOUNT
+
+
 def is_list_item(previous: Line, line: Line, following: Line) -> bool:
     """Return whether `line` continues a list of ingredients although it reads like a sentence."""
-    if previous.kind not in ITEM_KINDS or line.follows_gap or len(line.words) > MAX_ITEM_WORDS:
+    if (
+        previous.kind not in ITEM_KINDS
+        or line.follows_gap
+        or not 0 < len(line.words) <= MAX_ITEM_WORDS
+    ):
         return False
     if line.kind in HEADING_KINDS or line.kind in (Kind.LABEL, Kind.DETAIL):
         return False
@@ -85,7 +115,8 @@ def is_list_item(previous: Line, line: Line, following: Line) -> bool:
         return False
     is_enclosed = following.kind is Kind.AMOUNT and not following.follows_gap
     if line.marker in ("", EMOJI_MARKER, NUMBER_MARKER):
-        return is_enclosed and line.has_food and line.kind is not Kind.NOISE
+        is_last = following.kind is Kind.STEP_HEADING and line.kind is not Kind.INSTRUCTION
+        return (is_enclosed or is_last) and line.has_food and line.kind is not Kind.NOISE
     if line.kind is Kind.NOISE:
         return is_enclosed and line.has_food
     ends_list = following.kind in (Kind.LABEL, Kind.STEP_HEADING)

@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from itertools import pairwise
 
 from dogear.imports.text.classify import classify_text
+from dogear.imports.text.inline_labels import KNOWN_LABEL, find_label_breaks
 from dogear.imports.text.inline_list import split_inline_list, split_list_item
 from dogear.imports.text.instructions import starts_instruction
 from dogear.imports.text.lines import (
@@ -23,10 +24,10 @@ from dogear.imports.text.patterns import (
     PARENTHESES,
     QUANTITY,
     SENTENCE_END,
+    mask_parentheses,
 )
 from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text
 
-SECTION_NAME = build_pattern("section_names")
 INLINE_HEADING = re.compile(
     rf"(?P<term>{build_pattern('ingredient_headings', 'step_headings', 'recipe_headings')})"
     rf"(?: ?\([^()]{{1,40}}\)| {build_pattern('yield_prefixes')} [^:.,]{{1,25}}(?=:))?"
@@ -35,19 +36,12 @@ INLINE_HEADING = re.compile(
 LIST_START = re.compile(rf" ?(?:[{BULLETS}*–-]|{QUANTITY}|{STEP_NUMBER})")
 INLINE_NUMBER = re.compile(rf"(?<![\w/,–-])(?<!\d\.)(?={STEP_NUMBER})\D{{0,10}}(\d+)")
 # A dash between two numbers is a range.
-INLINE_DASH = re.compile(r"(?<!\S)(?:(?<!\d )[*–-]|[–-](?! ?\d))(?= ?[^\s–-])")
-INLINE_BULLET = re.compile(rf"[{BULLETS}]|(?<= )\|(?= )")
-LABEL_END = re.compile(r"(?<!\d):(?= |$)")
-LABEL_START = re.compile(rf"(?:{build_pattern('section_prefixes')} [^\d,.]+|{SECTION_NAME} ?)$")
-CAPITALIZED_LABEL = re.compile(
-    r"(?<!\S)(?:[A-ZÀ-Þ][^\W\d_]+ )?[A-ZÀ-Þ][^\W\d_]+(?: [a-zß-ÿ]+){0,2} ?$"
-)
+INLINE_DASH = re.compile(r"(?<!\S)(?:(?<![\d½¼¾] )[*–-]|[–-](?! ?\d))(?= ?[^\s–-])")
+INLINE_BULLET = re.compile(rf"[{BULLETS}]|(?<= )(?:\| |\*(?=[a-zA-Z]+ [a-z]+ [a-z]+ [a-z]))")
 ABBREVIATIONS = TERMS["units"] | {"approx", "ca", "aprox", "env", "min", "b", "z", "a"}
 
-MAX_LABEL_LENGTH = 40
 MIN_RUN_ON_ITEMS = 3
 MAX_RUN_ON_TEXT_LINES = 2
-LIST_INTRODUCTION_KINDS = {Kind.INGREDIENT_HEADING, Kind.RECIPE_HEADING, Kind.LABEL, Kind.AMOUNT}
 
 
 def segment_lines(lines: list[str]) -> list[str]:
@@ -71,26 +65,39 @@ def is_run_on(line: str) -> bool:
     if len(find_number_breaks(line)) > 1 or len(INLINE_BULLET.findall(text)) >= MIN_RUN_ON_ITEMS:
         return True
     measure_count = len(MEASURE.findall(PARENTHESES.sub("", folded)))
+    if min(measure_count, len(INLINE_DASH.findall(text))) > MIN_RUN_ON_ITEMS:
+        return True
     is_list = classify_text(text) in (Kind.AMOUNT, Kind.PROSE, Kind.PHRASE)
-    return is_list and marker != NUMBER_MARKER and measure_count > MIN_RUN_ON_ITEMS
+    return is_list and not marker and measure_count > MIN_RUN_ON_ITEMS
 
 
 def split_run_on_line(line: str) -> list[str]:
     breaks = [
         *find_heading_breaks(line),
         *find_number_breaks(line),
-        *find_bullet_breaks(line),
+        *find_bullet_breaks(mask_parentheses(line)),
         *find_emoji_breaks(line),
         *(match.start() for match in re.finditer(" {2,}", line)),
     ]
     pieces: list[str] = []
+    is_list_expected = False
     for fragment in split_at(line, breaks):
         if fragment.startswith("   "):
             pieces.append("")
         for part in split_at(fragment.strip(), find_label_breaks(fragment.strip())):
-            previous_kind = classify_text(split_marker(pieces[-1])[1]) if pieces else None
-            pieces += split_fragment(part.strip(), previous_kind in LIST_INTRODUCTION_KINDS)
+            pieces += split_fragment(part.strip(), is_list_expected)
+            is_list_expected = expects_list(split_marker(pieces[-1])[1], is_list_expected)
     return pieces
+
+
+def expects_list(text: str, was_list_expected: bool) -> bool:
+    """Return whether ingredients are likely to follow `text`."""
+    kind = classify_text(text) if WORD.search(text) else Kind.PHRASE
+    if kind is Kind.LABEL:
+        return was_list_expected or KNOWN_LABEL.search(fold_text(text[:-1])) is not None
+    if kind in (Kind.PHRASE, Kind.DETAIL):
+        return was_list_expected
+    return kind in (Kind.INGREDIENT_HEADING, Kind.AMOUNT)
 
 
 def split_fragment(fragment: str, is_list_expected: bool) -> list[str]:
@@ -113,7 +120,7 @@ def split_at(text: str, offsets: Iterable[int]) -> list[str]:
 def split_sentences(text: str) -> list[str]:
     folded = fold_text(text)
     breaks = []
-    for match in SENTENCE_END.finditer(text):
+    for match in SENTENCE_END.finditer(mask_parentheses(text)):
         previous_word = re.search(
             r"([^\W\d_]+)\.$", folded[max(match.start() - 12, 0) : match.start()]
         )
@@ -128,7 +135,7 @@ def find_heading_breaks(line: str) -> list[int]:
     breaks = []
     for match in INLINE_HEADING.finditer(folded):
         term = line[match.start() : match.end("term")]
-        preceding = folded[max(match.start() - MAX_LABEL_LENGTH, 0) : match.start()].rstrip()
+        preceding = folded[max(match.start() - 10, 0) : match.start()].rstrip()
         starts_clause = term[0].isupper() or not preceding[-1:].isalnum()
         starts_list = LIST_START.match(folded, match.end()) is not None
         if match["colon"]:
@@ -167,30 +174,3 @@ def find_emoji_breaks(line: str) -> list[int]:
         if not re.match(r" [a-z(]|[,.!]| ?$", line[match.end() : match.end() + 3])
         or line.count(match[0], max(match.start() - 200, 0), match.end() + 200) >= MIN_RUN_ON_ITEMS
     ]
-
-
-def find_label_breaks(fragment: str) -> list[int]:
-    """Return the offsets around labels such as `Sauce:` and `for the filling:`."""
-    folded = fold_text(fragment)
-    marker_length = len(fragment) - len(split_marker(fragment)[1])
-    breaks = []
-    for colon in LABEL_END.finditer(fragment):
-        window = (max(colon.start() - MAX_LABEL_LENGTH, 0), colon.start())
-        known_label = LABEL_START.search(folded, *window)
-        capitalized_label = CAPITALIZED_LABEL.search(fragment, *window)
-        if known_label and known_label[0].strip() not in TERMS["section_names"]:
-            start = known_label.start()
-        elif capitalized_label and not capitalized_label[0].endswith("each"):
-            start = capitalized_label.start()
-        elif known_label:
-            start = known_label.start()
-        else:
-            continue
-        following = folded[colon.end() : colon.end() + 80].lstrip()
-        # "Optional: add chilli", "Prep: 5 min" and "Rice: 100 g" are one line each.
-        has_value = starts_instruction(following) or re.match(rf"{DURATION}|\d+ ?\w?$", following)
-        if start > marker_length:
-            breaks.append(start)
-        if not has_value:
-            breaks.append(colon.end())
-    return breaks

@@ -11,6 +11,7 @@ from dogear.imports.text.lines import HEADING_KINDS, Kind, Line
 from dogear.imports.text.normalize import find_hashtags, normalize_text
 from dogear.imports.text.patterns import EMOJI, MEASURE, SENTENCE_END
 from dogear.imports.text.refine import refine_lines
+from dogear.imports.text.repeated_version import count_first_version_items
 from dogear.imports.text.segment import segment_lines
 from dogear.imports.text.step_lines import select_step_indexes
 from dogear.imports.text.title import find_title
@@ -32,6 +33,11 @@ def build_recipe(classified_lines: list[Line]) -> ExtractedRecipe:
     if not is_recipe(lines, ingredient_indexes, step_indexes):
         return ExtractedRecipe(title=find_title(lines))
 
+    item_count = count_first_version_items(lines, ingredient_indexes)
+    if repeated_indexes := ingredient_indexes[item_count:]:
+        ingredient_indexes = ingredient_indexes[:item_count]
+        step_indexes = [i for i in step_indexes if i < repeated_indexes[0]] or step_indexes
+
     entry_indexes = {*ingredient_indexes, *step_indexes}
     title = find_title(lines[: min(entry_indexes)])
     sections = assign_sections(lines, set(ingredient_indexes), set(step_indexes), title)
@@ -44,8 +50,24 @@ def build_recipe(classified_lines: list[Line]) -> ExtractedRecipe:
         cook_min=find_minutes(other_texts, "cook"),
         total_min=find_minutes(other_texts, "total"),
         ingredients=[Entry(clean_item(lines[i].text), sections[i]) for i in ingredient_indexes],
-        steps=[Entry(clean_step(lines[i].text), sections[i]) for i in step_indexes],
+        steps=build_steps(lines, step_indexes, sections),
     )
+
+
+def build_steps(lines: list[Line], indexes: list[int], sections: list[str | None]) -> list[Entry]:
+    """In a marked list, an unmarked line directly below an item is part of that item."""
+    groups: list[list[int]] = []
+    for index in indexes:
+        line = lines[index]
+        is_below_item = bool(groups) and groups[-1][-1] == index - 1 and not line.follows_gap
+        if is_below_item and lines[groups[-1][0]].marker and not line.marker:
+            groups[-1].append(index)
+        else:
+            groups.append([index])
+    return [
+        Entry(" ".join(clean_step(lines[index].text) for index in group), sections[group[0]])
+        for group in groups
+    ]
 
 
 def is_recipe(lines: list[Line], ingredient_indexes: list[int], step_indexes: list[int]) -> bool:
@@ -95,7 +117,8 @@ def get_heading_section(line: Line) -> str | None:
 
 
 def clean_item(text: str) -> str:
-    return " ".join(EMOJI.sub(" ", text).split()).strip(" ,;:*-–")
+    item = " ".join(EMOJI.sub(" ", text).split()).strip(" ,;:*-–")
+    return re.sub(r"(?<=\w{4})\.$", "", item)
 
 
 def clean_step(text: str) -> str:

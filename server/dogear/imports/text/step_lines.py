@@ -68,6 +68,7 @@ def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage
         return marked or [i for i in indexes if len(lines[i].words) >= MIN_PROSE_WORDS]
 
     is_expected = has_heading or passage.follows_ingredients
+    has_numbers = any(lines[index].marker == NUMBER_MARKER for index in indexes)
     positions: list[int] = []
     for position, index in enumerate(indexes):
         last_step = lines[indexes[positions[-1]]] if positions else None
@@ -75,7 +76,7 @@ def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage
         if last_step is not None:
             is_step = continues_method(last_step, lines[index], is_adjacent)
         elif is_expected:
-            is_step = has_heading or starts_expected_method(lines[index])
+            is_step = starts_expected_method(lines[index], has_heading, has_numbers)
         else:
             is_step = starts_unannounced_method(lines[index])
         if is_step:
@@ -83,15 +84,17 @@ def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage
     return indexes[positions[0] : positions[-1] + 1] if positions else []
 
 
-def starts_expected_method(line: Line) -> bool:
+def starts_expected_method(line: Line, has_heading: bool, has_numbers: bool) -> bool:
+    if has_numbers:
+        return line.marker == NUMBER_MARKER or line.kind is Kind.INSTRUCTION
     is_timed = DURATION_OR_TEMPERATURE.search(line.folded) is not None
-    return line.kind in COOKING_KINDS or line.marker == NUMBER_MARKER or is_timed
+    return has_heading or line.kind in COOKING_KINDS or is_timed
 
 
 def starts_unannounced_method(line: Line) -> bool:
     """Without a heading or ingredients before it, a step must be unmistakable."""
     if line.kind is not Kind.INSTRUCTION:
-        return False
+        return line.kind is Kind.COOKING_PROSE and len(MEASURE.findall(line.folded)) >= 2
     is_listed = line.marker not in ("", EMOJI_MARKER)
     has_measure = MEASURE.search(line.folded) is not None
     return is_listed or has_measure or (line.has_food and count_cooking_terms(line.folded) >= 2)
@@ -102,7 +105,7 @@ def continues_method(last_step: Line, line: Line, is_adjacent: bool) -> bool:
         return True
     is_listed = last_step.marker not in ("", EMOJI_MARKER)
     if is_listed and line.marker == last_step.marker:
-        return is_adjacent
+        return is_adjacent or not line.follows_gap
     is_same_block = is_adjacent and not line.follows_gap
     if is_listed:
         return is_same_block and line.kind is Kind.COOKING_PROSE

@@ -1,52 +1,70 @@
 """Finds the name of the dish in the lines before the recipe."""
 
 import re
+from itertools import takewhile
 
 from dogear.imports.text.classify import MENTION, classify_text
 from dogear.imports.text.lines import HEADING_KINDS, Kind, Line
 from dogear.imports.text.patterns import EMOJI_RANGES
 from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
 
-CLAUSE_END = re.compile(rf"[{EMOJI_RANGES}!?|•:(…]+|\.(?!\w)| [-–—] |,(?= [a-z])| by (?=@)")
+CLAUSE_END = re.compile(rf"[{EMOJI_RANGES}!?|•:(…]+|\.(?!\w)| [-–—] |,(?= [a-z])| \+(?=\d)")
 TITLE_PREFIX = re.compile(rf"{build_pattern('title_prefixes')} ")
-TITLE_SUFFIX = re.compile(r" recipe$", re.IGNORECASE)
+TITLE_SUFFIX = re.compile(r"(?: (?:recipe|by|with|from|using))+$", re.IGNORECASE)
+SERIES_NUMBER = re.compile(rf"{build_pattern('series_words')}\.? ?\d|\d recipes")
 CAPITALIZED_WORD = r"[A-ZÀ-Þ][\w'’-]{1,30}"
 CAPITALIZED_RUN = re.compile(
     rf"\b{CAPITALIZED_WORD}(?: (?:& |and |with )?{CAPITALIZED_WORD}){{1,6}}"
 )
-DEMONSTRATED_NAME = re.compile(
-    rf"{build_pattern('demonstratives')} ((?:[\w'-]{{1,30}} ?){{1,5}}?)"
-    r"(?= (?:is|are|that|will)\b|$)"
+# "try these chewy cookies", "this soup is…"
+INTRODUCED_NAME = re.compile(
+    rf"{build_pattern('demonstratives')} (?!is |are )([\w'-]{{1,30}}(?: [\w'-]{{1,30}}){{0,4}}?)"
+    r"(?= (?:is|are|that|will|for)\b|$)"
 )
-DISH_TERMS = TERMS["breakfast"] | TERMS["lunch"] | TERMS["dinner"] | TERMS["snack"]
+DISH_TERMS = (TERMS["breakfast"] | TERMS["lunch"] | TERMS["dinner"] | TERMS["snack"]) - {
+    *("breakfast", "lunch", "dinner", "snack", "dessert")
+}
 MAX_TITLE_WORDS = 10
 MAX_SEARCHED_LINES = 12
 
 
 def find_title(lines: list[Line]) -> str | None:
-    """Prefer a clause that is a dish's name, then a name inside a sentence, then any clause."""
-    clauses = [
-        clause
-        for line in lines[:MAX_SEARCHED_LINES]
-        if line.kind not in HEADING_KINDS or len(line.words) > 1
-        for part in CLAUSE_END.split(MENTION.sub("", line.text))
-        if WORD.search(clause := clean_clause(part))
-        and classify_text(clause) not in (*HEADING_KINDS, Kind.NOISE, Kind.DETAIL)
-    ]
+    """Prefer a short opening clause, then a dish's name anywhere, then any clause."""
+    lines = list(takewhile(lambda line: line.kind is not Kind.INGREDIENT_HEADING, lines))
+    lines = lines[:MAX_SEARCHED_LINES]
+    clauses = [clause for line in lines for clause in split_clauses(line)]
+    if not clauses:
+        return None
     names = [clause for clause in clauses if is_name(clause)]
-    embedded_names = [name for clause in clauses for name in find_embedded_names(clause)]
-    is_first_line_name = bool(names) and len(lines[0].words) <= MAX_TITLE_WORDS
+    opens_with_name = is_name(clauses[0]) and not is_fragment(clauses[0], lines)
     candidates = [
-        *(names[:1] if is_first_line_name and names[0] in lines[0].text else []),
-        *filter(names_dish, names),
-        *filter(names_dish, embedded_names),
+        *(clauses[:1] if opens_with_name else []),
+        *(name for clause in clauses for name in find_dish_names(clause)),
         *names,
         *clauses,
     ]
-    if not candidates:
-        return None
     title = candidates[0].lower() if candidates[0].isupper() else candidates[0]
     return title[0].upper() + title[1:]
+
+
+def is_fragment(clause: str, lines: list[Line]) -> bool:
+    """Return whether `clause` is a question, the start of a list, or a one-word sentence."""
+    endings = "?," if " " in clause else "?,."
+    return any(f"{clause}{ending}" in line.text for line in lines for ending in endings)
+
+
+def split_clauses(line: Line) -> list[str]:
+    if line.kind in HEADING_KINDS or TERMS["section_names"].issuperset(line.words):
+        return []
+    clauses = map(clean_clause, CLAUSE_END.split(MENTION.sub("", line.text)))
+    return [
+        clause
+        for clause in clauses
+        if len(clause) > 2
+        and WORD.search(clause)
+        and not SERIES_NUMBER.search(fold_text(clause))
+        and classify_text(clause) not in (*HEADING_KINDS, Kind.NOISE, Kind.DETAIL)
+    ]
 
 
 def clean_clause(clause: str) -> str:
@@ -57,17 +75,19 @@ def clean_clause(clause: str) -> str:
 
 def is_name(clause: str) -> bool:
     words = WORD.findall(fold_text(clause))
-    return len(words) <= MAX_TITLE_WORDS and TERMS["chatter"].isdisjoint(words)
+    return len(words) <= MAX_TITLE_WORDS and {*TERMS["chatter"], "my"}.isdisjoint(words)
 
 
-def names_dish(text: str) -> bool:
+def find_dish_names(clause: str) -> list[str]:
+    introduced = INTRODUCED_NAME.finditer(fold_text(clause))
+    names = [
+        *(re.sub(r"^(?:This|These|My) ", "", run) for run in CAPITALIZED_RUN.findall(clause)),
+        *(clean_clause(clause[match.start(1) : match.end(1)]) for match in introduced),
+        clause,
+    ]
+    return [name for name in names if is_name(name) and mentions_dish(name)]
+
+
+def mentions_dish(text: str) -> bool:
     words = WORD.findall(fold_text(text))
     return any(is_food(word) or word.removesuffix("s") in DISH_TERMS for word in words)
-
-
-def find_embedded_names(clause: str) -> list[str]:
-    demonstrated = DEMONSTRATED_NAME.finditer(fold_text(clause))
-    return [
-        *(re.sub(r"^(?:This|These|My) ", "", run) for run in CAPITALIZED_RUN.findall(clause)),
-        *(clean_clause(clause[match.start(1) : match.end(1)]) for match in demonstrated),
-    ]

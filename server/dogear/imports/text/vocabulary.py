@@ -42,7 +42,9 @@ def build_pattern(*keys: str) -> str:
     return f"(?:{word_start}(?:{'|'.join(map(re.escape, terms))}){word_end})"
 
 
-FOODS = TERMS["foods"] | TERMS["food_heads"]
+# Words that continue the name of a food: "soy sauce", "cream cheese".
+FOOD_HEADS = TERMS["food_heads"] | TERMS["final_food_words"]
+FOODS = TERMS["foods"] | FOOD_HEADS
 
 
 def is_food(word: str) -> bool:
