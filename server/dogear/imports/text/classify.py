@@ -111,8 +111,8 @@ def match_heading(main_clause: str) -> Kind | None:
     for kind, pattern in HEADINGS.items():
         if pattern.fullmatch(heading):
             return kind
-    if main_clause.endswith(":") and (kind := match_heading_start(heading)):
-        return kind
+    if main_clause.endswith(":") and (leading_kind := match_heading_start(heading)):
+        return leading_kind
     match = QUALIFIED_HEADING.fullmatch(heading)
     if match is None or starts_instruction(heading):
         return None
