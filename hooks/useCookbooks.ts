@@ -39,10 +39,12 @@ export function useCookbookQuery(cookbookId: string): UseQueryResult<CookbookDet
   });
 }
 
+/** The caller shows the error, such as a duplicate name, beside its field. */
 export function useCreateCookbookMutation(): UseMutationResult<string, Error, CookbookDraft> {
   return useDatabaseMutation(createCookbook, { hasInlineError: true });
 }
 
+/** The caller shows the error, such as a duplicate name, beside its field. */
 export function useUpdateCookbookMutation(): UseMutationResult<void, Error, CookbookUpdate> {
   return useDatabaseMutation(updateCookbook, { hasInlineError: true });
 }

@@ -20,13 +20,6 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Database queries run offline, and go stale only through a write. */
-export const DATABASE_QUERY_OPTIONS = {
-  networkMode: 'always',
-  staleTime: Infinity,
-  retry: false,
-} as const;
-
 interface DatabaseQueryOptions<Data> {
   queryKey: QueryKey;
   tables: readonly TableName[];
@@ -41,7 +34,6 @@ export function useDatabaseQuery<Data>({
 }: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
   const { database } = useAccount();
   return useQuery({
-    ...DATABASE_QUERY_OPTIONS,
     ...options,
     queryFn: () => queryFn(database),
     meta: { tables },
@@ -54,7 +46,7 @@ export function useDatabaseMutation<Variables, Result>(
 ): UseMutationResult<Result, Error, Variables> {
   const { database } = useAccount();
   return useMutation({
-    networkMode: 'always',
+    meta,
     mutationFn: variables => mutationFn(database, variables),
     meta,
   });

@@ -9,12 +9,11 @@ import { useAccount } from '../contexts/AccountContext';
 import type { RecipeSearchPage, SearchCriteria } from '../domain/search/types';
 import { SEARCH_PAGE_SIZE, searchRecipes } from '../services/database/repositories/searchRecipes';
 import { queryKeys } from './queryKeys';
-import { DATABASE_QUERY_OPTIONS } from './useDatabase';
 
 /** A write between two page loads shifts the offsets, so a recipe can be on both until refetched. */
 function mergePages({ pages }: InfiniteData<RecipeSearchPage>): RecipeSearchPage {
   const recipesById = new Map(pages.flatMap(page => page.recipes).map(item => [item.id, item]));
-  return { recipes: [...recipesById.values()], totalCount: pages[0]?.totalCount ?? 0 };
+  return { ...pages[0]!, recipes: [...recipesById.values()], };
 }
 
 /** `data` holds every page loaded so far, and the previous results while new criteria load. */
@@ -23,7 +22,6 @@ export function useRecipeSearchQuery(
 ): UseInfiniteQueryResult<RecipeSearchPage> {
   const { database } = useAccount();
   return useInfiniteQuery({
-    ...DATABASE_QUERY_OPTIONS,
     queryKey: queryKeys.recipeSearch(criteria),
     queryFn: ({ pageParam }) => searchRecipes(database, criteria, pageParam),
     meta: { tables: ['recipes', 'ingredients', 'cookbooks', 'cookbookEntries'] },

@@ -28,6 +28,8 @@ export interface RecipeSearchResult extends RecipeSummary {
 }
 
 export interface RecipeSearchPage {
+  /** The criteria that produced this page, which may lag behind those on screen. */
+  criteria: SearchCriteria;
   recipes: RecipeSearchResult[];
   /** The number of matches on all pages. */
   totalCount: number;

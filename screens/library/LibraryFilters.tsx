@@ -55,6 +55,7 @@ export function LibraryFilters({
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-gutter">
         <AppText
           aria-live="polite"
+          numberOfLines={2}
           variant="secondary"
           weight="medium"
           color="textSecondary"

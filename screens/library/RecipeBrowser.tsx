@@ -35,7 +35,7 @@ export function RecipeBrowser(): ReactElement {
     }
     return (
       <NoMatches
-        criteria={criteria}
+        criteria={search.data.criteria}
         onClear={() => setCriteria({ ...DEFAULT_SEARCH_CRITERIA, sort: criteria.sort })}
       />
     );

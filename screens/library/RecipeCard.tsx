@@ -25,7 +25,7 @@ export function RecipeCard({ recipe }: { recipe: RecipeSearchResult }): ReactEle
     >
       <RecipeImage recipe={recipe} className="mb-1 aspect-[9/8] rounded-card" />
       {recipe.tried && (
-        <View className="absolute inset-x-2 top-2 flex-row">
+        <View className="absolute left-2 top-2 rounded-full border border-surface">
           <Tag label="Tried" tone="success" icon={Check} />
         </View>
       )}

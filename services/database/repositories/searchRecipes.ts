@@ -85,6 +85,6 @@ export function searchRecipes(
     const resultsById = new Map(
       rows.map(row => [row.id, { ...toRecipeSummary(row), match: findSearchMatch(terms, row) }]),
     );
-    return { recipes: recipeIds.flatMap(id => resultsById.get(id) ?? []), totalCount };
+    return { criteria, recipes: recipeIds.flatMap(id => resultsById.get(id) ?? []), totalCount };
   });
 }
