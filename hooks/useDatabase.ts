@@ -46,7 +46,6 @@ export function useDatabaseMutation<Variables, Result>(
 ): UseMutationResult<Result, Error, Variables> {
   const { database } = useAccount();
   return useMutation({
-    meta,
     mutationFn: variables => mutationFn(database, variables),
     meta,
   });

@@ -13,7 +13,7 @@ import { queryKeys } from './queryKeys';
 /** A write between two page loads shifts the offsets, so a recipe can be on both until refetched. */
 function mergePages({ pages }: InfiniteData<RecipeSearchPage>): RecipeSearchPage {
   const recipesById = new Map(pages.flatMap(page => page.recipes).map(item => [item.id, item]));
-  return { ...pages[0]!, recipes: [...recipesById.values()], };
+  return { ...pages[0]!, recipes: [...recipesById.values()] };
 }
 
 /** `data` holds every page loaded so far, and the previous results while new criteria load. */

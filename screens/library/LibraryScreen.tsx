@@ -14,30 +14,25 @@ export function LibraryScreen(): ReactElement {
   const counts = useCollectionCountsQuery();
   const isFirstSyncPending = useIsFirstSyncPending();
 
-  function renderContent(): ReactElement {
-    if (counts.isPending) {
-      return <RecipeGridSkeleton />;
+  function renderPlaceholder(): ReactElement {
+    if (counts.isError) {
+      return <ErrorState title="Couldn’t open your library" onRetry={counts.refetch} />;
     }
-    if (counts.data && counts.data.recipeCount > 0) {
-      return <RecipeBrowser />;
+    if (counts.isSuccess && isFirstSyncPending) {
+      return <FirstSyncState />;
     }
-    return (
-      <LibraryPlaceholder>
-        {counts.isError ? (
-          <ErrorState title="Couldn’t open your library" onRetry={counts.refetch} />
-        ) : isFirstSyncPending ? (
-          <FirstSyncState />
-        ) : (
-          <EmptyLibrary />
-        )}
-      </LibraryPlaceholder>
-    );
+    // The count is refetched after a first sync's last page, when it may still read 0.
+    return counts.isFetching ? <RecipeGridSkeleton /> : <EmptyLibrary />;
   }
 
   return (
     <Screen>
       <TabHeader title="Library" />
-      {renderContent()}
+      {counts.data?.recipeCount ? (
+        <RecipeBrowser />
+      ) : (
+        <LibraryPlaceholder>{renderPlaceholder()}</LibraryPlaceholder>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,156 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { getField, openNewRecipe, pressButton } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { seedRecipes } from './support/seedRecipes';
+
+const getCards = (page: Page) => page.getByTestId('recipe-card');
+const searchFor = (page: Page, text: string) => getField(page, 'Search recipes').fill(text);
+const toggleMealType = (page: Page, name: string) => page.getByRole('checkbox', { name }).click();
+
+/** FlashList recycles cells, so their DOM order is not their order on screen. */
+function readCardTitles(page: Page) {
+  return getCards(page).evaluateAll(cards =>
+    cards
+      .map(card => ({ title: card.ariaLabel!.split(',')[0], box: card.getBoundingClientRect() }))
+      .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
+      .map(card => card.title),
+  );
+}
+
+function expectCardTitles(page: Page, expectedTitles: string[]) {
+  return expect.poll(() => readCardTitles(page)).toEqual(expectedTitles);
+}
+
+test('acceptance 1: a new account sees Import and Add manually', async ({ app }) => {
+  await expect(app.getByRole('heading', { name: 'No recipes yet' })).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Import' })).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Add manually' })).toBeVisible();
+});
+
+test('acceptance 2: a manual recipe appears in Library and in search', async ({ app }) => {
+  await openNewRecipe(app, 'Lentil Soup');
+  await getField(app, 'Servings').fill('4');
+  await getField(app, 'Ingredient 1').fill('2 cups red lentils\n1 onion\n3 carrots');
+  await pressButton(app, 'Save');
+  await pressButton(app, 'Back');
+
+  await expectCardTitles(app, ['Lentil Soup']);
+  await searchFor(app, 'rhubarb');
+  await expectCardTitles(app, []);
+  await searchFor(app, 'lentil');
+  await expectCardTitles(app, ['Lentil Soup']);
+});
+
+test('scrolling loads every page, and a new sort returns to the top', async ({ app, session }) => {
+  const titles = Array.from({ length: 110 }, (_, index) => `Cake ${100 + index}`);
+  await seedRecipes(
+    session,
+    titles.map(title => ({ title })),
+  );
+  await expect(app.getByText('110 recipes · Newest')).toBeVisible();
+  await app.mouse.move(200, 500);
+
+  await expect(async () => {
+    await app.mouse.wheel(0, 3_000);
+    await expect(app.getByText('Cake 100')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await getCards(app).count()).toBeLessThan(40);
+
+  await pressButton(app, 'Sort: Newest');
+  await pressButton(app, 'A–Z');
+  await expect(app.getByText('110 recipes · A–Z')).toBeInViewport();
+});
+
+test.describe('with recipes', () => {
+  test.beforeEach(async ({ app, session }) => {
+    await seedRecipes(session, [
+      { title: 'Carrot Cake', triedAt: '2025-03-01T18:00:00.000Z' },
+      { title: 'Porridge', mealTypes: ['breakfast'], prepMin: 5, cookMin: 10 },
+      { title: 'Beef Stew', mealTypes: ['lunch', 'dinner'], ingredients: ['3 carrots'] },
+    ]);
+    await expectCardTitles(app, ['Beef Stew', 'Porridge', 'Carrot Cake']);
+  });
+
+  test('acceptance 6: the Breakfast chip lists only breakfast recipes', async ({ app }) => {
+    await toggleMealType(app, 'Breakfast');
+
+    await expectCardTitles(app, ['Porridge']);
+    await expect(app.getByText('1 recipe · Newest')).toBeVisible();
+  });
+
+  test('selected meal types combine with OR', async ({ app }) => {
+    await toggleMealType(app, 'Breakfast');
+    await toggleMealType(app, 'Dinner');
+
+    await expectCardTitles(app, ['Beef Stew', 'Porridge']);
+  });
+
+  test('a card shows its total time and meal type', async ({ app }) => {
+    await expect(getCards(app).filter({ hasText: 'Porridge' })).toHaveText(/15 min\s*Breakfast/);
+  });
+
+  test('Tried lists the recipes that have the badge', async ({ app }) => {
+    await app.getByRole('radio', { name: 'Tried', exact: true }).click();
+
+    await expectCardTitles(app, ['Carrot Cake']);
+    await expect(getCards(app).getByText('Tried')).toBeVisible();
+  });
+
+  test('search puts title matches first and names a matched ingredient', async ({ app }) => {
+    await searchFor(app, 'carrot');
+
+    await expectCardTitles(app, ['Carrot Cake', 'Beef Stew']);
+    await expect(app.getByText('Ingredient: carrots')).toBeVisible();
+  });
+
+  for (const [sortLabel, expectedTitles] of Object.entries({
+    'A–Z': ['Beef Stew', 'Carrot Cake', 'Porridge'],
+    'Recently cooked': ['Carrot Cake', 'Beef Stew', 'Porridge'],
+  })) {
+    test(`sorts by ${sortLabel}`, async ({ app }) => {
+      await pressButton(app, 'Sort: Newest');
+      await pressButton(app, sortLabel);
+
+      await expectCardTitles(app, expectedTitles);
+    });
+  }
+
+  test('No matches offers Clear filters', async ({ app }) => {
+    await toggleMealType(app, 'Dinner');
+    await searchFor(app, 'rhubarb');
+    await expect(app.getByRole('heading', { name: 'No matches' })).toBeVisible();
+
+    await pressButton(app, 'Clear filters');
+
+    await expectCardTitles(app, ['Beef Stew', 'Porridge', 'Carrot Cake']);
+    await expect(getField(app, 'Search recipes')).toHaveValue('');
+  });
+
+  test('search works after a restart with no server', async ({ app }) => {
+    await app.route('**/sync*', route => route.abort());
+    await app.reload();
+
+    await searchFor(app, 'porr');
+
+    await expectCardTitles(app, ['Porridge']);
+  });
+
+  test('a tablet shows more than two columns', async ({ app }) => {
+    await app.setViewportSize({ width: 820, height: 1180 });
+
+    const countRows = () =>
+      getCards(app).evaluateAll(
+        cards => new Set(cards.map(card => card.getBoundingClientRect().top)).size,
+      );
+    await expect.poll(countRows).toBe(1);
+  });
+
+  test('has no accessibility violations', async ({ app }) => {
+    const { violations } = await new AxeBuilder({ page: app })
+      .withTags(['wcag2a', 'wcag2aa'])
+      .analyze();
+
+    expect(violations).toEqual([]);
+  });
+});
