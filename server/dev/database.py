@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
@@ -54,3 +55,15 @@ def drop_database(database_url: str) -> None:
     with connect_to_maintenance_database(database_url) as connection:
         quoted_name = connection.dialect.identifier_preparer.quote(name)
         connection.exec_driver_sql(f"DROP DATABASE {quoted_name} WITH (FORCE)")
+
+
+@contextmanager
+def create_temporary_database(server_url: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of `server_url`, then drop it."""
+    url = make_url(server_url).set(database=f"dogear_test_{uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    prepare_database_or_exit(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

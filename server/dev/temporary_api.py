@@ -8,12 +8,10 @@ import socket
 import sys
 from datetime import UTC, datetime
 from threading import Thread
-from uuid import uuid4
 
 import uvicorn
-from sqlalchemy import make_url
 
-from dev.database import drop_database, prepare_database_or_exit
+from dev.database import create_temporary_database
 from dev.main import create_dev_app
 from dev.settings import DevSettings
 from dogear.auth.dependencies import CurrentUser
@@ -47,13 +45,8 @@ def serve_until_input_closes(database_url: str) -> None:
 
 
 def main() -> None:
-    url = make_url(DevSettings().database_url).set(database=f"dogear_temporary_{uuid4().hex}")
-    database_url = url.render_as_string(hide_password=False)
-    prepare_database_or_exit(database_url)
-    try:
+    with create_temporary_database(DevSettings().database_url) as database_url:
         serve_until_input_closes(database_url)
-    finally:
-        drop_database(database_url)
 
 
 if __name__ == "__main__":

@@ -1,12 +1,11 @@
 from dataclasses import dataclass
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import httpx
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url
 
-from dev.database import drop_database, prepare_database
+from dev.database import create_temporary_database
 from dev.identity_issuer import IdentityIssuer
 from dev.settings import DevSettings
 from dogear.account.models import User
@@ -29,11 +28,8 @@ class SignedInUser:
 @pytest.fixture(scope="session")
 def database_url():
     """A migrated database of this test run's own, on the server of DATABASE_URL."""
-    url = make_url(DevSettings().database_url).set(database=f"dogear_test_{uuid4().hex}")
-    database_url = url.render_as_string(hide_password=False)
-    prepare_database(database_url)
-    yield database_url
-    drop_database(database_url)
+    with create_temporary_database(DevSettings().database_url) as database_url:
+        yield database_url
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from typing import Any, ClassVar, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, NonNegativeFloat
+from sqlalchemy import ColumnElement
 
 from dogear.schemas import Schema
 from dogear.sync import models
@@ -39,6 +40,12 @@ class SyncedRecord(Schema):
         exclude=True,
         description="The updatedAt that the device last received; absent on a new record.",
     )
+
+    @classmethod
+    def get_columns(cls) -> list[ColumnElement[Any]]:
+        """Return the columns of `model` that are fields of the record."""
+        field_names = cls.model_fields
+        return [column for column in cls.model.__table__.c if column.name in field_names]
 
     @property
     def key(self) -> str:

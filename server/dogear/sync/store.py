@@ -37,12 +37,9 @@ def read_records(
     session: Session, user_id: UUID, record_class: type[RecordT], *conditions: ColumnElement[bool]
 ) -> list[RecordT]:
     """Return the records of `user_id` that meet `conditions`, including soft-deleted ones."""
-    columns = [
-        column
-        for column in record_class.model.__table__.c
-        if column.name in record_class.model_fields
-    ]
-    query = select(*columns).where(record_class.model.user_id == user_id, *conditions)
+    query = select(*record_class.get_columns()).where(
+        record_class.model.user_id == user_id, *conditions
+    )
     result = session.execute(query)
     names = list(result.keys())
     return [record_class.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
