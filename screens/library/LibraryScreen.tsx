@@ -4,6 +4,7 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useCollectionCountsQuery } from '../../hooks/useCollectionCountsQuery';
 import { useIsFirstSyncPending } from '../../hooks/useSync';
+import { PendingImportList } from '../add/PendingImportList';
 import { FirstSyncState } from '../sync/FirstSyncState';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
@@ -31,7 +32,10 @@ export function LibraryScreen(): ReactElement {
       {counts.data?.recipeCount ? (
         <RecipeBrowser />
       ) : (
-        <LibraryPlaceholder>{renderPlaceholder()}</LibraryPlaceholder>
+        <LibraryPlaceholder>
+          <PendingImportList />
+          {renderPlaceholder()}
+        </LibraryPlaceholder>
       )}
     </Screen>
   );

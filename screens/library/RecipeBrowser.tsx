@@ -4,6 +4,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { SearchField } from '../../components/SearchField';
 import { DEFAULT_SEARCH_CRITERIA, type SearchCriteria } from '../../domain/search/types';
 import { useRecipeSearchQuery } from '../../hooks/useRecipeSearchQuery';
+import { PendingImportList } from '../add/PendingImportList';
 import { LibrarySyncNotice } from '../sync/LibrarySyncNotice';
 import { LibraryFilters } from './LibraryFilters';
 import { NoMatches } from './NoMatches';
@@ -65,6 +66,7 @@ export function RecipeBrowser(): ReactElement {
               recipeCount={search.data?.totalCount}
               onChange={updateCriteria}
             />
+            <PendingImportList />
           </>
         }
         emptyState={renderEmptyGrid()}
