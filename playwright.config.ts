@@ -26,6 +26,7 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
       timeout: 180_000,
     },
+    { command: 'npm run dev:worker', env: SERVER_ENVIRONMENT },
     {
       // A development build: it loads faster than Vite's dev server and keeps React's warnings.
       command: 'npm run preview -- build && npm run preview -- preview',
