@@ -40,6 +40,26 @@ test('Return adds the next line and loses no keystroke', async ({ app }) => {
   expect(await readRows(app, 'Ingredient')).toEqual(['300 g flour', '1 tsp salt', '2 eggs']);
 });
 
+test('Return in the middle of a step splits it', async ({ app }) => {
+  await getField(app, 'Step 1').fill('Mix. B');
+  await app.keyboard.press('ArrowLeft');
+
+  await app.keyboard.press('Enter');
+
+  expect(await readRows(app, 'Step')).toEqual(['Mix.', 'B']);
+});
+
+test('a heading is invalid until it has a line', async ({ app }) => {
+  const error = app.getByText('Add a line under this heading, or remove it');
+  await getField(app, 'Ingredient 1').pressSequentially('Dough:\n');
+  await pressButton(app, 'Save');
+  await expect(error).toBeVisible();
+
+  await getField(app, 'Ingredient 1').fill('300 g flour');
+
+  await expect(error).toBeHidden();
+});
+
 test('Backspace removes a blank line', async ({ app }) => {
   await getField(app, 'Ingredient 1').pressSequentially('2 eggs\n');
 

@@ -14,6 +14,7 @@ import { Spinner } from '../../components/Spinner';
 import type { RecipeDraft } from '../../domain/recipes/recipeDraft';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { FormTextField } from './FormTextField';
+import { SourceLine } from './SourceLine';
 import type { EditorControl } from './types';
 
 interface PhotoAndTitleFieldsProps {
@@ -75,6 +76,7 @@ export function PhotoAndTitleFields({
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
           />
+          {initialDraft.sourceUrl ? <SourceLine sourceUrl={initialDraft.sourceUrl} /> : null}
         </View>
       </View>
       <PhotoProblemNotice problem={problem} className="mt-4" />

@@ -15,6 +15,7 @@ import {
   type EditorValues,
 } from '../../domain/editor/editorForm';
 import type { EditorSession } from '../../domain/editor/editorSession';
+import { CookbooksField } from './CookbooksField';
 import { EditorBar } from './EditorBar';
 import { FormTextField } from './FormTextField';
 import { MealTypesField } from './MealTypesField';
@@ -47,6 +48,7 @@ export function RecipeEditor({ session, restoredValues }: RecipeEditorProps): Re
           <PhotoAndTitleFields control={control} initialDraft={session.initialDraft} />
           <ServingsAndTimeFields control={control} session={session} />
           <MealTypesField control={control} />
+          <CookbooksField control={control} />
           <RowListField form={form} listName="ingredients" scrollViewRef={scrollViewRef} />
           <RowListField form={form} listName="steps" scrollViewRef={scrollViewRef} />
           <FormTextField

@@ -23,6 +23,8 @@ interface RowFieldProps {
   isHeading: boolean;
   /** Counts from 1, lines and headings separately. */
   ordinal: number;
+  /** The heading above this line, which is invalid while its lines are blank. */
+  headingKey: string | null;
   actions: RowListActions;
   onFocus: () => void;
 }
@@ -33,21 +35,26 @@ export const RowField = memo(function RowFieldView({
   rowKey,
   isHeading,
   ordinal,
+  headingKey,
   actions,
   onFocus,
 }: RowFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: `${listName}.texts.${rowKey}` });
+  const { field, fieldState } = useController({ control, name: `${listName}.texts.${rowKey}`, rules: { deps: headingKey ? `${listName}.texts.${headingKey}` : undefined } });
   const text = field.value;
   const labels = ROW_LIST_LABELS[listName];
   const label = isHeading ? `${labels.line} heading ${ordinal}` : `${labels.line} ${ordinal}`;
-  const hasReading = listName === 'ingredients' && !isHeading && text.trim() !== '';
+  const isIngredient = listName === 'ingredients' && !isHeading;
+  const isStep = listName === 'steps' && !isHeading;
+  const hasReading = isIngredient && text.trim() !== '';
 
   function handleChangeText(changedText: string): void {
     // An imported step can hold line breaks of its own; only added ones split it.
-    if (countLineBreaks(changedText) > countLineBreaks(text)) {
-      actions.splitText(rowKey, changedText);
-    } else {
+    if (countLineBreaks(changedText) <= countLineBreaks(text)) {
       field.onChange(changedText);
+    } else if (changedText === `${text}\n`) {
+      actions.submitRow(rowKey);
+    } else {
+      actions.splitText(rowKey, changedText);
     }
   }
 
@@ -69,7 +76,7 @@ export const RowField = memo(function RowFieldView({
         label={`Reorder ${label.toLowerCase()}`}
         onMove={offset => actions.moveRow(rowKey, offset)}
       />
-      {listName === 'steps' && !isHeading && (
+      {isStep && (
         <View
           aria-hidden
           className="mr-2.5 mt-2.5 min-h-7 min-w-7 items-center justify-center self-start rounded-full bg-primaryMuted px-1"
@@ -87,9 +94,10 @@ export const RowField = memo(function RowFieldView({
           placeholder={isHeading ? labels.headingPlaceholder : labels.placeholder}
           multiline
           scrollEnabled={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          autoCapitalize={listName === 'ingredients' && !isHeading ? 'none' : 'sentences'}
+          // In a step, Return inserts a line break, which splits the step at the cursor.
+          returnKeyType={isStep ? 'default' : 'next'}
+          submitBehavior={isStep ? 'newline' : 'submit'}
+          autoCapitalize={isIngredient ? 'none' : 'sentences'}
           fontClassName={clsx('text-body', isHeading ? 'font-bold' : 'font-regular')}
           className="px-0 py-[13px]"
           onChangeText={handleChangeText}

@@ -23,14 +23,24 @@ interface RowListFieldProps {
   scrollViewRef: AnimatedRef<KeyboardAwareScrollViewRef>;
 }
 
-function numberRows(rows: EditorRow[]): { key: string; row: EditorRow; ordinal: number }[] {
+interface NumberedRow {
+  key: string;
+  row: EditorRow;
+  ordinal: number;
+  headingKey: string | null;
+}
+
+function numberRows(rows: EditorRow[]): NumberedRow[] {
   let headingCount = 0;
   let lineCount = 0;
-  return rows.map(row => ({
-    key: row.key,
-    row,
-    ordinal: row.isHeading ? ++headingCount : ++lineCount,
-  }));
+  let headingKey: string | null = null;
+  return rows.map(row => {
+    if (row.isHeading) {
+      headingKey = row.key;
+      return { key: row.key, row, ordinal: ++headingCount, headingKey: null };
+    }
+    return { key: row.key, row, ordinal: ++lineCount, headingKey };
+  });
 }
 
 export function RowListField({ form, listName, scrollViewRef }: RowListFieldProps): ReactElement {
@@ -73,13 +83,14 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
         <View onLayout={handleListLayout}>
           <Sortable.Grid
             data={numberRows(rows)}
-            renderItem={({ item: { row, ordinal } }) => (
+            renderItem={({ item: { row, ordinal, headingKey } }) => (
               <RowField
                 control={control}
                 listName={listName}
                 rowKey={row.key}
                 isHeading={row.isHeading}
                 ordinal={ordinal}
+headingKey={headingKey}
                 actions={actions}
                 onFocus={cancelPendingFocus}
               />

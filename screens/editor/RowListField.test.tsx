@@ -1,0 +1,44 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { DeviceServicesContext } from '../../contexts/DeviceServicesContext';
+import { ToastContext } from '../../contexts/ToastContext';
+import { createTestServices } from '../../dev/standIns/createTestServices';
+import { createEditorValues } from '../../domain/editor/editorForm';
+import { createEmptyDraft, createStepDraft } from '../../domain/recipes/recipeDraft';
+import { RowListField } from './RowListField';
+
+const { services } = createTestServices();
+const showToast = jest.fn();
+
+function StepList() {
+  const steps = ['Mix', 'Knead', 'Bake'].map(text => createStepDraft(text));
+  const form = useForm({ defaultValues: createEditorValues({ ...createEmptyDraft(), steps }) });
+  return (
+    <GestureHandlerRootView>
+      <DeviceServicesContext value={services}>
+        <ToastContext value={showToast}>
+          <RowListField form={form} listName="steps" scrollViewRef={useAnimatedRef()} />
+        </ToastContext>
+      </DeviceServicesContext>
+    </GestureHandlerRootView>
+  );
+}
+
+test.each([
+  ['Reorder step 2', 'moveUp', ['Knead', 'Mix', 'Bake']],
+  ['Reorder step 2', 'moveDown', ['Mix', 'Bake', 'Knead']],
+  ['Reorder step 1', 'moveUp', ['Mix', 'Knead', 'Bake']],
+])('the screen reader action on "%s", %s, gives %j', async (label, actionName, expected) => {
+  await render(<StepList />);
+
+  await fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+
+  expect(screen.getAllByLabelText(/^Step \d$/).map(input => input.props.value)).toEqual(expected);
+});
