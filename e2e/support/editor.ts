@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
@@ -12,6 +12,11 @@ export function pressButton(page: Page, name: string) {
 export async function openNewRecipe(page: Page, title: string) {
   await pressButton(page, 'Add manually');
   await getField(page, 'Title').fill(title);
+}
+
+export async function saveRecipe(page: Page) {
+  await pressButton(page, 'Save');
+  await expect(getField(page, 'Title')).toBeHidden();
 }
 
 /** Returns the texts of the ingredient or step rows, headings included, from top to bottom. */
@@ -30,6 +35,7 @@ export async function pickPhoto(page: Page, buttonName: string, width: number) {
   }, width);
   const buffer = Buffer.from(dataUrl.split(',')[1]!, 'base64');
   await pickFile(page, buttonName, buffer);
+  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
 }
 
 export async function pickFile(page: Page, buttonName: string, buffer: Buffer) {

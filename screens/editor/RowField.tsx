@@ -39,7 +39,11 @@ export const RowField = memo(function RowFieldView({
   actions,
   onFocus,
 }: RowFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: `${listName}.texts.${rowKey}`, rules: { deps: headingKey ? `${listName}.texts.${headingKey}` : undefined } });
+  const { field, fieldState } = useController({
+    control,
+    name: `${listName}.texts.${rowKey}`,
+    rules: { deps: headingKey ? `${listName}.texts.${headingKey}` : undefined },
+  });
   const text = field.value;
   const labels = ROW_LIST_LABELS[listName];
   const label = isHeading ? `${labels.line} heading ${ordinal}` : `${labels.line} ${ordinal}`;

@@ -3,7 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useAnimatedRef } from 'react-native-reanimated';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { DeviceServicesContext } from '../../contexts/DeviceServicesContext';
 import { ToastContext } from '../../contexts/ToastContext';
@@ -18,11 +18,14 @@ const showToast = jest.fn();
 function StepList() {
   const steps = ['Mix', 'Knead', 'Bake'].map(text => createStepDraft(text));
   const form = useForm({ defaultValues: createEditorValues({ ...createEmptyDraft(), steps }) });
+  const scrollViewRef = useAnimatedRef();
   return (
     <GestureHandlerRootView>
       <DeviceServicesContext value={services}>
         <ToastContext value={showToast}>
-          <RowListField form={form} listName="steps" scrollViewRef={useAnimatedRef()} />
+          <Animated.ScrollView ref={scrollViewRef}>
+            <RowListField form={form} listName="steps" scrollViewRef={scrollViewRef} />
+          </Animated.ScrollView>
         </ToastContext>
       </DeviceServicesContext>
     </GestureHandlerRootView>

@@ -90,7 +90,7 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
                 rowKey={row.key}
                 isHeading={row.isHeading}
                 ordinal={ordinal}
-headingKey={headingKey}
+                headingKey={headingKey}
                 actions={actions}
                 onFocus={cancelPendingFocus}
               />

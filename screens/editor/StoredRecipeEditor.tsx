@@ -1,23 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import BookX from 'lucide-react-native/icons/book-x';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
 import type { EditorSession } from '../../domain/editor/editorSession';
 import { createDraftFromRecipe } from '../../domain/recipes/recipeDraft';
 import { useRecipeQuery } from '../../hooks/useRecipes';
+import { MissingRecipe } from '../recipe/MissingRecipe';
 import { RecipeEditor } from './RecipeEditor';
 
 /** Edits the recipe as first loaded. Changes that sync meanwhile are merged by Save. */
 export function StoredRecipeEditor({ recipeId }: { recipeId: string }): ReactElement {
-  const navigation = useNavigation();
   const { data: details, isFetching, isError, refetch } = useRecipeQuery(recipeId);
   const [session, setSession] = useState<EditorSession | null>(null);
 
@@ -39,15 +34,7 @@ export function StoredRecipeEditor({ recipeId }: { recipeId: string }): ReactEle
         </View>
       )}
       {!isFetching && isError && <ErrorState title="Couldn’t open this recipe" onRetry={refetch} />}
-      {!isFetching && details === null && (
-        <EmptyState
-          illustration={<IconBadge icon={BookX} tone="neutral" size="large" />}
-          title="This recipe was deleted"
-          message="You can restore it from Recently deleted in Settings."
-        >
-          <Button variant="secondary" label="Go back" onPress={navigation.goBack} />
-        </EmptyState>
-      )}
+      {!isFetching && details === null && <MissingRecipe recipeId={recipeId} />}
     </Screen>
   );
 }
