@@ -7,7 +7,7 @@ import { inflectWord } from './inflectWord';
 const DECIMAL_COMMA = /^0,|\d,\d{1,2}(?!\d)/;
 
 /** Formats a term with a new quantity in the way that `text` writes it: spacing, unit and comma. */
-export function formatTerm(text: string, term: Term): string {
+function formatTerm(text: string, term: Term): string {
   const { writtenUnit } = term;
   const writtenQuantity = text.slice(term.start, term.quantityEnd);
   const applyDecimalMark = (formatted: string): string =>
