@@ -11,7 +11,6 @@ import {
   setRecipeTried,
   type TriedChange,
 } from '../services/database/repositories/recipes';
-import { saveRecipe, type RecipeEdit } from '../services/database/repositories/saveRecipe';
 import { queryKeys } from './queryKeys';
 import { useDatabaseMutation, useDatabaseQuery } from './useDatabase';
 
@@ -30,10 +29,6 @@ export function useDeletedRecipesQuery(): UseQueryResult<DeletedRecipeSummary[]>
     tables: ['recipes'],
     queryFn: listDeletedRecipes,
   });
-}
-
-export function useSaveRecipeMutation(): UseMutationResult<void, Error, RecipeEdit> {
-  return useDatabaseMutation(saveRecipe);
 }
 
 export function useSetRecipeTriedMutation(): UseMutationResult<void, Error, TriedChange> {

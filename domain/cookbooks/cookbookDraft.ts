@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createOptionalTextSchema, createTextSchema } from '../textSchemas';
 
-export const COOKBOOK_LIMITS = { nameLength: 60, descriptionLength: 500 } as const;
+const COOKBOOK_LIMITS = { nameLength: 60, descriptionLength: 500 } as const;
 
 export const cookbookDraftSchema = z.object({
   name: createTextSchema('the name', COOKBOOK_LIMITS.nameLength).min(1, 'Give the cookbook a name'),

@@ -1,7 +1,7 @@
 import type { RecipeSummary } from '../recipes/types';
 import type { MealType } from '../records';
 
-export type TriedFilter = 'all' | 'tried' | 'untried';
+type TriedFilter = 'all' | 'tried' | 'untried';
 export type RecipeSort = 'newest' | 'title' | 'recentlyCooked';
 
 export interface SearchCriteria {
