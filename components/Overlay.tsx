@@ -32,6 +32,8 @@ export function Overlay({ role, label, isActive, onClose, children }: OverlayPro
   return (
     <Portal>
       <View
+        // The portal host renders a list: without a key, closing one overlay remounts the next.
+        key={overlayId}
         role={role}
         aria-label={label}
         aria-modal={isOnTop}
