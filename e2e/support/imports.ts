@@ -1,0 +1,13 @@
+import type { Page } from '@playwright/test';
+import { getField, pressButton } from './editor';
+
+export async function submitLink(page: Page, link: string) {
+  await pressButton(page, 'Add a recipe');
+  await getField(page, 'Recipe link').fill(link);
+  await getField(page, 'Recipe link').press('Enter');
+}
+
+/** Shares `text` to the app as another app would. */
+export function shareText(page: Page, text: string) {
+  return page.evaluate(sharedText => window.previewControls.shareText(sharedText), text);
+}
