@@ -3,20 +3,14 @@ import { createRoot } from 'react-dom/client';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../App';
-import { type BrowserControls, createBrowserServices } from '../standIns/createBrowserServices';
+import { createBrowserServices } from '../standIns/createBrowserServices';
 import { API_URL } from './apiUrl';
-
-declare global {
-  interface Window {
-    /** Used by the control panel and by the Playwright tests. */
-    previewControls: BrowserControls;
-  }
-}
+import { installPreviewControls } from './previewControls';
 
 const PHONE_INSETS = { top: 48, bottom: 24, left: 0, right: 0 };
 
 const { services, controls } = createBrowserServices({ apiUrl: API_URL });
-window.previewControls = controls;
+installPreviewControls(services, controls);
 
 function Phone(): ReactElement {
   const { width, height } = useWindowDimensions();
