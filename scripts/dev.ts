@@ -2,6 +2,9 @@
 import { concurrently } from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
+import { DEMO_EMAIL } from '../dev/demo/demoEmail';
+import { seedDemoAccount } from '../dev/demo/seedDemoAccount';
 
 function exitWithMessage(message: string): never {
   console.error(message);
@@ -26,10 +29,17 @@ function migrateDatabase(): void {
   }
 }
 
+async function waitForApi(apiUrl: string): Promise<void> {
+  while (!(await fetch(`${apiUrl}/health`).catch(() => null))?.ok) {
+    // An unreferenced timer lets the process exit if the API never starts.
+    await setTimeout(500, undefined, { ref: false });
+  }
+}
+
 if (existsSync('.env')) {
   process.loadEnvFile();
 }
-const apiPort = process.env.API_PORT || '8000';
+const apiUrl = `http://127.0.0.1:${process.env.API_PORT || '8000'}`;
 const metroPort = process.env.METRO_PORT || '8081';
 const previewPort = process.env.PREVIEW_PORT || '5173';
 
@@ -40,8 +50,8 @@ console.log(`
 Dogear is starting. Ctrl-C stops everything.
 
   Preview        http://127.0.0.1:${previewPort}
-  API            http://127.0.0.1:${apiPort}
-  Sign-in codes  http://127.0.0.1:${apiPort}/dev/sign-in-code?email=you@example.com
+  API            ${apiUrl}
+  Sign-in codes  ${apiUrl}/dev/sign-in-code?email=${DEMO_EMAIL}
   Metro          http://127.0.0.1:${metroPort}
 `);
 
@@ -59,6 +69,12 @@ const { result } = concurrently(
     prefixColors: ['auto'],
   },
 );
+waitForApi(apiUrl)
+  .then(() => seedDemoAccount(apiUrl))
+  .then(
+    () => console.log(`The demo account, ${DEMO_EMAIL}, is ready.`),
+    error => console.error('Seeding the demo account failed.', error),
+  );
 // concurrently has already printed which process failed.
 result.catch(() => {
   process.exitCode = 1;
