@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { addRecipeManually } from './support/addRecipeManually';
 import { pressButton } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { seedRecipes } from './support/seedRecipes';
 
 const INGREDIENTS = [
   '2 leeks, sliced',
@@ -24,7 +24,10 @@ async function sendWholeList(app: Page) {
   return sendList(app, 'Send 5 items');
 }
 
-test.beforeEach(({ app }) => addRecipeManually(app, 'Lentil Soup', INGREDIENTS));
+test.beforeEach(async ({ app, session }) => {
+  await seedRecipes(session, [{ title: 'Lentil Soup', servings: 4, ingredients: INGREDIENTS }]);
+  await app.getByTestId('recipe-card').click();
+});
 
 test('acceptance 11: the page opens with the checked items', async ({ app }) => {
   await pressButton(app, 'Groceries');

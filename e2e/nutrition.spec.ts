@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { addRecipeManually } from './support/addRecipeManually';
 import { getField, pressButton } from './support/editor';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { seedRecipes } from './support/seedRecipes';
 
 // Butter and sugar make 1,821 calories, 455 a serving.
 const INGREDIENTS = ['200 g butter', '100 g sugar', 'Salt, to taste', '2 tbsp xyzzy powder'];
@@ -23,8 +23,13 @@ function openRecipe(page: Page) {
   return page.getByRole('button', { name: /^Toffee/ }).click();
 }
 
+test.beforeEach(async ({ app, session }) => {
+  await seedRecipes(session, [{ title: 'Toffee', servings: 4, ingredients: INGREDIENTS }]);
+  await expect(app.getByTestId('recipe-card')).toBeVisible();
+});
+
 test('acceptance 10: an unknown ingredient gives a partial estimate', async ({ app }) => {
-  await addRecipeManually(app, 'Toffee', INGREDIENTS);
+  await openRecipe(app);
 
   const panel = app.getByTestId('nutrition-partial');
   await expect(panel.getByText('Estimate; 1 ingredients unmatched')).toBeVisible();
@@ -33,7 +38,7 @@ test('acceptance 10: an unknown ingredient gives a partial estimate', async ({ a
 });
 
 test('Per recipe shows the totals', async ({ app }) => {
-  await addRecipeManually(app, 'Toffee', INGREDIENTS);
+  await openRecipe(app);
 
   await app.getByRole('radio', { name: 'Per recipe' }).click();
 
@@ -44,7 +49,7 @@ test('a chosen food and weight update the estimate on every device', async ({
   app,
   openSecondDevice,
 }) => {
-  await addRecipeManually(app, 'Toffee', INGREDIENTS);
+  await openRecipe(app);
   const secondDevice = await openSecondDevice();
   await openRecipe(secondDevice);
   await expect(getCalories(secondDevice, '455')).toBeVisible();
@@ -56,9 +61,9 @@ test('a chosen food and weight update the estimate on every device', async ({
 });
 
 test('a choice can be reset to the automatic match', async ({ app }) => {
-  await addRecipeManually(app, 'Toffee', INGREDIENTS);
+  await openRecipe(app);
   await chooseHoney(app, '');
-  await app.getByRole('button', { name: /Honey · 42 g/ }).click();
+  await app.getByRole('button', { name: /Honey\s+· 42 g/ }).click();
 
   await pressButton(app, 'Reset to the automatic match');
 
@@ -66,7 +71,7 @@ test('a choice can be reset to the automatic match', async ({ app }) => {
 });
 
 test('an invalid weight is explained', async ({ app }) => {
-  await addRecipeManually(app, 'Toffee', INGREDIENTS);
+  await openRecipe(app);
 
   await chooseHoney(app, 'lots');
 
@@ -74,7 +79,7 @@ test('an invalid weight is explained', async ({ app }) => {
 });
 
 test('the estimate shows offline after a restart', async ({ app, context }) => {
-  await addRecipeManually(app, 'Toffee', INGREDIENTS);
+  await openRecipe(app);
   await expect(getCalories(app, '455')).toBeVisible();
   await app.reload();
   await expect(app.getByRole('heading', { name: 'Library' })).toBeVisible();
@@ -87,7 +92,7 @@ test('the estimate shows offline after a restart', async ({ app, context }) => {
 
 test('a first estimate waits for the connection', async ({ app, context }) => {
   await context.setOffline(true);
-  await addRecipeManually(app, 'Toffee', INGREDIENTS);
+  await openRecipe(app);
   await expect(app.getByTestId('nutrition-none')).toContainText('You’re offline');
 
   await context.setOffline(false);
@@ -97,7 +102,7 @@ test('a first estimate waits for the connection', async ({ app, context }) => {
 
 test('a failure offers a retry', async ({ app }) => {
   await app.route(`${API_URL}/nutrition`, route => route.fulfill({ status: 503 }), { times: 1 });
-  await addRecipeManually(app, 'Toffee', INGREDIENTS);
+  await openRecipe(app);
 
   await app.getByTestId('nutrition-failed').getByRole('button', { name: 'Try again' }).click();
 

@@ -16,7 +16,7 @@ function describeMatch({ status, food, grams }: IngredientEstimate): string {
     return 'No match · Choose a food';
   }
   if (grams !== null) {
-    return `${food.description} · ${formatGrams(grams)}`;
+    return food.description;
   }
   return status === 'ignored' ? 'No amount · Not counted' : 'Weight unknown · Add grams';
 }
@@ -31,13 +31,22 @@ export function IngredientMatchRow({ estimate, onPress }: IngredientMatchRowProp
     >
       <View className="flex-1">
         <AppText weight="semibold">{estimate.rawText}</AppText>
-        <AppText
-          variant="secondary"
-          weight={isUnmatched ? 'semibold' : 'regular'}
-          color={isUnmatched ? 'primary' : 'textSecondary'}
-        >
-          {describeMatch(estimate)}
-        </AppText>
+        <View className="flex-row">
+          <AppText
+            variant="secondary"
+            weight={isUnmatched ? 'semibold' : 'regular'}
+            color={isUnmatched ? 'primary' : 'textSecondary'}
+            numberOfLines={estimate.grams === null ? undefined : 1}
+            className="shrink"
+          >
+            {describeMatch(estimate)}
+          </AppText>
+          {estimate.grams !== null && (
+            <AppText variant="secondary" color="textSecondary" className="shrink-0">
+              {` · ${formatGrams(estimate.grams)}`}
+            </AppText>
+          )}
+        </View>
       </View>
       <Icon icon={ChevronRight} size={18} color="textSecondary" />
     </Pressable>

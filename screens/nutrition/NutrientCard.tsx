@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { formatNutrient, getEnergyShare, type Nutrients } from '../../domain/nutrition/nutrients';
@@ -14,6 +14,10 @@ const MACRONUTRIENTS = [
     barClass: 'bg-success',
   },
 ] as const;
+
+/** The columns are equal until one would break its label; with large text they wrap. */
+const CHARACTER_WIDTH = 7.5;
+const MIN_COLUMN_LENGTH = 8;
 
 const OTHER_NUTRIENTS = [
   { nutrient: 'fibre', label: 'Fibre' },
@@ -33,6 +37,7 @@ export function NutrientCard({
   servings,
   isPerServing,
 }: NutrientCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const portionCount = isPerServing ? servings : 1;
   return (
     <Card>
@@ -45,7 +50,14 @@ export function NutrientCard({
         </View>
         <View className="flex-row flex-wrap gap-3">
           {MACRONUTRIENTS.map(({ nutrient, label, trackClass, barClass }) => (
-            <View key={nutrient} accessible className="min-w-[28%] grow">
+            <View
+              key={nutrient}
+              accessible
+              className="flex-1"
+              style={{
+                minWidth: Math.max(label.length, MIN_COLUMN_LENGTH) * CHARACTER_WIDTH * fontScale,
+              }}
+            >
               <AppText variant="large" weight="bold">
                 {formatNutrient(nutrients, nutrient, portionCount)}
               </AppText>

@@ -2,6 +2,7 @@
 
 import re
 from fractions import Fraction
+from threading import Lock
 
 from ingredient_parser import parse_ingredient
 from ingredient_parser.dataclasses import (
@@ -27,6 +28,9 @@ CUSTOM_UNITS = {"splashes": "splash", "pouches": "pouch"} | {
 }
 
 PARENTHESIS = re.compile(r"\([^)]*\)")
+
+# The parser keeps the current sentence's marginals on its one shared model.
+parser_lock = Lock()
 
 
 def read_quantity(amount: IngredientAmount) -> float | None:
@@ -62,9 +66,10 @@ def read_names(parsed: ParsedIngredient) -> tuple[str, ...]:
 
 def parse_with_model(text: str) -> IngredientLine:
     try:
-        parsed = parse_ingredient(
-            text, string_units=True, standard_cans=False, custom_units=CUSTOM_UNITS
-        )
+        with parser_lock:
+            parsed = parse_ingredient(
+                text, string_units=True, standard_cans=False, custom_units=CUSTOM_UNITS
+            )
         amounts = [convert_amount(amount) for amount in parsed.amount]
     except (ArithmeticError, LookupError, ValueError):
         # The parser raises on input such as "" and "1/0 cup".

@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -49,6 +51,13 @@ def test_fast_path_agrees_with_the_model(text):
 )
 def test_fast_path_leaves_other_lines_to_the_model(text):
     assert parse_plain_line(text) is None
+
+
+def test_concurrent_parsing_agrees_with_serial_parsing():
+    texts = ["salt", "2 (14 oz) cans chopped tomatoes, drained and rinsed, or fresh ones"] * 100
+    with ThreadPoolExecutor(8) as executor:
+        lines = list(executor.map(parse_with_model, texts))
+    assert lines == [parse_with_model(text) for text in texts[:2]] * 100
 
 
 @settings(derandomize=True, deadline=None, max_examples=300)

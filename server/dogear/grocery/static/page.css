@@ -239,6 +239,7 @@ footer {
 }
 .notice {
   margin-top: 22vh;
+  text-wrap: balance;
   text-align: center;
 }
 .notice p {
