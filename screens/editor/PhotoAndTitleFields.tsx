@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -16,6 +17,7 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { FormTextField } from './FormTextField';
 import { SourceLine } from './SourceLine';
 import type { EditorControl } from './types';
+import { useIsStacked } from './useIsStacked';
 
 interface PhotoAndTitleFieldsProps {
   control: EditorControl;
@@ -30,6 +32,7 @@ export function PhotoAndTitleFields({
   const [title, mealTypes] = useWatch({ control, name: ['title', 'mealTypes'] });
   const { pickPhoto, isPicking, problem } = usePhotoPicker(imageUrl, onChange);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isStacked = useIsStacked();
 
   const menuItems: MenuItem[] = [
     { label: 'Choose from library', icon: Images, onPress: pickPhoto },
@@ -45,14 +48,14 @@ export function PhotoAndTitleFields({
 
   return (
     <View>
-      <View className="flex-row items-start gap-grid">
+      <View className={clsx('gap-grid', !isStacked && 'flex-row')}>
         <Pressable
           role="button"
           aria-label={imageUrl ? 'Change photo' : 'Add photo'}
           aria-busy={isPicking}
           disabled={isPicking}
           onPress={menuItems.length > 1 ? () => setIsMenuOpen(true) : pickPhoto}
-          className="active:opacity-70"
+          className="self-start active:opacity-70"
         >
           <RecipeImage
             recipe={{ title, imageUrl, mealTypes }}
@@ -62,7 +65,7 @@ export function PhotoAndTitleFields({
             {isPicking ? <Spinner /> : <Icon icon={Camera} size={17} />}
           </View>
         </Pressable>
-        <View className="flex-1">
+        <View className={clsx(!isStacked && 'flex-1')}>
           <FormTextField
             control={control}
             name="title"

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,13 +8,13 @@ import type { EditorSession } from '../../domain/editor/editorSession';
 import { getTotalMinutes } from '../../domain/recipes/recipeTimes';
 import { FormTextField } from './FormTextField';
 import type { EditorControl } from './types';
+import { useIsStacked } from './useIsStacked';
 
 const NUMBER_INPUT_PROPS = {
   inputMode: 'numeric',
   returnKeyType: 'done',
   selectTextOnFocus: true,
   fontClassName: 'font-medium text-[16px]',
-  containerClassName: 'min-w-20 flex-1',
 } as const;
 
 interface ServingsAndTimeFieldsProps {
@@ -29,30 +30,23 @@ export function ServingsAndTimeFields({
   const servings = useWatch({ control, name: 'servings' });
   const hasOwnTotal =
     getTotalMinutes(initialDraft) !== getTotalMinutes({ ...initialDraft, totalMin: null });
+  const isStacked = useIsStacked();
+  const rowClassName = clsx('gap-2', !isStacked && 'flex-row');
+  const numberProps = { ...NUMBER_INPUT_PROPS, containerClassName: clsx(!isStacked && 'flex-1') };
   const hasYield = initialDraft.yieldText !== null;
 
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap gap-2">
-        <FormTextField control={control} name="servings" label="Servings" {...NUMBER_INPUT_PROPS} />
-        <FormTextField
-          control={control}
-          name="prepMin"
-          label="Prep (min)"
-          {...NUMBER_INPUT_PROPS}
-        />
-        <FormTextField
-          control={control}
-          name="cookMin"
-          label="Cook (min)"
-          {...NUMBER_INPUT_PROPS}
-        />
+      <View className={rowClassName}>
+        <FormTextField control={control} name="servings" label="Servings" {...numberProps} />
+        <FormTextField control={control} name="prepMin" label="Prep (min)" {...numberProps} />
+        <FormTextField control={control} name="cookMin" label="Cook (min)" {...numberProps} />
       </View>
       {isServingsGuessed && servings === String(initialDraft.servings) && (
         <Notice tone="warning" message="The serving count is a guess. Check it before you save." />
       )}
       {(hasYield || hasOwnTotal) && (
-        <View className="flex-row gap-2">
+        <View className={rowClassName}>
           {hasYield && (
             <FormTextField
               control={control}
@@ -60,16 +54,11 @@ export function ServingsAndTimeFields({
               label="Makes"
               returnKeyType="done"
               fontClassName="font-medium text-[16px]"
-              containerClassName="flex-[2]"
+              containerClassName={clsx(!isStacked && 'flex-[2]')}
             />
           )}
           {hasOwnTotal && (
-            <FormTextField
-              control={control}
-              name="totalMin"
-              label="Total (min)"
-              {...NUMBER_INPUT_PROPS}
-            />
+            <FormTextField control={control} name="totalMin" label="Total (min)" {...numberProps} />
           )}
         </View>
       )}

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from threading import BoundedSemaphore
 
 from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
@@ -13,6 +14,9 @@ MAX_PIXEL_COUNT = 100_000_000
 DISPLAY_MAX_SIDE = 1600
 THUMBNAIL_MAX_SIDE = 640
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+
+# A 100-megapixel PNG takes most of a gigabyte to decode and resize.
+DECODER_SLOTS = BoundedSemaphore(4)
 
 register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
@@ -28,7 +32,8 @@ def create_renditions(content: bytes) -> Renditions:
     """Raise ImageTooLargeError or InvalidImageError if `content` is not an accepted image."""
     if len(content) > MAX_IMAGE_BYTES:
         raise ImageTooLargeError("The photo is larger than 20 MB.")
-    image, icc_profile = _decode_image(content)
+    with DECODER_SLOTS:
+        image, icc_profile = _decode_image(content)
     display = _encode_jpeg(image, icc_profile, quality=82)
     image.thumbnail((THUMBNAIL_MAX_SIDE, THUMBNAIL_MAX_SIDE))
     return Renditions(display=display, thumbnail=_encode_jpeg(image, icc_profile, quality=72))
