@@ -72,3 +72,15 @@ test('a restored edit keeps a change that synced meanwhile', async ({ app, openS
   await expect(app.getByRole('heading', { name: 'Pan Bread' })).toBeVisible();
   await expect(app.getByText('Fry in a dry pan.')).toBeVisible();
 });
+
+test('a guessed serving count is flagged until it is changed', async ({ app }) => {
+  const flag = app.getByText('The serving count is a guess');
+  await app.evaluate(() =>
+    window.previewControls.shareText('Flatbread\nIngredients:\n300 g flour\n1 tsp salt\n2 eggs'),
+  );
+  await expect(flag).toBeVisible();
+
+  await getField(app, 'Servings').fill('7');
+
+  await expect(flag).toBeHidden();
+});

@@ -7,7 +7,7 @@ export interface TransferRequest {
   onProgress?: (transferredBytes: number, totalBytes: number | null) => void;
 }
 
-export interface UploadRequest extends TransferRequest {
+interface UploadRequest extends TransferRequest {
   /** Text parts of the multipart body. The file is the part named `file`. */
   fields: Record<string, string>;
 }
