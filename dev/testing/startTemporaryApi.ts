@@ -11,15 +11,20 @@ export interface TemporaryApi {
   databaseUrl: string;
   /** Starts a new session of `email`, or of a new user. */
   signIn(email?: string): Promise<Session>;
-  /** Stops the process, which drops its database. */
+  /** Stops the process, which drops a database of its own. */
   stop(): Promise<void>;
 }
 
-/** Starts the real API on an empty database, with `environment` added to its settings. */
+/**
+ * Starts the real API with `environment` added to its settings. It serves the DATABASE_URL of
+ * `environment` if there is one, and otherwise an empty database of its own.
+ */
 export async function startTemporaryApi(
   environment: Record<string, string> = {},
 ): Promise<TemporaryApi> {
-  const child = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev.temporary_api'], {
+  const command = ['-C', 'server', 'run', 'python', '-m', 'dev.temporary_api'];
+  const flags = environment.DATABASE_URL ? ['--shared-database'] : [];
+  const child = spawn('poetry', [...command, ...flags], {
     env: { ...process.env, ...environment },
     stdio: ['pipe', 'pipe', 'inherit'],
   });

@@ -1,8 +1,9 @@
 """Serve the dev API on a free port and a database of its own until standard input closes.
 
-Prints one line of JSON, `{apiUrl, databaseUrl}`. The sync simulation and benchmark use it.
+Prints one line of JSON, `{apiUrl, databaseUrl}`. The sync tests and benchmark use it.
 """
 
+import argparse
 import json
 import socket
 import sys
@@ -45,8 +46,16 @@ def serve_until_input_closes(database_url: str) -> None:
 
 
 def main() -> None:
-    with create_temporary_database(DevSettings().database_url) as database_url:
-        serve_until_input_closes(database_url)
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "--shared-database", action="store_true", help="serve DATABASE_URL, as a second process"
+    )
+    configured_url = DevSettings().database_url
+    if parser.parse_args().shared_database:
+        serve_until_input_closes(configured_url)
+    else:
+        with create_temporary_database(configured_url) as database_url:
+            serve_until_input_closes(database_url)
 
 
 if __name__ == "__main__":
