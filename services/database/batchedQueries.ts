@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { CompiledQuery, type Kysely } from 'kysely';
 
 import type { SyncedTableName } from '../../domain/records';
 import type { QueryExecutor, Schema, SyncedRow, TableName } from './schema';
@@ -51,8 +51,13 @@ export async function insertOrReplaceRows(
   rows: readonly object[],
 ): Promise<void> {
   const query = eraseSchema(executor).insertInto(table).orReplace();
-  for (const batch of splitIntoBatches(rows, Object.keys(rows[0] ?? {}).length)) {
-    await query.values(batch).execute();
+  const columns = Object.keys(rows[0] ?? {});
+  // Batches of one size share their SQL, and compiling it costs more than running it.
+  const sqlByRowCount: Record<number, string> = {};
+  for (const batch of splitIntoBatches(rows as Record<string, unknown>[], columns.length)) {
+    const sql = (sqlByRowCount[batch.length] ??= query.values(batch).compile().sql);
+    const parameters = batch.flatMap(row => columns.map(column => row[column]));
+    await executor.executeQuery(CompiledQuery.raw(sql, parameters));
   }
 }
 

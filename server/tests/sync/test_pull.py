@@ -106,3 +106,9 @@ def test_pulls_during_concurrent_pushes_miss_no_record(build_record, push, pull)
 
     pulled_ids = [recipe["id"] for page in pages for recipe in page["recipes"]]
     assert sorted(pulled_ids) == sorted(recipe["id"] for recipe in recipes)
+
+
+def test_a_page_is_compressed(build_record, push, client):
+    push(recipes=[build_record("recipes") for _ in range(10)])
+
+    assert client.get("/sync").headers["Content-Encoding"] == "gzip"
