@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 
 import httpx
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from dogear import health
@@ -46,6 +47,8 @@ def create_api() -> FastAPI:
     )
     register_error_handlers(api)
     api.add_middleware(BodyLimitMiddleware)
+    # For sync pages, which shrink severalfold. Images and archives are excluded by default.
+    api.add_middleware(GZipMiddleware, minimum_size=1_000, compresslevel=3)
     api.include_router(health.router)
     api.include_router(auth_router)
     api.include_router(account_router)
