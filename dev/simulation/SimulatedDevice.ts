@@ -70,7 +70,10 @@ export class SimulatedDevice {
     api.defaults.adapter = config =>
       this.network(() => sendRequest({ ...config, signal: undefined }));
     const database = await openDatabase(this.sqlDriver, user.id, () => this.getCurrentTime());
-    const stateStore = await SyncStateStore.load(new UserStorage(this.keyValueStore, user.id));
+    const stateStore = await SyncStateStore.load(
+      new UserStorage(this.keyValueStore, user.id),
+      database,
+    );
     this.engine = await SyncEngine.open({ api, database, stateStore, images: NO_IMAGES });
     this.api = api;
     this.database = database;

@@ -124,6 +124,8 @@ const INITIAL_SCHEMA = [
     computedAt text not null
   )`,
 
+  'create table deviceIdentity (deviceId text not null)',
+
   `create table imageUploads (
     imageId text not null primary key,
     error text,

@@ -55,6 +55,8 @@ interface RecipeSearchRow {
 
 export type Schema = { [Table in SyncedTableName]: SyncedRow<Table> } & {
   nutritionCaches: NutritionCacheRow;
+  /** One row, written when sync first opens the database. */
+  deviceIdentity: { deviceId: string };
   imageUploads: ImageUploadRow;
   recipeSearch: RecipeSearchRow;
 };

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { UserStorage } from '../account/UserStorage';
+import type { Database } from '../database/database';
 
 const STORAGE_KEY = 'syncState';
 
@@ -21,6 +22,16 @@ export interface SyncState {
   firstSync: FirstSyncProgress | null;
 }
 
+async function getOrCreateDeviceId({ kysely }: Database): Promise<string> {
+  const row = await kysely.selectFrom('deviceIdentity').select('deviceId').executeTakeFirst();
+  if (row) {
+    return row.deviceId;
+  }
+  const deviceId = createUuid();
+  await kysely.insertInto('deviceIdentity').values({ deviceId }).execute();
+  return deviceId;
+}
+
 /** One user's SyncState, persisted in the key-value store. */
 export class SyncStateStore {
   private constructor(
@@ -28,14 +39,19 @@ export class SyncStateStore {
     private state: SyncState,
   ) {}
 
-  static async load(storage: UserStorage): Promise<SyncStateStore> {
-    let state = await storage.getValue<SyncState>(STORAGE_KEY);
-    if (state === null) {
-      const firstSync = { receivedCount: 0, totalCount: null };
-      state = { deviceId: createUuid(), lastPulledAt: null, lastSyncedAt: null, firstSync };
-      await storage.setValue(STORAGE_KEY, state);
-    }
-    return new SyncStateStore(storage, state);
+  /**
+   * Ignores a state that belongs to another database. An iOS backup restores the key-value store
+   * without the database, and the old cursor would then skip the whole collection.
+   */
+  static async load(storage: UserStorage, database: Database): Promise<SyncStateStore> {
+    const deviceId = await getOrCreateDeviceId(database);
+    const storedState = await storage.getValue<SyncState>(STORAGE_KEY);
+    const firstSync = { receivedCount: 0, totalCount: null };
+    const initialState = { deviceId, lastPulledAt: null, lastSyncedAt: null, firstSync };
+    return new SyncStateStore(
+      storage,
+      storedState?.deviceId === deviceId ? storedState : initialState,
+    );
   }
 
   getState(): SyncState {

@@ -21,6 +21,7 @@ async function startScheduler() {
   };
   const stateStore = await SyncStateStore.load(
     new UserStorage(services.keyValueStore, TEST_USER_ID),
+    database,
   );
   const engine = await SyncEngine.open({ api: server.api, database, stateStore, images });
   const serverListeners = new Set<() => void>();

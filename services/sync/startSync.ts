@@ -21,7 +21,7 @@ export async function startSync(
   { apiUrl, appStateMonitor, networkMonitor }: DeviceServices,
   { token, api, database, images, storage }: StartSyncOptions,
 ): Promise<{ sync: SyncEngine; stopSync(): Promise<void> }> {
-  const stateStore = await SyncStateStore.load(storage);
+  const stateStore = await SyncStateStore.load(storage, database);
   const sync = await SyncEngine.open({ api, database, images, stateStore });
   const stopScheduling = scheduleSyncs(sync, {
     database,
