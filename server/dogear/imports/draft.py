@@ -6,7 +6,7 @@ Lengths are in UTF-16 code units, as the app counts them.
 from dataclasses import replace
 
 from dogear.imports.extracted_recipe import Entry, ExtractedRecipe
-from dogear.imports.text.normalize import normalize_characters
+from dogear.imports.text.normalize import CONTROL_CHARACTERS, normalize_characters
 
 MAX_TITLE_LENGTH = 120
 MAX_LABEL_LENGTH = 100
@@ -24,7 +24,7 @@ def fit_to_limits(recipe: ExtractedRecipe) -> ExtractedRecipe:
     ingredients = split_entries(recipe.ingredients, MAX_INGREDIENT_LENGTH, MAX_INGREDIENT_LENGTH)
     steps = split_entries(recipe.steps, MAX_STEP_LENGTH, SPLIT_STEP_LENGTH)
     overflow = [entry.text for entry in ingredients[MAX_INGREDIENTS:] + steps[MAX_STEPS:]]
-    notes = normalize_characters("\n".join([recipe.notes or "", *overflow]).replace("\r\n", "\n"))
+    notes = CONTROL_CHARACTERS.sub("", "\n".join([*(recipe.notes or "").splitlines(), *overflow]))
     return replace(
         recipe,
         title=shorten(clean_line(recipe.title), MAX_TITLE_LENGTH),

@@ -92,7 +92,7 @@ class Fetcher:
         except SSRFGuardError as error:
             message = "The host must be a public address, on port 80 or 443."
             raise ImportFailedError(FailureReason.ADDRESS_NOT_PUBLIC, message) from error
-        except (httpx.HTTPError, httpx.InvalidURL, OSError, UnicodeError) as error:
+        except (httpx.HTTPError, httpx.InvalidURL, OSError, ValueError) as error:
             message = f"The request failed with {type(error).__name__}."
             raise ImportFailedError(FailureReason.UNREACHABLE, message) from error
 

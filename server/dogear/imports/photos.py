@@ -8,7 +8,7 @@ from uuid import UUID
 from dogear.images.errors import ImageTooLargeError, InvalidImageError
 from dogear.images.processing import MAX_IMAGE_BYTES
 from dogear.images.service import store_image
-from dogear.imports.errors import ImportFailedError
+from dogear.imports.errors import FailureReason, ImportFailedError
 from dogear.imports.fetcher import Fetcher
 
 logger = logging.getLogger(__name__)
@@ -18,12 +18,19 @@ COPY_TIMEOUT_SECONDS = 6
 
 async def copy_photo(
     fetcher: Fetcher, url: str, media_directory: Path, user_id: UUID, deadline: float
-) -> str:
-    """Return the copy's URL, or `url` if no copy was made by `deadline` (event loop time)."""
+) -> str | None:
+    """Return the copy's URL, or `url` if no copy was made by `deadline` (event loop time).
+
+    Returns None for a non-public address, which the phone must not request either.
+    """
     try:
         async with asyncio.timeout_at(deadline), asyncio.timeout(COPY_TIMEOUT_SECONDS):
             download = await fetcher.download(url, max_bytes=MAX_IMAGE_BYTES)
             return await asyncio.to_thread(store_image, media_directory, user_id, download.content)
     except (ImportFailedError, InvalidImageError, ImageTooLargeError, OSError) as error:
         logger.info("Photo not copied: %s", type(error).__name__)
-        return url
+        is_refused = (
+            isinstance(error, ImportFailedError)
+            and error.reason is FailureReason.ADDRESS_NOT_PUBLIC
+        )
+        return None if is_refused else url

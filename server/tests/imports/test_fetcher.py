@@ -79,6 +79,15 @@ def test_refuses_a_redirect_to_a_non_public_address(import_from_loopback, loopba
     assert loopback_server.requested_paths == ["/redirect"]
 
 
+def test_drops_a_photo_at_a_non_public_address(import_source, loopback_server, render_page):
+    port = loopback_server.server_port
+    html = render_page(image=f"http://internal.example:{port}/photo.jpg")
+
+    result = import_source(FirstHostTransport(port), url=URL, html=html)
+
+    assert (result.status, result.image_url) == ("done", None)
+
+
 def test_default_policy_refuses_the_loopback_server(import_source, loopback_server):
     url = f"http://127.0.0.1:{loopback_server.server_port}/"
 
@@ -111,6 +120,7 @@ def test_refuses_an_invalid_url(import_source, url):
         (httpx.Response(200, html="<title>Just a moment...</title>"), "blocked"),
         (httpx.Response(404), "private_or_removed"),
         (httpx.Response(502), "unreachable"),
+        (httpx.Response(302, headers={"location": "//a]"}), "unreachable"),
         (httpx.Response(200, content=b"%PDF\x00\xff"), "no_recipe"),
         (httpx.Response(200), "no_recipe"),
         (httpx.Response(302, headers={"location": "file:///recipe"}), "invalid_url"),

@@ -115,6 +115,10 @@ def test_typed_variants_give_the_same_recipe(retype):
     assert split_text(retype(caption)) == split_text(caption)
 
 
+def test_steps_keep_joined_emoji():
+    assert split_text(f"Pancakes{LISTS} 👩‍🍳").steps[0].text == "Whisk and fry. 👩‍🍳"
+
+
 FRAGMENTS = st.one_of(
     st.sampled_from(sorted(term for terms in TERMS.values() for term in terms)),
     st.sampled_from(

@@ -28,6 +28,12 @@ LAYOUTS = {
     "method_first": METHOD + INGREDIENT_LIST,
     "numbers_in_own_elements": f"{INGREDIENT_LIST}<h2>Steps</h2><h3>Step 1</h3><p>{STEPS[0]}</p>"
     f"<h3>Step 2</h3><p>{STEPS[1]}</p>",
+    "numbers_without_punctuation": f"{INGREDIENT_LIST}<div>1</div><p>{STEPS[0]}</p>"
+    f"<div>2</div><p>{STEPS[1]}</p>",
+    "amounts_in_own_elements": "<h2>Ingredients</h2>"
+    + wrap_each("div", ["2", "leeks", "500 ml", "stock", "Salt"])
+    + METHOD,
+    "method_repeated": INGREDIENT_LIST + METHOD + METHOD,
     "equipment": f"{INGREDIENT_LIST}<h3>Equipment needed</h3><ul><li>1 large pan</li></ul>{METHOD}",
     "tips_after": f"{INGREDIENT_LIST}{METHOD}<h2>Tips for next time</h2><p>Freeze it in a tub.</p>",
     "menu_before": "<ul><li><a>Chicken</a></li><li><a>Beef</a></li><li><a>Rice</a></li></ul>"

@@ -6,12 +6,22 @@ from itertools import groupby
 
 from dogear.imports.pages.blocks import Block
 from dogear.imports.text.classify import classify_lines, match_heading_start
-from dogear.imports.text.lines import HEADING_KINDS, ITEM_KINDS, NUMBER_MARKER, Kind, Line
-from dogear.imports.text.patterns import RANGE, UNIT
+from dogear.imports.text.lines import (
+    COOKING_KINDS,
+    HEADING_KINDS,
+    ITEM_KINDS,
+    NUMBER_MARKER,
+    STEP_NUMBER,
+    Kind,
+    Line,
+)
+from dogear.imports.text.patterns import MEASURE, RANGE, UNIT
 from dogear.imports.text.segment import is_run_on, split_run_on_line
 from dogear.imports.text.vocabulary import fold_text
 
-BARE_AMOUNT = re.compile(rf"{RANGE} ?{UNIT}\.?")
+BARE_PREFIX = re.compile(rf"{RANGE}(?: ?{UNIT}\.?)?|{STEP_NUMBER}")
+NUMBERED_SENTENCE = re.compile(r"(\d{1,2}) ([A-ZÀ-Þ].{20,}[.!])")
+MAX_LABEL_LENGTH = 30
 MAX_BLOCKS = 3_000
 MAX_BLOCK_LENGTH = 10_000
 MIN_AMOUNT_SHARE = 0.5
@@ -24,7 +34,7 @@ class PageLine:
 
 
 def build_page_lines(blocks: list[Block]) -> list[PageLine]:
-    blocks = join_split_items(blocks[:MAX_BLOCKS])
+    blocks = punctuate_step_numbers(join_split_items(blocks[:MAX_BLOCKS]))
     page_lines = [PageLine(line, block) for block in blocks for line in classify_block(block)]
     lines = join_paragraph_items(mark_list_items([page_line.line for page_line in page_lines]))
     return [PageLine(line, old.block) for line, old in zip(lines, page_lines, strict=True)]
@@ -35,7 +45,7 @@ def join_split_items(blocks: list[Block]) -> list[Block]:
     joined: list[Block] = []
     for block in blocks:
         previous_text = fold_text(joined[-1].text) if joined else ""
-        if BARE_AMOUNT.fullmatch(previous_text) or re.fullmatch(r"step \d+:?|\d+\.", previous_text):
+        if BARE_PREFIX.fullmatch(previous_text) and not block.is_heading:
             text = f"{joined[-1].text} {block.text}"
             joined[-1] = replace(joined[-1], text=text, is_heading=False, is_emphasized=False)
         else:
@@ -43,29 +53,48 @@ def join_split_items(blocks: list[Block]) -> list[Block]:
     return joined
 
 
+def punctuate_step_numbers(blocks: list[Block]) -> list[Block]:
+    """Sentences that count up from 1, such as `2 Bake it.`, are steps rather than amounts."""
+    result = []
+    expected_number = 1
+    for block in blocks:
+        match = NUMBERED_SENTENCE.fullmatch(block.text)
+        if (
+            match
+            and int(match[1]) in (1, expected_number)
+            and not MEASURE.match(fold_text(block.text))
+        ):
+            expected_number = int(match[1]) + 1
+            result.append(replace(block, text=f"{match[1]}. {match[2]}"))
+        else:
+            result.append(block)
+    return result
+
+
 def classify_block(block: Block) -> list[Line]:
     text = block.text[:MAX_BLOCK_LENGTH]
-    lines = classify_lines(
-        split_run_on_line(text) if not block.marker and is_run_on(text) else [text]
-    )
-    if not lines:
-        return []
-    first_line = replace(
-        lines[0],
-        marker=lines[0].marker
-        if lines[0].marker == NUMBER_MARKER
-        else block.marker or lines[0].marker,
-        follows_gap=block.follows_gap,
-        is_emphasized=block.is_emphasized,
-    )
-    if block.is_emphasized and (heading_kind := match_heading_start(first_line.folded)):
-        is_kept = (
-            first_line.kind in (Kind.DETAIL, Kind.NOISE) or heading_kind is Kind.RECIPE_HEADING
-        )
-        first_line = first_line if is_kept else replace(first_line, kind=heading_kind)
-    elif block.is_heading and first_line.kind is Kind.AMOUNT and not first_line.is_measured:
-        first_line = replace(first_line, kind=Kind.PROSE)
-    return [first_line, *lines[1:]]
+    lines = classify_lines([text])
+    if lines and not block.marker and not is_narrative(lines[0]) and is_run_on(text):
+        lines = classify_lines(split_run_on_line(text))
+    return [apply_layout(line, block) for line in lines[:1]] + lines[1:]
+
+
+def is_narrative(line: Line) -> bool:
+    """A paragraph of prose may mention many amounts without being a list."""
+    is_prose = line.kind in (Kind.PROSE, *COOKING_KINDS)
+    return is_prose and not line.marker and ":" not in line.text[:MAX_LABEL_LENGTH]
+
+
+def apply_layout(line: Line, block: Block) -> Line:
+    kind = line.kind
+    if block.is_emphasized and kind not in (Kind.DETAIL, Kind.NOISE):
+        heading_kind = match_heading_start(line.folded)
+        if heading_kind and heading_kind is not Kind.RECIPE_HEADING:
+            kind = heading_kind
+        elif block.is_heading and kind is Kind.AMOUNT and not line.is_measured:
+            kind = Kind.PROSE
+    marker = line.marker if line.marker == NUMBER_MARKER else block.marker or line.marker
+    return Line(line.text, kind, marker, block.follows_gap, block.is_emphasized)
 
 
 def mark_list_items(lines: list[Line]) -> list[Line]:

@@ -61,7 +61,8 @@ def read_yield_text(scraper: AbstractScraper) -> str | None:
 
 
 def read_ingredients(scraper: AbstractScraper) -> list[Entry]:
-    lines = read_field(scraper.ingredients) or []
+    """A site's own scraper can be out of date while the page's markup is intact."""
+    lines = read_field(scraper.ingredients) or read_field(scraper.schema.ingredients) or []
     # Grouping takes cubic time, and on some pages it loses lines.
     groups = read_field(scraper.ingredient_groups) if len(lines) <= MAX_INGREDIENTS else None
     grouped = [Entry(line, group.purpose) for group in groups or [] for line in group.ingredients]
@@ -69,9 +70,10 @@ def read_ingredients(scraper: AbstractScraper) -> list[Entry]:
 
 
 def read_steps(scraper: AbstractScraper) -> list[Entry]:
+    groups = read_field(scraper.instruction_groups) or read_field(scraper.schema.instruction_groups)
     return [
         Entry(STEP_NUMBER.sub("", line.strip()), group["name"])
-        for group in read_field(scraper.instruction_groups) or []
+        for group in groups or []
         for step in group["steps"]
         for line in step.splitlines()
     ]

@@ -1,11 +1,11 @@
 """Reads a page without markup: locates the recipe among its lines and splits that part."""
 
 from dataclasses import replace
-from itertools import takewhile
+from itertools import pairwise, takewhile
 
 from lxml.html import HtmlElement
 
-from dogear.imports.extracted_recipe import ExtractedRecipe
+from dogear.imports.extracted_recipe import Entry, ExtractedRecipe
 from dogear.imports.pages.blocks import extract_blocks
 from dogear.imports.pages.page_lines import PageLine, build_page_lines
 from dogear.imports.text.details import find_minutes, find_yield_text
@@ -14,6 +14,7 @@ from dogear.imports.text.lines import COOKING_KINDS, HEADING_KINDS, NUMBER_MARKE
 from dogear.imports.text.refine import refine_lines
 from dogear.imports.text.splitter import build_recipe
 
+STRUCTURE_KINDS = HEADING_KINDS | {Kind.LABEL, Kind.DETAIL}
 METHOD_KINDS = {Kind.STEP_HEADING, Kind.NOTE_HEADING, Kind.INSTRUCTION}
 MAX_LINES_BETWEEN_LISTS = 3
 MAX_LINES_BEFORE_METHOD = 12
@@ -21,6 +22,7 @@ MAX_METHOD_LINES = 40
 DETAIL_SEARCH_LINES = 12
 HEADING_SCORE = 5
 MIN_LIST_SCORE = 3
+MAX_DISTINCT_STEP_SHARE = 0.6
 MIN_PARAGRAPH_WORDS = 8
 
 
@@ -45,11 +47,19 @@ def read_unmarked_recipe(document: HtmlElement) -> ExtractedRecipe:
     texts = [line.text for line in nearby_lines]
     return replace(
         recipe,
+        # Responsive layouts can hold the method twice.
+        steps=remove_repeated_steps(recipe.steps),
         yield_text=recipe.yield_text or find_yield_text(texts),
         prep_min=recipe.prep_min or find_minutes(texts, "prep"),
         cook_min=recipe.cook_min or find_minutes(texts, "cook"),
         total_min=recipe.total_min or find_minutes(texts, "total"),
     )
+
+
+def remove_repeated_steps(steps: list[Entry]) -> list[Entry]:
+    first_occurrences = {step.text: step for step in reversed(steps)}
+    is_duplicated = len(first_occurrences) <= MAX_DISTINCT_STEP_SHARE * len(steps)
+    return [step for step in steps if first_occurrences[step.text] is step or not is_duplicated]
 
 
 def find_ingredient_list(lines: list[Line]) -> range | None:
@@ -100,18 +110,22 @@ def read_method(page_lines: list[PageLine], ingredient_list: range) -> list[Line
     if start is None:
         return []
     container_depth = min(page_line.block.shared_depth for page_line in following[: start + 1])
-    lines = [page_line.line for page_line in following[:start]]
-    first_line = following[start].line
-    has_heading = any(line.kind is Kind.STEP_HEADING for line in lines)
-    method = lines if has_heading else [Line("", Kind.STEP_HEADING)]
-    method.append(first_line)
-    for page_line, next_line in zip(
-        following[start + 1 :], following[start + 2 :] + following[-1:], strict=False
-    ):
-        if ends_method(page_line, next_line.line, container_depth, first_line):
+    first_step = following[start].line
+    end = start + 1
+    for page_line, next_page_line in pairwise([*following[end:], following[-1]]):
+        if ends_method(page_line, next_page_line.line, container_depth, first_step):
             break
-        method.append(page_line.line)
-    return method
+        end += 1
+
+    # The links and buttons before the first step are shorter than a sentence.
+    introduction = [
+        line
+        for line in (page_line.line for page_line in following[:start])
+        if line.kind in STRUCTURE_KINDS or len(line.words) >= MIN_PARAGRAPH_WORDS
+    ]
+    if not any(line.kind is Kind.STEP_HEADING for line in introduction):
+        introduction = [Line("", Kind.STEP_HEADING)]
+    return introduction + [page_line.line for page_line in following[start:end]]
 
 
 def find_method_start(lines: list[Line]) -> int | None:

@@ -38,7 +38,8 @@ SECTION_PREFIX = re.compile(build_pattern("section_prefixes"))
 INLINE_NOTE = re.compile(rf"{build_pattern('note_headings')} ?\d? ?[:-] ")
 LEADING_AMOUNT = re.compile(
     rf"(?:(?:about|approx\.?|ca\.?|optional:?) |[~x(] ?)?{QUANTITY}.*[^\W\d_]"
-    rf"|{build_pattern('amount_phrases')} |{build_pattern('number_words')} {UNIT}"
+    rf"|{build_pattern('amount_phrases')} |(?:an?|{build_pattern('number_words')}) {UNIT}"
+    rf"|{UNIT} of "
 )
 TRAILING_AMOUNT = re.compile(
     rf"[^\d:]{{2,40}}?(?:(?: ?[:=–-] ?| x ?){QUANTITY}|[ (,]{QUANTITY} ?{UNIT}\W*$)"
@@ -47,6 +48,10 @@ PROMOTION = re.compile(rf"{build_pattern('promotions')}|^comment\b|https?://|www
 SIGN_OFF = re.compile(build_pattern("sign_offs"))
 NUTRIENT = re.compile(build_pattern("nutrients"))
 ENERGY = re.compile(r"\d ?(?:k?cals?|[ck]alori\w+|kj)\b|\b(?:kcal|calories) ?:? ?\d")
+# "P: 15g", "35P | 38C | 11F"
+MACRO_INITIALS = re.compile(
+    r"(?:(?:[pcfglke] ?:? ?[\d.,]+ ?g?|[\d.,]+ ?g? ?[pcfke])[ |/,-]*+){1,4}"
+)
 MENTION = re.compile(r"@[\w.]+")
 
 MAX_LABEL_WORDS = 8
@@ -80,7 +85,12 @@ def classify_text(text: str) -> Kind:
     if is_nutrition_line(folded, words):
         return Kind.NOISE
     if heading_kind := match_heading(main_clause):
-        return heading_kind
+        # "Method (in the comments)" heads nothing.
+        return (
+            Kind.NOISE
+            if heading_kind is Kind.STEP_HEADING and PROMOTION.search(folded)
+            else heading_kind
+        )
     if is_detail_line(folded) and not starts_instruction(folded):
         return Kind.DETAIL
     if has_amount:
@@ -132,6 +142,8 @@ def match_heading_start(folded: str) -> Kind | None:
 
 def is_nutrition_line(folded: str, words: list[str]) -> bool:
     """`30g protein` is a nutrition fact; `30g protein powder` is an ingredient."""
+    if MACRO_INITIALS.fullmatch(folded):
+        return True
     nutrients = set(NUTRIENT.findall(folded))
     if not nutrients or not re.search(r"\d", folded):
         return False

@@ -6,7 +6,7 @@ from dogear.imports.text.lines import HEADING_KINDS, ITEM_KINDS, NUMBER_MARKER, 
 from dogear.imports.text.patterns import MEASURE
 from dogear.imports.text.vocabulary import WORD, build_pattern, is_food
 
-FIRST_CLAUSE_END = re.compile(rf"[,(]| {build_pattern('connectors')} ")
+FIRST_CLAUSE_END = re.compile(rf"[,(:]| {build_pattern('connectors')} ")
 MAX_NAME_WORDS = 4
 MIN_FOOD_SHARE = 0.5
 MIN_UNMEASURED_RUN_LENGTH = 3
@@ -44,12 +44,12 @@ def find_runs(lines: list[Line]) -> list[range]:
 
 
 def precedes_amounts(lines: list[Line], run: range) -> bool:
-    """Return whether `run` has an amount in a unit, and more amounts follow a gap or a label."""
+    """Return whether `run` is a short first section: it has an amount, and more follow."""
     following = [line for line in lines[run.stop : run.stop + 3] if line.kind is not Kind.LABEL]
     has_amounts_next = len(following) > 1 and all(line.is_measured for line in following[:2])
-    return has_amounts_next and any(
-        MEASURE.match(lines[index].folded) and lines[index].has_food for index in run
-    )
+    has_label = run.start > 0 and lines[run.start - 1].kind is Kind.LABEL
+    amounts = [lines[index] for index in run if lines[index].kind is Kind.AMOUNT]
+    return has_amounts_next and any(has_label or MEASURE.match(line.folded) for line in amounts)
 
 
 def is_ingredient_run(

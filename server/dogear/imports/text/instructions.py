@@ -29,7 +29,11 @@ def starts_instruction(folded: str) -> bool:
     if STEP_OPENER.match(sentence) and not ALL_VERBS.isdisjoint(words):
         return True
     clause = LEADING_CLAUSE.match(sentence)
-    return clause is not None and len(words) > 5 and starts_with_verb(sentence[clause.end() :])
+    if clause is None or len(words) <= 5:
+        return False
+    # "Chocolate chips, add as many as you like" is an ingredient with a remark.
+    is_item = clause[0].endswith(", ") and any(map(is_food, words[:2]))
+    return not is_item and starts_with_verb(sentence[clause.end() :])
 
 
 def starts_with_verb(sentence: str) -> bool:
@@ -44,6 +48,8 @@ def starts_with_verb(sentence: str) -> bool:
     next_word = WORD.search(sentence, first_word.end())
     if next_word is None or DURATION_OR_TEMPERATURE.search(sentence):
         return next_word is not None
+    if sentence[first_word.end()] == ",":
+        return False
     if is_food(first_word[0]):
         return next_word[0] in ("the", "a", "your")
     return next_word[0] in TERMS["verb_objects"] or STEP_CUE.search(sentence) is not None

@@ -10,6 +10,7 @@ from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text
 
 NUMBER_MARKER = "1."
 EMOJI_MARKER = "emoji"
+GEOMETRIC_SHAPES = "\u25a0-\u25b5\u25c6-\u25ff"
 
 STEP_NUMBER = (
     rf"(?:{build_pattern('step_number_prefixes')} ?\d{{1,2}}(?!\d) ?[.):–-]?"
@@ -18,8 +19,9 @@ STEP_NUMBER = (
     rf"(?={build_pattern('verbs')} [a-z])))"
 )
 MARKER = re.compile(
-    rf"(?P<emoji>[{EMOJI_RANGES} ]+)?"
-    rf"(?:(?P<number>{STEP_NUMBER})|(?P<bullet>[{BULLETS}*+>=°_–—-]+|~ |\[[ x]?\]))?"
+    rf"(?:(?![{GEOMETRIC_SHAPES}])[{EMOJI_RANGES} ])*"
+    rf"(?:(?P<number>{STEP_NUMBER})"
+    rf"|(?P<bullet>[{BULLETS}{GEOMETRIC_SHAPES}*+>=°_–—-]+|~ |\[[ x]?\]))?"
     rf"[{EMOJI_RANGES} ]*"
 )
 

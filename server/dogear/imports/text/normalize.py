@@ -3,9 +3,11 @@
 import re
 import unicodedata
 
+CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\ud800-\udfff]")
 INVISIBLE_CHARACTERS = re.compile(
-    "[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\xad\u200b-\u200f\u202a-\u202e\u2060-\u206f"
-    "\ud800-\udfff\ufe00-\ufe0f\ufeff\ufffc\U000e0000-\U000e007f]"
+    "[\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff\ufffc\U000e0000-\U000e007f]"
+    # Joiners and variation selectors have meaning only in emoji and in non-Latin scripts.
+    "|(?<![\u0590-\U0010ffff])[\u200c\u200d\ufe00-\ufe0f]+"
 )
 # With the braille blank and the Hangul filler, which captions use to keep empty lines.
 SPACES = re.compile("[\t\xa0\u2000-\u200a\u202f\u205f\u2800\u3000\u3164]")
@@ -19,7 +21,7 @@ INLINE_HASHTAG = re.compile(r"(?<!\S)(\w[\w']{0,30} )#(\w+)(?=,? [a-z])")
 
 
 def normalize_characters(text: str) -> str:
-    text = SPACES.sub(" ", INVISIBLE_CHARACTERS.sub("", text))
+    text = SPACES.sub(" ", INVISIBLE_CHARACTERS.sub("", CONTROL_CHARACTERS.sub("", text)))
     text = STYLED_CHARACTERS.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     return unicodedata.normalize("NFC", text)
 

@@ -6,6 +6,7 @@ from dogear.imports.text.vocabulary import build_pattern
 
 EMOJI_RANGES = (
     "\u2190-\u21ff\u2300-\u23ff\u25a0-\u27bf\u2900-\u297f\u2b00-\u2bff\U0001f000-\U0001faff"
+    "\u200d\ufe0e\ufe0f"
 )
 EMOJI = re.compile(f"[{EMOJI_RANGES}]+")
 BULLETS = "•·∙‣⁃・"

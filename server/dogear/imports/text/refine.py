@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from dogear.imports.text.instructions import INGREDIENT_PHRASE
 from dogear.imports.text.lines import (
+    COOKING_KINDS,
     EMOJI_MARKER,
     HEADING_KINDS,
     ITEM_KINDS,
@@ -12,10 +13,11 @@ from dogear.imports.text.lines import (
     Line,
 )
 from dogear.imports.text.patterns import DURATION_OR_TEMPERATURE
-from dogear.imports.text.vocabulary import TERMS
+from dogear.imports.text.vocabulary import TERMS, is_food
 
 BOUNDARY = Line("", Kind.NOISE, follows_gap=True)
 MAX_SECTION_WORDS = 5
+MAX_REMARK_WORDS = 12
 MAX_ITEM_WORDS = 20
 MIN_DOUBLE_SPACED_SHARE = 0.6
 
@@ -96,9 +98,13 @@ def is_nutrition_fact(previous: Line, line: Line, following: Line) -> bool:
 
 
 def is_footnote(previous: Line, line: Line, following: Line) -> bool:
-    """A lone asterisk after the ingredients marks a remark rather than an item."""
+    """A lone asterisk after an item or a step marks a remark rather than an item."""
     is_lone_asterisk = line.marker == "*" and "*" not in (previous.marker, following.marker)
-    return is_lone_asterisk and previous.kind in ITEM_KINDS and line.kind is not Kind.AMOUNT
+    return (
+        is_lone_asterisk
+        and previous.kind in ITEM_KINDS | COOKING_KINDS
+        and line.kind is not Kind.AMOUNT
+    )
 
 
 def is_list_item(previous: Line, line: Line, following: Line) -> bool:
@@ -115,8 +121,13 @@ def is_list_item(previous: Line, line: Line, following: Line) -> bool:
         return False
     is_enclosed = following.kind is Kind.AMOUNT and not following.follows_gap
     if line.marker in ("", EMOJI_MARKER, NUMBER_MARKER):
-        is_last = following.kind is Kind.STEP_HEADING and line.kind is not Kind.INSTRUCTION
-        return (is_enclosed or is_last) and line.has_food and line.kind is not Kind.NOISE
+        if line.kind is Kind.NOISE or line.kind is Kind.INSTRUCTION:
+            return is_enclosed and line.has_food and line.kind is Kind.INSTRUCTION
+        is_sentence = line.text.endswith((".", "!", "?")) or len(line.words) > MAX_REMARK_WORDS
+        is_remark = (
+            line.kind is Kind.PROSE and not is_sentence and any(map(is_food, line.words[:3]))
+        )
+        return is_remark or (line.has_food and (is_enclosed or following.kind is Kind.STEP_HEADING))
     if line.kind is Kind.NOISE:
         return is_enclosed and line.has_food
     ends_list = following.kind in (Kind.LABEL, Kind.STEP_HEADING)

@@ -38,6 +38,8 @@ INLINE_NUMBER = re.compile(rf"(?<![\w/,–-])(?<!\d\.)(?={STEP_NUMBER})\D{{0,10}
 # A dash between two numbers is a range.
 INLINE_DASH = re.compile(r"(?<!\S)(?:(?<![\d½¼¾] )[*–-]|[–-](?! ?\d))(?= ?[^\s–-])")
 INLINE_BULLET = re.compile(rf"[{BULLETS}]|(?<= )(?:\| |\*(?=[a-zA-Z]+ [a-z]+ [a-z]+ [a-z]))")
+# "Crust: 1 cup flour, 1/2 cup butter"
+LABELLED_LIST = re.compile(rf"[^\d:]{{2,30}}: {QUANTITY} ?[^,(]{{3,60}}, {QUANTITY}")
 ABBREVIATIONS = TERMS["units"] | {"approx", "ca", "aprox", "env", "min", "b", "z", "a"}
 
 MIN_RUN_ON_ITEMS = 3
@@ -68,7 +70,8 @@ def is_run_on(line: str) -> bool:
     if min(measure_count, len(INLINE_DASH.findall(text))) > MIN_RUN_ON_ITEMS:
         return True
     is_list = classify_text(text) in (Kind.AMOUNT, Kind.PROSE, Kind.PHRASE)
-    return is_list and not marker and measure_count > MIN_RUN_ON_ITEMS
+    is_labelled_list = measure_count > 1 and LABELLED_LIST.match(folded) is not None
+    return is_list and not marker and (is_labelled_list or measure_count > MIN_RUN_ON_ITEMS)
 
 
 def split_run_on_line(line: str) -> list[str]:

@@ -17,6 +17,9 @@ from dogear.imports.text.step_lines import select_step_indexes
 from dogear.imports.text.title import find_title
 from dogear.imports.text.vocabulary import build_pattern, fold_text
 
+# Without headings or amounts, shorter lists describe a dish rather than give its recipe.
+MIN_BARE_LIST_LENGTH = 4
+MIN_BARE_STEP_COUNT = 3
 HEADING_SECTION = re.compile(rf" ({build_pattern('section_prefixes')} \D+)$")
 
 
@@ -76,11 +79,15 @@ def is_recipe(lines: list[Line], ingredient_indexes: list[int], step_indexes: li
     items = [lines[index] for index in ingredient_indexes]
     steps = [lines[index] for index in step_indexes]
     if len(items) >= 2:
-        has_food = any(item.has_food or item.is_measured for item in items)
-        return has_food or Kind.INGREDIENT_HEADING in kinds
+        is_announced = Kind.INGREDIENT_HEADING in kinds or any(item.is_measured for item in items)
+        has_food = any(item.has_food for item in items)
+        return is_announced or (has_food and (bool(steps) or len(items) >= MIN_BARE_LIST_LENGTH))
     food_steps = [step for step in steps if step.has_food]
+    instruction_count = sum(step.kind is Kind.INSTRUCTION for step in food_steps)
     has_measure = any(MEASURE.search(step.folded) for step in food_steps)
-    is_announced = bool(items) or Kind.STEP_HEADING in kinds or len(food_steps) >= 3
+    is_announced = (
+        bool(items) or Kind.STEP_HEADING in kinds or instruction_count >= MIN_BARE_STEP_COUNT
+    )
     return bool(food_steps) and (has_measure or is_announced)
 
 

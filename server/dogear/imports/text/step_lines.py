@@ -12,6 +12,7 @@ from dogear.imports.text.lines import (
     Line,
 )
 from dogear.imports.text.patterns import DURATION_OR_TEMPERATURE, MEASURE
+from dogear.imports.text.vocabulary import is_food
 
 MIN_PROSE_WORDS = 4
 
@@ -52,11 +53,7 @@ def split_passages(lines: list[Line], ingredient_indexes: set[int]) -> list[Pass
 
 
 def is_candidate(line: Line) -> bool:
-    if line.kind is Kind.LABEL:
-        return line.marker == NUMBER_MARKER
-    if line.kind is Kind.NOISE:
-        return line.marker == NUMBER_MARKER and len(line.words) < MIN_PROSE_WORDS
-    return line.kind is not Kind.DETAIL
+    return line.marker == NUMBER_MARKER or line.kind not in (Kind.LABEL, Kind.NOISE, Kind.DETAIL)
 
 
 def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage) -> list[int]:
@@ -74,14 +71,35 @@ def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage
         last_step = lines[indexes[positions[-1]]] if positions else None
         is_adjacent = bool(positions) and indexes[positions[-1]] == index - 1
         if last_step is not None:
-            is_step = continues_method(last_step, lines[index], is_adjacent)
+            is_step = continues_method(last_step, lines[index], is_adjacent) or (
+                has_heading and is_adjacent and is_unmarked_paragraph(last_step, lines[index])
+            )
         elif is_expected:
             is_step = starts_expected_method(lines[index], has_heading, has_numbers)
         else:
             is_step = starts_unannounced_method(lines[index])
         if is_step:
             positions.append(position)
-    return indexes[positions[0] : positions[-1] + 1] if positions else []
+    if not positions:
+        return []
+    first_index = indexes[positions[0]]
+    start = find_block_start(lines, first_index) if is_expected and not has_numbers else first_index
+    return [index for index in indexes[: positions[-1] + 1] if index >= start]
+
+
+def find_block_start(lines: list[Line], index: int) -> int:
+    """Return where the block of the step at `index` starts, so that no earlier step is lost."""
+    while index > 0 and not lines[index].follows_gap:
+        previous = lines[index - 1]
+        if previous.kind not in (Kind.PROSE, Kind.PHRASE) or previous.marker != lines[index].marker:
+            break
+        index -= 1
+    return index
+
+
+def is_unmarked_paragraph(last_step: Line, line: Line) -> bool:
+    """Under a heading, a paragraph that starts with a food is a step even without a verb."""
+    return not last_step.marker and not line.marker and any(map(is_food, line.words[:2]))
 
 
 def starts_expected_method(line: Line, has_heading: bool, has_numbers: bool) -> bool:
