@@ -78,6 +78,10 @@ module.exports = [
     files: ['**/*.js'],
     rules: { 'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off' },
   },
+  {
+    ...reactNativeConfig.find(config => config.plugins?.['@typescript-eslint']),
+    files: ['**/*.mts'],
+  },
   { rules: { 'no-void': 'off', 'react/react-in-jsx-scope': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],

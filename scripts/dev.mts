@@ -2,9 +2,6 @@
 import { concurrently } from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { setTimeout } from 'node:timers/promises';
-import { DEMO_EMAIL } from '../dev/demo/demoEmail';
-import { seedDemoAccount } from '../dev/demo/seedDemoAccount';
 
 function exitWithMessage(message: string): never {
   console.error(message);
@@ -29,17 +26,10 @@ function migrateDatabase(): void {
   }
 }
 
-async function waitForApi(apiUrl: string): Promise<void> {
-  while (!(await fetch(`${apiUrl}/health`).catch(() => null))?.ok) {
-    // An unreferenced timer lets the process exit if the API never starts.
-    await setTimeout(500, undefined, { ref: false });
-  }
-}
-
 if (existsSync('.env')) {
   process.loadEnvFile();
 }
-const apiUrl = `http://127.0.0.1:${process.env.API_PORT || '8000'}`;
+const apiPort = process.env.API_PORT || '8000';
 const metroPort = process.env.METRO_PORT || '8081';
 const previewPort = process.env.PREVIEW_PORT || '5173';
 
@@ -50,8 +40,8 @@ console.log(`
 Dogear is starting. Ctrl-C stops everything.
 
   Preview        http://127.0.0.1:${previewPort}
-  API            ${apiUrl}
-  Sign-in codes  ${apiUrl}/dev/sign-in-code?email=${DEMO_EMAIL}
+  API            http://127.0.0.1:${apiPort}
+  Sign-in codes  http://127.0.0.1:${apiPort}/dev/sign-in-code?email=demo@example.com
   Metro          http://127.0.0.1:${metroPort}
 `);
 
@@ -61,20 +51,15 @@ const { result } = concurrently(
     { name: 'worker', command: 'npm run --silent dev:worker' },
     { name: 'metro', command: `npm run --silent start -- --port ${metroPort}` },
     { name: 'preview', command: 'npm run --silent preview' },
+    { name: 'demo', command: 'npm run --silent dev:seed' },
   ],
   {
-    killOthersOn: ['failure', 'success'],
+    killOthersOn: ['failure'],
     killTimeout: 5000,
     padPrefix: true,
     prefixColors: ['auto'],
   },
 );
-waitForApi(apiUrl)
-  .then(() => seedDemoAccount(apiUrl))
-  .then(
-    () => console.log(`The demo account, ${DEMO_EMAIL}, is ready.`),
-    error => console.error('Seeding the demo account failed.', error),
-  );
 // concurrently has already printed which process failed.
 result.catch(() => {
   process.exitCode = 1;
