@@ -2,7 +2,6 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { pressButton } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { seedRecipes } from './support/seedRecipes';
 
 const INGREDIENTS = [
   '2 leeks, sliced',
@@ -12,28 +11,32 @@ const INGREDIENTS = [
   'Salt',
 ];
 
-async function sendList(app: Page, buttonName: string) {
+let app: Page;
+
+async function sendList(buttonName: string) {
   const listPage = app.context().waitForEvent('page');
   await pressButton(app, buttonName);
   await (await listPage).waitForLoadState();
   return listPage;
 }
 
-async function sendWholeList(app: Page) {
+async function sendWholeList() {
   await pressButton(app, 'Groceries');
-  return sendList(app, 'Send 5 items');
+  return sendList('Send 5 items');
 }
 
-test.beforeEach(async ({ app, session }) => {
-  await seedRecipes(session, [{ title: 'Lentil Soup', servings: 4, ingredients: INGREDIENTS }]);
+test.beforeEach(async ({ openSeededApp }) => {
+  app = await openSeededApp({
+    recipes: [{ title: 'Lentil Soup', servings: 4, ingredients: INGREDIENTS }],
+  });
   await app.getByTestId('recipe-card').click();
 });
 
-test('acceptance 11: the page opens with the checked items', async ({ app }) => {
+test('acceptance 11: the page opens with the checked items', async () => {
   await pressButton(app, 'Groceries');
   await app.getByRole('dialog').getByRole('checkbox', { name: 'Salt' }).click();
 
-  const listPage = await sendList(app, 'Send 4 items');
+  const listPage = await sendList('Send 4 items');
 
   await expect(listPage.getByRole('listitem')).toHaveText([
     '2 leeks',
@@ -43,18 +46,18 @@ test('acceptance 11: the page opens with the checked items', async ({ app }) => 
   ]);
 });
 
-test('the list is at the chosen servings', async ({ app }) => {
+test('the list is at the chosen servings', async () => {
   await pressButton(app, 'More servings');
   await pressButton(app, 'More servings');
 
-  const listPage = await sendWholeList(app);
+  const listPage = await sendWholeList();
 
   await expect(listPage.getByText('Lentil Soup · 6 servings')).toBeVisible();
   await expect(listPage.getByRole('checkbox', { name: '3 leeks' })).toBeVisible();
 });
 
-test('ticks survive a reload', async ({ app }) => {
-  const listPage = await sendWholeList(app);
+test('ticks survive a reload', async () => {
+  const listPage = await sendWholeList();
   await listPage.getByRole('checkbox', { name: '2 leeks' }).check();
 
   await listPage.reload();
@@ -63,8 +66,8 @@ test('ticks survive a reload', async ({ app }) => {
   await expect(listPage.getByRole('checkbox', { name: '2 leeks' })).toBeChecked();
 });
 
-test('Hide ticked also hides a finished aisle', async ({ app }) => {
-  const listPage = await sendWholeList(app);
+test('Hide ticked also hides a finished aisle', async () => {
+  const listPage = await sendWholeList();
   await listPage.getByRole('checkbox', { name: '2 leeks' }).check();
 
   await pressButton(listPage, 'Hide ticked');
@@ -73,8 +76,8 @@ test('Hide ticked also hides a finished aisle', async ({ app }) => {
   await expect(listPage.getByText('Fruit & vegetables')).toBeHidden();
 });
 
-test('the page has no accessibility violation', async ({ app }) => {
-  const listPage = await sendWholeList(app);
+test('the page has no accessibility violation', async () => {
+  const listPage = await sendWholeList();
 
   const { violations } = await new AxeBuilder({ page: listPage }).analyze();
 

@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { getField, pressButton } from './support/editor';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { seedRecipes } from './support/seedRecipes';
 
 // Butter and sugar make 1,821 calories, 455 a serving.
 const INGREDIENTS = ['200 g butter', '100 g sugar', 'Salt, to taste', '2 tbsp xyzzy powder'];
@@ -23,12 +22,15 @@ function openRecipe(page: Page) {
   return page.getByRole('button', { name: /^Toffee/ }).click();
 }
 
-test.beforeEach(async ({ app, session }) => {
-  await seedRecipes(session, [{ title: 'Toffee', servings: 4, ingredients: INGREDIENTS }]);
-  await expect(app.getByTestId('recipe-card')).toBeVisible();
+let app: Page;
+
+test.beforeEach(async ({ openSeededApp }) => {
+  app = await openSeededApp({
+    recipes: [{ title: 'Toffee', servings: 4, ingredients: INGREDIENTS }],
+  });
 });
 
-test('acceptance 10: an unknown ingredient gives a partial estimate', async ({ app }) => {
+test('acceptance 10: an unknown ingredient gives a partial estimate', async () => {
   await openRecipe(app);
 
   const panel = app.getByTestId('nutrition-partial');
@@ -37,7 +39,7 @@ test('acceptance 10: an unknown ingredient gives a partial estimate', async ({ a
   await expect(panel.getByText('Butter, salted · 200 g')).toBeVisible();
 });
 
-test('Per recipe shows the totals', async ({ app }) => {
+test('Per recipe shows the totals', async () => {
   await openRecipe(app);
 
   await app.getByRole('radio', { name: 'Per recipe' }).click();
@@ -46,7 +48,6 @@ test('Per recipe shows the totals', async ({ app }) => {
 });
 
 test('a chosen food and weight update the estimate on every device', async ({
-  app,
   openSecondDevice,
 }) => {
   await openRecipe(app);
@@ -60,7 +61,7 @@ test('a chosen food and weight update the estimate on every device', async ({
   await expect(getCalories(secondDevice, '531')).toBeVisible();
 });
 
-test('a choice can be reset to the automatic match', async ({ app }) => {
+test('a choice can be reset to the automatic match', async () => {
   await openRecipe(app);
   await chooseHoney(app, '');
   await app.getByRole('button', { name: /Honey\s+· 42 g/ }).click();
@@ -70,7 +71,7 @@ test('a choice can be reset to the automatic match', async ({ app }) => {
   await expect(app.getByText('No match · Choose a food')).toBeVisible();
 });
 
-test('an invalid weight is explained', async ({ app }) => {
+test('an invalid weight is explained', async () => {
   await openRecipe(app);
 
   await chooseHoney(app, 'lots');
@@ -78,7 +79,7 @@ test('an invalid weight is explained', async ({ app }) => {
   await expect(app.getByText('Enter a weight from 0 to 100,000 g')).toBeVisible();
 });
 
-test('the estimate shows offline after a restart', async ({ app, context }) => {
+test('the estimate shows offline after a restart', async ({ context }) => {
   await openRecipe(app);
   await expect(getCalories(app, '455')).toBeVisible();
   await app.reload();
@@ -90,7 +91,7 @@ test('the estimate shows offline after a restart', async ({ app, context }) => {
   await expect(getCalories(app, '455')).toBeVisible();
 });
 
-test('a first estimate waits for the connection', async ({ app, context }) => {
+test('a first estimate waits for the connection', async ({ context }) => {
   await context.setOffline(true);
   await openRecipe(app);
   await expect(app.getByTestId('nutrition-none')).toContainText('You’re offline');
@@ -100,7 +101,7 @@ test('a first estimate waits for the connection', async ({ app, context }) => {
   await expect(getCalories(app, '455')).toBeVisible();
 });
 
-test('a failure offers a retry', async ({ app }) => {
+test('a failure offers a retry', async () => {
   await app.route(`${API_URL}/nutrition`, route => route.fulfill({ status: 503 }), { times: 1 });
   await openRecipe(app);
 
