@@ -1,4 +1,9 @@
+import { existsSync } from 'node:fs';
 import which from 'which';
+
+if (existsSync('.env')) {
+  process.loadEnvFile();
+}
 
 const API_PORT = process.env.E2E_API_PORT ?? '8010';
 const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5183';

@@ -10,7 +10,3 @@ export class ApiError extends Error {
     this.name = 'ApiError';
   }
 }
-
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof ApiError && error.code === code;
-}
