@@ -120,7 +120,7 @@ def test_refuses_an_invalid_url(import_source, url):
         (httpx.Response(200, html="<title>Just a moment...</title>"), "blocked"),
         (httpx.Response(404), "private_or_removed"),
         (httpx.Response(502), "unreachable"),
-        (httpx.Response(302, headers={"location": "//a]"}), "unreachable"),
+        (httpx.Response(302, headers={"location": ":https://]"}), "unreachable"),
         (httpx.Response(200, content=b"%PDF\x00\xff"), "no_recipe"),
         (httpx.Response(200), "no_recipe"),
         (httpx.Response(302, headers={"location": "file:///recipe"}), "invalid_url"),
