@@ -37,3 +37,4 @@ class DevSettings(Settings):
     imports_per_minute: PositiveInt = RAISED_RATE_LIMIT
     nutrition_requests_per_minute: PositiveInt = RAISED_RATE_LIMIT
     grocery_lists_per_minute: PositiveInt = RAISED_RATE_LIMIT
+    archive_jobs_per_hour: PositiveInt = RAISED_RATE_LIMIT

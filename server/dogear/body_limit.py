@@ -8,6 +8,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 KB = 1024
 MB = 1024 * KB
+GB = 1024 * MB
 
 
 @dataclass(frozen=True)
@@ -21,6 +22,8 @@ DEFAULT_BODY_LIMIT = BodyLimit(32 * MB, "32 MB")
 
 # Keyed by the first path segment.
 BODY_LIMITS = {
+    # Only the upload reads its body, which it streams to disk.
+    "archives": BodyLimit(4 * GB, "4 GB"),
     "auth": BodyLimit(16 * KB, "16 KB"),
     # The allowance is for multipart framing; the route checks the file's exact size.
     "images": BodyLimit(20 * MB + 64 * KB, "20 MB"),

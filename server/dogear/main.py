@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 
 from dogear import health
 from dogear.account.router import router as account_router
+from dogear.archives.router import router as archives_router
 from dogear.auth.identity_keys import IdentityKeyCache, IdentityKeySource
 from dogear.auth.router import router as auth_router
 from dogear.body_limit import BodyLimitMiddleware
@@ -56,6 +57,7 @@ def create_api() -> FastAPI:
     api.include_router(sync_router)
     api.include_router(nutrition_router)
     api.include_router(imports_router)
+    api.include_router(archives_router)
     api.include_router(grocery_router)
     api.mount("/grocery/static", grocery_static_files)
     return api

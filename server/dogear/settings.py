@@ -65,6 +65,7 @@ class Settings(WorkerSettings):
     imports_per_minute: PositiveInt = 200
     nutrition_requests_per_minute: PositiveInt = 200
     grocery_lists_per_minute: PositiveInt = 30
+    archive_jobs_per_hour: PositiveInt = 30
 
     # A page ends with the write that holds this many records, so it can be one write larger.
     sync_page_size: PositiveInt = 2_000

@@ -20,6 +20,7 @@ warnings.filterwarnings("ignore", message="The ``noload`` loader strategy is dep
 
 TASK_MODULES = [
     "dogear.account.tasks",
+    "dogear.archives.tasks",
     "dogear.grocery.tasks",
     "dogear.images.tasks",
     "dogear.imports.tasks",
@@ -27,10 +28,16 @@ TASK_MODULES = [
     "dogear.sync.tasks",
 ]
 
+ARCHIVE_JOBS_TASK = "dogear.archives.tasks.run_archive_jobs"
 PENDING_IMPORTS_TASK = "dogear.imports.tasks.run_pending_imports"
 
 BEAT_SCHEDULE: dict[str, dict[str, object]] = {
     "run-pending-imports": {"task": PENDING_IMPORTS_TASK, "schedule": timedelta(seconds=10)},
+    "run-archive-jobs": {"task": ARCHIVE_JOBS_TASK, "schedule": timedelta(seconds=10)},
+    "remove-archives": {
+        "task": "dogear.archives.tasks.remove_archives",
+        "schedule": crontab(minute="45"),
+    },
     "purge-grocery-lists": {
         "task": "dogear.grocery.tasks.purge_grocery_lists",
         "schedule": crontab(minute="25"),

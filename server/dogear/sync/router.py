@@ -8,11 +8,12 @@ from dogear.auth.dependencies import CurrentUser
 from dogear.auth.sessions import AuthenticatedUser, authenticate_token
 from dogear.database import DatabaseSession, SessionFactory
 from dogear.dependencies import AppSettings
-from dogear.imports.enqueue import enqueue_pending_imports
+from dogear.enqueue import enqueue_task
 from dogear.sync.change_socket import serve_change_socket
 from dogear.sync.pull import pull_page
 from dogear.sync.push import push_records
 from dogear.sync.schemas import PullResponse, PushRequest, PushResponse
+from dogear.worker import PENDING_IMPORTS_TASK
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
@@ -41,7 +42,7 @@ def push_changes(
 ) -> PushResponse:
     """Store each record that is newer than the stored one. Repeating a push changes nothing."""
     if any(record.status == "queued" for record in body.pending_imports):
-        background_tasks.add_task(enqueue_pending_imports, settings)
+        background_tasks.add_task(enqueue_task, settings, PENDING_IMPORTS_TASK)
     return push_records(session, user.id, body)
 
 

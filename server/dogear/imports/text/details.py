@@ -55,8 +55,13 @@ def find_minutes(lines: list[str], name: str) -> int | None:
     for line in lines:
         for match in TIME_PATTERNS[name].finditer(fold_text(line)):
             if match["hours"] or match["minutes"]:
-                return round(parse_hours(match["hours"] or "0") * 60) + int(match["minutes"] or 0)
+                return count_minutes(match)
     return None
+
+
+def count_minutes(match: re.Match[str]) -> int:
+    """Return the duration of a match of TIME."""
+    return round(parse_hours(match["hours"] or "0") * 60) + int(match["minutes"] or 0)
 
 
 def parse_hours(text: str) -> float:

@@ -1,0 +1,49 @@
+"""Decides whether the user already has an archived recipe."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from dogear.archives.bundle import RecipeBundle
+from dogear.archives.collection import read_bundles
+from dogear.archives.models import ArchiveJob, RecipeOrigin
+from dogear.sync.constraints import normalize_name
+from dogear.sync.models import Recipe
+
+
+class DuplicateFinder:
+    def __init__(self, session: Session, job: ArchiveJob) -> None:
+        self.user_id = job.user_id
+        # Only recipes from before the job, so that an export keeps the copies that its owner made.
+        query = select(Recipe.title, Recipe.id).where(
+            Recipe.user_id == job.user_id,
+            Recipe.deleted_at.is_(None),
+            Recipe.server_updated_at < job.created_at,
+        )
+        self.ids_by_title: defaultdict[str, list[UUID]] = defaultdict(list)
+        for title, recipe_id in session.execute(query):
+            self.ids_by_title[normalize_name(title)].append(recipe_id)
+
+    def is_duplicate(self, session: Session, bundle: RecipeBundle) -> bool:
+        """A deleted recipe is not a duplicate, so an import brings it back."""
+        origin_id = bundle.recipe.id
+        origin = session.get(RecipeOrigin, (self.user_id, origin_id))
+        recipe = session.get(Recipe, (self.user_id, origin.recipe_id if origin else origin_id))
+        if recipe and recipe.deleted_at is None:
+            return True
+        candidate_ids = self.ids_by_title.get(normalize_name(bundle.recipe.title))
+        candidates = read_bundles(session, self.user_id, candidate_ids) if candidate_ids else []
+        return any(has_same_content(bundle, candidate) for candidate in candidates)
+
+
+def has_same_content(bundle: RecipeBundle, other: RecipeBundle) -> bool:
+    source_url = bundle.recipe.source_url
+    has_same_source = source_url is not None and source_url == other.recipe.source_url
+    return has_same_source or list_texts(bundle) == list_texts(other)
+
+
+def list_texts(bundle: RecipeBundle) -> list[str]:
+    texts = [row.raw_text for row in bundle.ingredients] + [row.text for row in bundle.steps]
+    return [normalize_name(text) for text in texts]

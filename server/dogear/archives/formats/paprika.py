@@ -1,0 +1,70 @@
+"""The JSON of a `.paprikarecipe` file."""
+
+from datetime import UTC, datetime
+
+from pydantic import Field
+
+from dogear.archives.formats.foreign import Categories, ForeignModel, ForeignRecipe, Text
+from dogear.archives.formats.markup import parse_ingredients, parse_steps
+
+
+class PaprikaPhoto(ForeignModel):
+    filename: str = ""
+    data: str = ""
+
+
+class PaprikaRecipe(ForeignModel):
+    name: Text = ""
+    description: Text = ""
+    ingredients: Text = ""
+    directions: Text = ""
+    notes: Text = ""
+    servings: Text = ""
+    prep_time: Text = ""
+    cook_time: Text = ""
+    total_time: Text = ""
+    source: Text = ""
+    source_url: Text = ""
+    nutritional_info: Text = ""
+    difficulty: Text = ""
+    rating: Text = "0"
+    categories: Categories = Field(default=[])
+    created: Text = ""
+    image_url: Text = ""
+    photo_data: str = ""
+    # The file name, among `photos`, of the full-size version of `photo_data`.
+    photo_large: str | None = None
+    photos: list[PaprikaPhoto] = Field(default=[])
+
+
+def parse_paprika_recipe(document: object) -> ForeignRecipe:
+    recipe = PaprikaRecipe.model_validate(document)
+    large_photos = [photo.data for photo in recipe.photos if photo.filename == recipe.photo_large]
+    return ForeignRecipe(
+        title=recipe.name,
+        ingredients=parse_ingredients(recipe.ingredients),
+        steps=parse_steps(recipe.directions),
+        yield_text=recipe.servings,
+        prep_time=recipe.prep_time,
+        cook_time=recipe.cook_time,
+        total_time=recipe.total_time,
+        sources=[recipe.source_url, recipe.source],
+        notes=[recipe.description, recipe.notes],
+        details={
+            "Rating": "" if recipe.rating == "0" else f"{recipe.rating}/5",
+            "Difficulty": recipe.difficulty,
+            "Nutrition": recipe.nutritional_info,
+        },
+        categories=recipe.categories,
+        photos=[*large_photos, recipe.photo_data, *(photo.data for photo in recipe.photos)],
+        created_at=parse_creation_time(recipe.created),
+        image_url=recipe.image_url,
+    )
+
+
+def parse_creation_time(text: str) -> datetime | None:
+    """Paprika writes no time zone, as in `2018-03-26 09:00:02`."""
+    try:
+        return datetime.fromisoformat(text).replace(tzinfo=UTC)
+    except ValueError:
+        return None

@@ -1,0 +1,118 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from dogear.archives.formats.durations import parse_minutes
+from dogear.archives.formats.foreign import create_bundle
+from dogear.archives.formats.markup import parse_ingredients, parse_steps
+from dogear.archives.formats.mela import parse_mela_recipe
+from dogear.archives.formats.paprika import parse_paprika_recipe
+from dogear.imports.extracted_recipe import Entry
+
+NOW = datetime(2027, 1, 1, tzinfo=UTC)
+
+
+def read_paprika(**fields):
+    return create_bundle(parse_paprika_recipe({"name": "Stew", **fields}), NOW)
+
+
+def read_mela(**fields):
+    return create_bundle(parse_mela_recipe({"title": "Stew", **fields}), NOW)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("15 min", 15),
+        ("1 hr 20 mins", 80),
+        ("1 hr. 20 min.", 80),
+        ("1h 30min", 90),
+        ("1 1/2 Hours", 90),
+        ("1/2 hour", 30),
+        ("20-25 minutes", 25),
+        ("45", 45),
+        ("1:30", 90),
+        ("PT1H5M", 65),
+        ("1 Stunde 10 Minuten", 70),
+        ("overnight", None),
+        ("10 min plus 2 hours to chill", None),
+        ("", None),
+    ],
+)
+def test_time_field(text, expected):
+    assert parse_minutes(text) == expected
+
+
+@pytest.mark.parametrize("heading", ["Dough:", "# Dough", "#Dough", "**Dough**", "**Dough:**"])
+def test_heading_becomes_section(heading):
+    ingredient = read_paprika(ingredients=f"{heading}\n1 egg").ingredients[0]
+    assert (ingredient.section, ingredient.raw_text) == ("Dough", "1 egg")
+
+
+def test_heading_without_lines_stays_a_line():
+    assert parse_ingredients("1 egg\nTo serve:") == [Entry("1 egg"), Entry("To serve:")]
+
+
+def test_can_size_is_not_a_heading():
+    assert parse_ingredients("#10 can tomatoes\nsalt") == [Entry("#10 can tomatoes"), Entry("salt")]
+
+
+def test_steps_lose_numbers_and_markup():
+    text = "1. Add the [stock](https://example.com/a), **hot** and *slowly*.\n\n[photo:1]"
+    assert [row.text for row in read_paprika(directions=text).steps] == [
+        "Add the stock, hot and slowly."
+    ]
+
+
+def test_decimal_at_the_start_of_a_step_is_not_a_step_number():
+    assert parse_steps("1.5 l of water go in first.") == [Entry("1.5 l of water go in first.")]
+
+
+def test_paprika_fields():
+    recipe = read_paprika(
+        servings="6 (3 fritters each)",
+        prep_time="10 mins",
+        cook_time="1 hr",
+        source_url="https://www.tiktok.com/@cook/video/1",
+        created="2018-03-26 09:00:02",
+    ).recipe
+    assert (recipe.servings, recipe.yield_text) == (6, "6 (3 fritters each)")
+    assert (recipe.prep_min, recipe.cook_min, recipe.source_type) == (10, 60, "tiktok")
+    assert recipe.created_at == datetime(2018, 3, 26, 9, 0, 2, tzinfo=UTC)
+
+
+def test_mela_fields():
+    fields = {"yield": "2", "totalTime": "1h 5min", "link": "example.com/stew", "date": 86400.5}
+    recipe = read_mela(**fields).recipe
+    assert (recipe.servings, recipe.total_min) == (2, 65)
+    assert recipe.source_url == "https://example.com/stew"
+    assert recipe.created_at == datetime(2001, 1, 2, 0, 0, 0, 500_000, tzinfo=UTC)
+
+
+def test_values_without_a_field_are_kept_in_the_notes():
+    recipe = read_mela(
+        text="Warming.", notes="Freezes well.", cookTime="overnight", link="Gran’s book, p. 4"
+    ).recipe
+    assert recipe.notes == (
+        "Warming.\n\nFreezes well.\n\nCook time: overnight\nSource: Gran’s book, p. 4"
+    )
+
+
+def test_null_fields_are_absent_fields():
+    fields = dict.fromkeys(["notes", "servings", "categories", "photo_data", "photos", "rating"])
+    assert read_paprika(**fields).recipe == read_paprika().recipe
+
+
+def test_line_endings_do_not_change_a_recipe():
+    crlf, lf = (read_paprika(ingredients=f"a{end}b", notes=f"c{end}d") for end in ("\r\n", "\n"))
+    assert crlf.recipe == lf.recipe
+
+
+def test_unstorable_characters_are_dropped():
+    assert read_mela(title="St\x00e\ud83dw").recipe.title == "Stew"
+
+
+def test_full_size_photo_is_preferred():
+    photos = [{"filename": "a.jpg", "data": "other"}, {"filename": "b.jpg", "data": "large"}]
+    recipe = parse_paprika_recipe({"photo_data": "small", "photo_large": "b.jpg", "photos": photos})
+    assert recipe.photos[:2] == ["large", "small"]
