@@ -12,19 +12,24 @@ const VERSIONS = [
   { field: 'other', heading: 'Other version', tone: TONES.neutral },
 ] as const;
 
+/** Longer values get the full width. */
+const MAX_SIDE_BY_SIDE_LENGTH = 24;
+
 export function DifferenceRow({ difference }: { difference: Difference }): ReactElement {
-  const { label, isImage } = difference;
+  const { label, isImage, current, other } = difference;
+  const isSideBySide =
+    isImage || [current, other].every(value => (value?.length ?? 0) <= MAX_SIDE_BY_SIDE_LENGTH);
   return (
     <View className="gap-2 p-4">
       <AppText weight="semibold">{label}</AppText>
-      <View className={clsx('gap-2', isImage && 'flex-row')}>
+      <View className={clsx('gap-2', isSideBySide && 'flex-row')}>
         {VERSIONS.map(({ field, heading, tone }) => {
           const value = difference[field];
           return (
             <View
               key={field}
               accessible
-              className={clsx('gap-1 rounded-input p-3', tone.background, isImage && 'flex-1')}
+              className={clsx('gap-1 rounded-input p-3', tone.background, isSideBySide && 'flex-1')}
             >
               <AppText variant="tag" color={tone.color}>
                 {heading}

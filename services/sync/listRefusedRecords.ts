@@ -1,3 +1,4 @@
+import { describeRefusal } from '../../domain/sync/describeRefusal';
 import type { RefusedRecord } from '../../domain/sync/types';
 import type { Database } from '../database/database';
 import { toRecord } from '../database/rowMapping';
@@ -13,7 +14,7 @@ export function listRefusedRecords(database: Database): Promise<RefusedRecord[]>
           key: `${table}/${row.id}`,
           subject: await selectRecordSubject(executor, toRecord(table, row)),
           recipeId: getRecipeId({ table, row }),
-          reason: row.syncError,
+          reason: describeRefusal(row.syncError),
         });
       }
     }

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { deleteRowsWhereIn, selectRowsByKey } from '../database/batchedQueries';
+import { deleteRowsWhereIn, selectRowsByKey, splitIntoBatches } from '../database/batchedQueries';
 import { RecordWriter } from '../database/RecordWriter';
 import { toRecord } from '../database/rowMapping';
 import type { RowWriter } from '../database/RowWriter';
@@ -27,13 +27,10 @@ export async function purgeRecipes(
   }
   await writer.purgeRows('recipes', recipeIds);
   await deleteRowsWhereIn(transaction, 'nutritionCaches', 'recipeId', recipeIds);
-  for (const recipeId of recipeIds) {
-    for (const table of [...CHILD_TABLES, 'recordConflicts'] as const) {
-      const rows = await selectChildRows(transaction, table, recipeId);
-      await writer.purgeRows(
-        table,
-        rows.map(row => row.id),
-      );
+  for (const table of [...CHILD_TABLES, 'recordConflicts'] as const) {
+    for (const batch of splitIntoBatches(recipeIds)) {
+      const keys = (await selectChildRows(transaction, table, batch)).map(row => row.id);
+      await writer.purgeRows(table, keys);
     }
   }
 }
@@ -41,9 +38,9 @@ export async function purgeRecipes(
 function selectChildRows(
   executor: QueryExecutor,
   table: ChildTable,
-  recipeId: string,
+  recipeIds: string[],
 ): Promise<SyncedRow<ChildTable>[]> {
-  return executor.selectFrom(table).selectAll().where('recipeId', '=', recipeId).execute();
+  return executor.selectFrom(table).selectAll().where('recipeId', 'in', recipeIds).execute();
 }
 
 async function hasPendingEdit(
@@ -53,7 +50,7 @@ async function hasPendingEdit(
   for (const table of CHILD_TABLES) {
     // Removing a line edits a recipe; removing the recipe from a cookbook or the plan does not.
     const isDeletionAnEdit = table === 'ingredients' || table === 'steps';
-    const rows = await selectChildRows(executor, table, recipe.id);
+    const rows = await selectChildRows(executor, table, [recipe.id]);
     if (rows.some(row => row.isPending && (isDeletionAnEdit || row.deletedAt === null))) {
       return true;
     }
@@ -65,7 +62,7 @@ async function copyRecipe(writer: RecordWriter, recipe: SyncedRow<'recipes'>): P
   const recipeId = createUuid();
   await writer.put('recipes', [{ ...toRecord('recipes', recipe), id: recipeId }]);
   for (const table of CHILD_TABLES) {
-    const rows = await selectChildRows(writer.transaction, table, recipe.id);
+    const rows = await selectChildRows(writer.transaction, table, [recipe.id]);
     // A cookbook entry's key comes from its recipeId, and its `id` is dropped.
     const copies = rows
       .filter(row => row.deletedAt === null)

@@ -6,6 +6,7 @@ from collections.abc import Awaitable, Callable
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from dogear.auth.errors import UnauthorizedError
 from dogear.auth.sessions import AuthenticatedUser
@@ -33,10 +34,8 @@ async def serve_change_socket(
         await websocket.close(status.WS_1008_POLICY_VIOLATION, "token_required")
     except UnauthorizedError as error:
         await websocket.close(status.WS_1008_POLICY_VIOLATION, error.code)
-    except OperationalError:
+    except (OperationalError, PoolTimeoutError):
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "database_unavailable")
-    except WebSocketDisconnect:
-        return
 
 
 async def receive_token(websocket: WebSocket) -> str:

@@ -1,6 +1,7 @@
+from contextlib import suppress
 from typing import Annotated, Literal
 
-from fastapi import APIRouter, BackgroundTasks, Query, WebSocket
+from fastapi import APIRouter, BackgroundTasks, Query, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime
 
@@ -53,4 +54,5 @@ async def watch_changes(
     async def authenticate(token: str) -> AuthenticatedUser:
         return await run_in_threadpool(authenticate_token, session_factory, settings, token)
 
-    await serve_change_socket(websocket, websocket.app.state.change_listener, authenticate)
+    with suppress(WebSocketDisconnect):
+        await serve_change_socket(websocket, websocket.app.state.change_listener, authenticate)
