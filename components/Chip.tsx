@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useHapticFeedback } from '../hooks/useHapticFeedback';
-import { AppText } from './AppText';
+import { AppText, type TextColor } from './AppText';
 import { Icon } from './Icon';
 
 interface ChipProps {
@@ -12,12 +12,20 @@ interface ChipProps {
   /** Makes the chip a checkbox. Without it the chip is a button. */
   isSelected?: boolean;
   icon?: LucideIcon;
+  /** The colour of the label and the icon while the chip is not selected. */
+  color?: TextColor;
 }
 
 /** A 36 pt pill inside a 44 pt touch target: rows of chips need no vertical gap. */
-export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  color = 'textPrimary',
+}: ChipProps): ReactElement {
   const triggerHaptic = useHapticFeedback();
-  const color = isSelected ? 'background' : 'textPrimary';
+  const contentColor = isSelected ? 'background' : color;
 
   function handlePress(): void {
     triggerHaptic('selection');
@@ -37,11 +45,11 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactElem
           isSelected ? 'border-textPrimary bg-textPrimary' : 'border-border bg-surface',
         )}
       >
-        {icon && <Icon icon={icon} size={15} color={color} />}
+        {icon && <Icon icon={icon} size={15} color={contentColor} />}
         <AppText
           variant="secondary"
           weight="semibold"
-          color={color}
+          color={contentColor}
           numberOfLines={1}
           className="shrink"
         >

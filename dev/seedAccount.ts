@@ -1,6 +1,7 @@
 import { openAsBlob } from 'node:fs';
 import { getSourceKey } from '../domain/links/getSourceKey';
 import { getSourceType } from '../domain/links/getSourceType';
+import type { PlanEntryFields } from '../domain/plan/types';
 import {
   createEmptyDraft,
   createIngredientDraft,
@@ -11,6 +12,7 @@ import { flushPendingChanges } from '../services/account/accountActions';
 import { type Account, openAccount } from '../services/account/openAccount';
 import type { Session } from '../services/account/sessionStorage';
 import { createCookbook } from '../services/database/repositories/cookbooks';
+import { addPlanEntry } from '../services/database/repositories/planEntries';
 import { setRecipeTried } from '../services/database/repositories/recipes';
 import { saveRecipe } from '../services/database/repositories/saveRecipe';
 import { createTestServices } from './standIns/createTestServices';
@@ -23,6 +25,7 @@ export interface SeedRecipe extends Partial<Omit<RecipeDraft, 'ingredients' | 's
   cookbookNames?: string[];
   tried?: boolean;
   photoPath?: string;
+  planEntries?: PlanEntryFields[];
 }
 
 export interface Seed {
@@ -43,7 +46,15 @@ function createIngredients(lines: string[]): RecipeDraft['ingredients'] {
 
 async function saveSeedRecipe(
   { database, images }: Account,
-  { ingredients = [], steps = [], cookbookNames = [], tried, photoPath, ...fields }: SeedRecipe,
+  {
+    ingredients = [],
+    steps = [],
+    cookbookNames = [],
+    tried,
+    photoPath,
+    planEntries = [],
+    ...fields
+  }: SeedRecipe,
   cookbookIdsByName: Map<string, string>,
 ): Promise<void> {
   const { sourceUrl } = fields;
@@ -60,6 +71,9 @@ async function saveSeedRecipe(
   await saveRecipe(database, { draft, original: null });
   if (tried) {
     await setRecipeTried(database, { recipeId: draft.id, tried });
+  }
+  for (const entry of planEntries) {
+    await addPlanEntry(database, { ...entry, recipeId: draft.id });
   }
 }
 

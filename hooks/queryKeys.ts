@@ -16,6 +16,7 @@ export const queryKeys = {
   pendingImports: ['pendingImports'],
   nutrition: (recipeId: string, request: NutritionRequest, isOnline: boolean) =>
     ['nutrition', recipeId, request, isOnline] as const,
+  planEntries: (weekStart: string) => ['planEntries', weekStart] as const,
   recipe: (recipeId: string) => ['recipe', recipeId] as const,
   recipeSearch: (criteria: SearchCriteria) => ['recipeSearch', criteria] as const,
   refusedRecords: ['refusedRecords'],

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -15,6 +16,7 @@ import type { TabParams } from './types';
 const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Library: BookOpen,
   Cookbooks: Library,
+  Plan: CalendarDays,
 };
 
 /** The floating tab bar, with the Add button beside it. */
@@ -24,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   function selectTab(route: (typeof state.routes)[number]): void {
     // Lists listen to `tabPress` to scroll to the top.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
+    navigation.navigate(route.name, route.params);
   }
 
   return (

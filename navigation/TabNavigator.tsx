@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useEditRestoration } from '../screens/editor/useEditRestoration';
 import { CookbooksScreen } from '../screens/cookbooks/CookbooksScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Cookbooks" component={CookbooksScreen} />
+      <Tab.Screen name="Plan" component={PlanScreen} />
     </Tab.Navigator>
   );
 }

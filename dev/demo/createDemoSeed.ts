@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { MealType } from '../../domain/records';
 import type { Seed } from '../seedAccount';
+import { createDemoPlanEntries } from './createDemoPlanEntries';
 import demoCollection from './demoCollection.json';
 
 function findPhoto(
@@ -18,6 +19,7 @@ export function createDemoSeed(photoDirectory = process.env.DEMO_PHOTO_DIRECTORY
     ...recipe,
     mealTypes: mealTypes as MealType[],
     photoPath: findPhoto(photoDirectory, photoFileName),
+    planEntries: createDemoPlanEntries(recipe.title),
   }));
   return { cookbooks: demoCollection.cookbooks, recipes };
 }

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { DuplicateCookbookNameError } from '../../domain/cookbooks/cookbookDraft';
+import type { PlanEntryFields } from '../../domain/plan/types';
 import {
   createDraftFromRecipe,
   createIngredientDraft,
@@ -25,6 +26,12 @@ import {
   updateCookbook,
 } from '../../services/database/repositories/cookbooks';
 import { deleteRecipe, restoreRecipe } from '../../services/database/repositories/deletedRecipes';
+import {
+  addPlanEntry,
+  removePlanEntry,
+  restorePlanEntry,
+  updatePlanEntry,
+} from '../../services/database/repositories/planEntries';
 import { setUnitPref } from '../../services/database/repositories/preferences';
 import { getRecipe, setRecipeTried } from '../../services/database/repositories/recipes';
 import { saveRecipe } from '../../services/database/repositories/saveRecipe';
@@ -53,6 +60,23 @@ async function pickId(
   return random.pickItem(rows, 2)?.id;
 }
 
+function createPlanEntryFields(random: Random): PlanEntryFields {
+  return {
+    date: random.pickItem(DATES),
+    mealType: random.pickItem(MEAL_TYPES),
+    servings: random.nextInteger(1, 8),
+  };
+}
+
+function listPlanEntryEdits(database: Database, random: Random, entryId: string): Edit[] {
+  const { date, mealType, servings } = createPlanEntryFields(random);
+  return [
+    () => updatePlanEntry(database, { entryId, changes: { date } }),
+    () => updatePlanEntry(database, { entryId, changes: { mealType, servings } }),
+    () => removePlanEntry(database, entryId),
+  ];
+}
+
 function listRecipeEdits(database: Database, random: Random, recipeId: string): Edit[] {
   const text = `${random.nextInteger(1, 9_999)} g lentils`;
   const draftChanges: ((draft: RecipeDraft) => unknown)[] = [
@@ -67,7 +91,6 @@ function listRecipeEdits(database: Database, random: Random, recipeId: string): 
     draft => Object.assign(draft.steps[0] ?? {}, { text }),
     draft => draft.steps.push(...draft.steps.splice(0, 1)),
   ];
-  const planEntry = { date: random.pickItem(DATES), mealType: random.pickItem(MEAL_TYPES) };
   return [
     ...draftChanges.map(changeDraft => async () => {
       const original = (await getRecipe(database, recipeId))!;
@@ -77,12 +100,7 @@ function listRecipeEdits(database: Database, random: Random, recipeId: string): 
     }),
     () => setRecipeTried(database, { recipeId, tried: random.next() < 0.5 }),
     () => deleteRecipe(database, recipeId),
-    () =>
-      database.write(writer =>
-        writer.put('scheduledRecipes', [
-          { id: createUuid(), recipeId, ...planEntry, servings: 2, createdAt: writer.now },
-        ]),
-      ),
+    () => addPlanEntry(database, { ...createPlanEntryFields(random), recipeId }),
   ];
 }
 
@@ -111,9 +129,9 @@ async function listEdits(database: Database, random: Random, userId: string): Pr
   const deletedRecipeId = await pickId(database, random, 'recipes', true);
   const cookbookId = await pickId(database, random, 'cookbooks');
   const planEntryId = await pickId(database, random, 'scheduledRecipes');
+  const removedPlanEntryId = await pickId(database, random, 'scheduledRecipes', true);
   const conflictId = await pickId(database, random, 'recordConflicts');
   const name = random.pickItem(COOKBOOK_NAMES);
-  const date = random.pickItem(DATES);
 
   const edits: Edit[] = [
     () => saveTestRecipe(database, { ingredients: ['1 leek', '2 eggs'], steps: ['Chop', 'Fry'] }),
@@ -130,11 +148,10 @@ async function listEdits(database: Database, random: Random, userId: string): Pr
     edits.push(...listCookbookEdits(database, random, cookbookId, recipeId ? [recipeId] : []));
   }
   if (planEntryId) {
-    edits.push(
-      () =>
-        database.write(writer => writer.update('scheduledRecipes', [{ id: planEntryId, date }])),
-      () => database.write(writer => writer.softDelete('scheduledRecipes', [planEntryId])),
-    );
+    edits.push(...listPlanEntryEdits(database, random, planEntryId));
+  }
+  if (removedPlanEntryId) {
+    edits.push(() => restorePlanEntry(database, removedPlanEntryId));
   }
   if (conflictId) {
     edits.push(

@@ -13,6 +13,7 @@ import { CookbookTile } from './CookbookTile';
 import { describeTriedDate } from './describeTriedDate';
 import { IngredientsSection } from './IngredientsSection';
 import { NotesSection } from './NotesSection';
+import { PlanTile } from './PlanTile';
 import { RecipeMenuButton } from './RecipeMenuButton';
 import { RecipeSummary } from './RecipeSummary';
 import { StepsSection } from './StepsSection';
@@ -20,15 +21,21 @@ import { TriedTile } from './TriedTile';
 
 interface RecipeContentProps {
   details: RecipeDetails;
+  initialServings?: number;
   unitPref: UnitPref;
   onDelete: () => void;
 }
 
-export function RecipeContent({ details, unitPref, onDelete }: RecipeContentProps): ReactElement {
+export function RecipeContent({
+  details,
+  initialServings,
+  unitPref,
+  onDelete,
+}: RecipeContentProps): ReactElement {
   const { recipe } = details;
   const navigation = useNavigation();
   // Null follows the saved servings, which an edit or a sync can change.
-  const [chosenServings, setChosenServings] = useState<number | null>(null);
+  const [chosenServings, setChosenServings] = useState(initialServings ?? null);
   const servings = chosenServings ?? recipe.servings;
   const sectionProps = { details, servings, unitPref };
   const openEditor = (): void =>
@@ -46,6 +53,7 @@ export function RecipeContent({ details, unitPref, onDelete }: RecipeContentProp
         <TriedTile recipe={recipe} />
         <CookbookTile details={details} />
         <GroceriesTile {...sectionProps} />
+        <PlanTile {...sectionProps} />
       </View>
       {recipe.triedAt ? (
         <AppText variant="secondary" weight="medium" color="success" className="mt-2.5">

@@ -18,7 +18,7 @@ import { RecipeContent } from './RecipeContent';
 import { RecipeSkeleton } from './RecipeSkeleton';
 
 export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>): ReactElement {
-  const { recipeId } = route.params;
+  const { recipeId, servings } = route.params;
   const recipeQuery = useRecipeQuery(recipeId);
   const unitPrefQuery = useUnitPrefQuery();
   const deleteRecipe = useDeleteRecipeMutation();
@@ -50,6 +50,7 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>): Reac
       <RecipeContent
         key={recipeId}
         details={details}
+        initialServings={servings}
         unitPref={unitPrefQuery.data ?? 'original'}
         onDelete={deleteAndLeave}
       />

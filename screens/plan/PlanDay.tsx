@@ -1,0 +1,65 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Skeleton } from '../../components/Skeleton';
+import type { CalendarDate } from '../../domain/plan/calendarDates';
+import { formatCalendarDate } from '../../domain/plan/formatCalendarDate';
+import type { PlanEntry } from '../../domain/plan/types';
+import { shadows } from '../../theme/shadows';
+import { DayBadge } from './DayBadge';
+import { PlanEntryRow } from './PlanEntryRow';
+
+interface PlanDayProps {
+  date: CalendarDate;
+  isToday: boolean;
+  /** Undefined while the week loads. */
+  entries: PlanEntry[] | undefined;
+  onAdd: () => void;
+  onOpenMenu: (entry: PlanEntry) => void;
+}
+
+export function PlanDay({ date, isToday, entries, onAdd, onOpenMenu }: PlanDayProps): ReactElement {
+  const badge = <DayBadge date={date} variant={isToday ? 'filled' : 'plain'} />;
+  const addButtonProps = {
+    role: 'button',
+    'aria-label': `Add a recipe to ${formatCalendarDate(date, 'long')}${isToday ? ', today' : ''}`,
+    onPress: onAdd,
+  } as const;
+
+  if (!entries) {
+    return (
+      <View aria-hidden className="flex-row gap-3">
+        {badge}
+        <Skeleton className="flex-1 rounded-card" />
+      </View>
+    );
+  }
+  if (entries.length === 0) {
+    return (
+      <Pressable {...addButtonProps} className="flex-row gap-3 active:opacity-60">
+        {badge}
+        <View className="flex-1 flex-row items-center gap-2 rounded-card border border-dashed border-border px-4 py-2">
+          <Icon icon={Plus} size={18} color="textSecondary" />
+          <AppText weight="medium" color="textSecondary" className="shrink">
+            Add a recipe
+          </AppText>
+        </View>
+      </Pressable>
+    );
+  }
+  return (
+    <View testID={`plan-day-${date}`} className="flex-row gap-3">
+      <Pressable {...addButtonProps} className="items-center gap-[3px] active:opacity-60">
+        {badge}
+        <Icon icon={Plus} size={16} color="textSecondary" />
+      </Pressable>
+      <View className="flex-1 justify-center rounded-card bg-surface" style={shadows.card}>
+        {entries.map(entry => (
+          <PlanEntryRow key={entry.id} entry={entry} onOpenMenu={() => onOpenMenu(entry)} />
+        ))}
+      </View>
+    </View>
+  );
+}

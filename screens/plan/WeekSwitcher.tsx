@@ -1,0 +1,43 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { addCalendarWeeks, type CalendarDate } from '../../domain/plan/calendarDates';
+import { formatWeekRange } from '../../domain/plan/formatCalendarDate';
+
+interface WeekSwitcherProps {
+  weekStart: CalendarDate;
+  today: CalendarDate;
+  onChange: (weekStart: CalendarDate) => void;
+}
+
+export function WeekSwitcher({ weekStart, today, onChange }: WeekSwitcherProps): ReactElement {
+  function changeWeek(weekCount: number): void {
+    const newWeekStart = addCalendarWeeks(weekStart, weekCount);
+    AccessibilityInfo.announceForAccessibility(formatWeekRange(newWeekStart, today));
+    onChange(newWeekStart);
+  }
+
+  return (
+    <View className="-mx-3 max-w-full flex-row items-center">
+      <IconButton
+        variant="plain"
+        icon={ChevronLeft}
+        label="Previous week"
+        onPress={() => changeWeek(-1)}
+      />
+      {/* The minimum width keeps "Next week" under the thumb as the label's length changes. */}
+      <AppText weight="semibold" className="-mx-1.5 min-w-[84px] shrink text-center">
+        {formatWeekRange(weekStart, today)}
+      </AppText>
+      <IconButton
+        variant="plain"
+        icon={ChevronRight}
+        label="Next week"
+        onPress={() => changeWeek(1)}
+      />
+    </View>
+  );
+}
