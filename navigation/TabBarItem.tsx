@@ -22,12 +22,18 @@ export function TabBarItem({ label, icon, isSelected, onPress }: TabBarItemProps
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       className={clsx(
-        'flex-1 items-center justify-center gap-px rounded-full active:opacity-60',
+        'shrink grow items-center justify-center gap-px rounded-full active:opacity-60',
         isSelected ? 'bg-primaryMuted' : 'bg-transparent',
       )}
     >
       <Icon icon={icon} size={21} color={color} />
-      <AppText variant="tag" color={color} numberOfLines={1} allowFontScaling={false}>
+      <AppText
+        variant="tag"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="min-w-14 text-center"
+      >
         {label}
       </AppText>
     </Pressable>

@@ -7,8 +7,8 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { shadows } from '../../theme/shadows';
 
-/** Fits the longest label at the default text size. With larger text the row of tiles wraps. */
-const MIN_TILE_WIDTH = 78;
+/** The narrowest window that fits four tiles at the default text size. Below it a row has two. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 interface ActionTileProps {
   icon: LucideIcon;
@@ -26,7 +26,8 @@ export function ActionTile({
   isDone = false,
   onPress,
 }: ActionTileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
   const color = isDone ? 'success' : 'textPrimary';
   return (
     <Pressable
@@ -36,8 +37,9 @@ export function ActionTile({
       className={clsx(
         'min-h-[60px] grow items-center justify-center gap-1 rounded-input px-0.5 py-2 active:opacity-70',
         isDone ? 'bg-successMuted' : 'bg-surface',
+        isSingleRow ? 'basis-1/5' : 'basis-2/5',
       )}
-      style={[shadows.card, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={shadows.card}
     >
       <Icon icon={icon} color={color} />
       <AppText variant="secondary" weight="semibold" color={color} className="text-center">
