@@ -66,8 +66,14 @@ export interface PhotoPicker {
   pickPhoto(): Promise<PhotoPickerResult>;
 }
 
+export interface PickedDocument {
+  uri: string;
+  /** Null if the file's provider does not report it. */
+  sizeBytes: number | null;
+}
+
 export type DocumentPickerResult =
-  ({ status: 'picked'; name: string } & PickedFile) | { status: 'cancelled' };
+  ({ status: 'picked' } & PickedDocument) | { status: 'cancelled' };
 
 export interface DocumentPicker {
   /** Rejects if the selected file cannot be read. */

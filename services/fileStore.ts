@@ -34,6 +34,8 @@ export interface FileDirectory {
   downloadFile(fileName: string, request: TransferRequest): Promise<number>;
   /** Sends a multipart POST. Rejects on a network failure, not on an HTTP error status. */
   uploadFile(fileName: string, request: UploadRequest): Promise<UploadResponse>;
+  /** As `uploadFile`, with the file as the whole body. For large files: it is not read into memory. */
+  streamFile(fileName: string, request: TransferRequest): Promise<UploadResponse>;
 }
 
 export interface FileStore {

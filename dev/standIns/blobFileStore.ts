@@ -1,4 +1,9 @@
-import type { FileDirectory, FileStore } from '../../services/fileStore';
+import type {
+  FileDirectory,
+  FileStore,
+  TransferRequest,
+  UploadResponse,
+} from '../../services/fileStore';
 
 /** Blobs by path. A `Map` satisfies this interface. */
 interface BlobStorage {
@@ -17,6 +22,20 @@ function createDirectory(storage: BlobStorage, prefix: string): FileDirectory {
 
   async function removeFile(fileName: string): Promise<void> {
     await storage.delete(prefix + fileName);
+  }
+
+  async function postFile(
+    fileName: string,
+    { url, headers, signal, onProgress }: TransferRequest,
+    createBody: (blob: Blob) => Blob | FormData,
+  ): Promise<UploadResponse> {
+    const blob = await storage.get(prefix + fileName);
+    if (!blob) {
+      throw new Error(`File ${prefix}${fileName} does not exist.`);
+    }
+    const response = await fetch(url, { method: 'POST', headers, signal, body: createBody(blob) });
+    onProgress?.(blob.size, blob.size);
+    return { status: response.status, body: await response.text() };
   }
 
   return {
@@ -47,18 +66,15 @@ function createDirectory(storage: BlobStorage, prefix: string): FileDirectory {
       return response.status;
     },
 
-    async uploadFile(fileName, { url, headers, signal, fields, onProgress }) {
-      const blob = await storage.get(prefix + fileName);
-      if (!blob) {
-        throw new Error(`File ${prefix}${fileName} does not exist.`);
-      }
-      const body = new FormData();
-      Object.entries(fields).forEach(([name, value]) => body.append(name, value));
-      body.append('file', blob, fileName);
-      const response = await fetch(url, { method: 'POST', headers, signal, body });
-      onProgress?.(blob.size, blob.size);
-      return { status: response.status, body: await response.text() };
-    },
+    uploadFile: (fileName, request) =>
+      postFile(fileName, request, blob => {
+        const body = new FormData();
+        Object.entries(request.fields).forEach(([name, value]) => body.append(name, value));
+        body.append('file', blob, fileName);
+        return body;
+      }),
+
+    streamFile: (fileName, request) => postFile(fileName, request, blob => blob),
   };
 }
 

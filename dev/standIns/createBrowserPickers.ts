@@ -22,7 +22,7 @@ export function createBrowserPickers(
       async pickDocument() {
         const file = await pickFile('*/*');
         return file
-          ? { status: 'picked', name: file.name, ...describeFile(file) }
+          ? { status: 'picked', uri: URL.createObjectURL(file), sizeBytes: file.size }
           : { status: 'cancelled' };
       },
     },

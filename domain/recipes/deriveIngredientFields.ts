@@ -31,9 +31,11 @@ export function deriveIngredientFields(rawText: string, previous?: Ingredient): 
   }
   const { quantity, quantityMax, unit, name } = parseIngredientLine(rawText);
   const parsedFields = { quantity, quantityMax, unit, name };
-  if (!previous || getFoodKey(previous) !== getFoodKey({ name, rawText })) {
+  // Parsed again, because a line that the server imported from an archive has only its text.
+  const parsedPrevious = previous && { ...previous, ...parseIngredientLine(previous.rawText) };
+  if (!parsedPrevious || getFoodKey(parsedPrevious) !== getFoodKey({ name, rawText })) {
     return { ...parsedFields, foodMatchId: null, grams: null };
   }
-  const grams = unit === previous.unit ? scaleGrams(previous, quantity) : null;
-  return { ...parsedFields, foodMatchId: previous.foodMatchId, grams };
+  const grams = unit === parsedPrevious.unit ? scaleGrams(parsedPrevious, quantity) : null;
+  return { ...parsedFields, foodMatchId: parsedPrevious.foodMatchId, grams };
 }

@@ -9,6 +9,8 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TitleBar } from '../../components/TitleBar';
 import { useCollectionCountsQuery } from '../../hooks/useCollectionCountsQuery';
 import type { ScreenProps } from '../../navigation/types';
+import { ExportRow } from '../archives/ExportRow';
+import { ImportRow } from '../archives/ImportRow';
 import { SyncCard } from '../sync/SyncCard';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountRow } from './DeleteAccountRow';
@@ -33,6 +35,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <View>
           <FieldLabel>Your recipes</FieldLabel>
           <Card>
+            <ImportRow />
+            <ExportRow />
             <ListRow
               title="Recently deleted"
               icon={Trash}

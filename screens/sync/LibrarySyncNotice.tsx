@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSyncStatus } from '../../hooks/useSync';
-import { FirstSyncProgressBar } from './FirstSyncProgressBar';
 
 /** What Library says about sync, which is nothing while all is well. */
 export function LibrarySyncNotice({ className }: { className?: string }): ReactElement | null {
@@ -31,7 +31,11 @@ export function LibrarySyncNotice({ className }: { className?: string }): ReactE
   if (firstSync?.totalCount) {
     return (
       <View className={className}>
-        <FirstSyncProgressBar {...firstSync} />
+        <ProgressBar
+          label="Syncing your recipes"
+          completed={firstSync.receivedCount}
+          total={firstSync.totalCount}
+        />
       </View>
     );
   }

@@ -4,7 +4,10 @@ import type { SessionManager } from './SessionManager';
 const REVOCATION_TIMEOUT_MS = 5000;
 
 /** Tries to upload every change and photo. Returns the number that are still pending. */
-export async function flushPendingChanges({ sync, images }: Account): Promise<number> {
+export async function flushPendingChanges({
+  sync,
+  images,
+}: Pick<Account, 'sync' | 'images'>): Promise<number> {
   await Promise.all([sync.syncNow(), images.uploadQueuedImages()]);
   return sync.getStatus().pendingChanges + (await images.countQueuedUploads());
 }

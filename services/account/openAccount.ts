@@ -1,12 +1,18 @@
 import type { AxiosInstance } from 'axios';
 import type { ApiError } from '../api/ApiError';
 import { createApiClient } from '../api/createApiClient';
+import {
+  type ArchiveService,
+  createArchiveService,
+  deleteArchives,
+} from '../archives/archiveService';
 import { type Database, deleteDatabase, openDatabase } from '../database/database';
 import type { DeviceServices } from '../deviceServices';
 import { createGroceryService, type GroceryService } from '../grocery/groceryService';
 import { createImageService, deleteImages, type ImageService } from '../images/imageService';
 import { startSync } from '../sync/startSync';
 import type { SyncEngine } from '../sync/SyncEngine';
+import { flushPendingChanges } from './accountActions';
 import type { Session } from './sessionStorage';
 import { UserStorage } from './UserStorage';
 
@@ -14,6 +20,7 @@ import { UserStorage } from './UserStorage';
 export interface Account {
   user: Session['user'];
   api: AxiosInstance;
+  archives: ArchiveService;
   database: Database;
   grocery: GroceryService;
   images: ImageService;
@@ -39,10 +46,13 @@ export async function openAccount(
   const images = createImageService({ userId, apiUrl, token, networkMonitor, fileStore, database });
   const storage = new UserStorage(device.keyValueStore, userId);
   const { sync, stopSync } = await startSync(device, { token, api, database, images, storage });
+  const flushChanges = () => flushPendingChanges({ sync, images });
+  const archives = createArchiveService({ userId, apiUrl, token, api, fileStore, flushChanges });
 
   return {
     user,
     api,
+    archives,
     database,
     grocery: createGroceryService(api),
     images,
@@ -50,12 +60,13 @@ export async function openAccount(
     sync,
     async close() {
       abortController.abort();
-      await stopSync();
-      await images.close();
+      // An archive task can be waiting for a sync or an upload, so these stop together.
+      await Promise.all([archives.close(), stopSync(), images.close()]);
       await database.close();
     },
     async eraseData() {
       await storage.removeAllValues();
+      await deleteArchives(fileStore, userId);
       await deleteImages(fileStore, userId);
       await deleteDatabase(device.sqlDriver, userId);
     },

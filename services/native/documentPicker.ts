@@ -6,13 +6,8 @@ export const documentPicker: DocumentPicker = {
   async pickDocument() {
     try {
       // No type filter: neither platform knows a type for .paprikarecipes or .melarecipes.
-      const [{ uri, name, type }] = await pick();
-      return {
-        status: 'picked',
-        uri,
-        name: name ?? 'document',
-        mimeType: type ?? 'application/octet-stream',
-      };
+      const [{ uri, size }] = await pick();
+      return { status: 'picked', uri, sizeBytes: size };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
         return { status: 'cancelled' };

@@ -94,3 +94,16 @@ test('uploads the fields and the file as one form', async () => {
     { name: 'file', filename: 'a.jpg', data: expect.stringMatching(/\/user\/images\/a\.jpg$/) },
   ]);
 });
+
+test('streams a file as a chunked body', async () => {
+  fetchBlob.mockImplementation((...parameters) =>
+    setImmediate(() => parameters.at(-1)(null, 'utf8', '{}', { status: 202 })),
+  );
+
+  await directory.streamFile('a.zip', createRequest());
+
+  expect(fetchBlob.mock.lastCall.slice(4, 6)).toEqual([
+    expect.objectContaining({ 'Transfer-Encoding': 'chunked' }),
+    expect.stringMatching(/^ReactNativeBlobUtil-file:.*\/a\.zip$/),
+  ]);
+});

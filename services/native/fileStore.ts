@@ -4,7 +4,7 @@ import ReactNativeBlobUtil, {
 } from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 
-import type { FileDirectory, FileStore, TransferRequest } from '../fileStore';
+import type { FileDirectory, FileStore, TransferRequest, UploadResponse } from '../fileStore';
 import { convertPathToUri, convertUriToPath, removePath } from './filePaths';
 
 const { fs } = ReactNativeBlobUtil;
@@ -41,6 +41,17 @@ async function runTransfer(
 function createProgressListener({ onProgress }: TransferRequest) {
   return (transferredBytes: number, totalBytes: number) =>
     onProgress?.(transferredBytes, totalBytes > 0 ? totalBytes : null);
+}
+
+async function postBody(body: unknown, request: TransferRequest): Promise<UploadResponse> {
+  const response = await runTransfer(
+    () =>
+      ReactNativeBlobUtil.fetch('POST', request.url, request.headers, body).uploadProgress(
+        createProgressListener(request),
+      ),
+    request.signal,
+  );
+  return { status: response.info().status, body: await response.text() };
 }
 
 function createDirectory(directoryPath: string): FileDirectory {
@@ -99,20 +110,23 @@ function createDirectory(directoryPath: string): FileDirectory {
         return status;
       }),
 
-    async uploadFile(fileName, request) {
+    uploadFile(fileName, request) {
       const parts = [
         ...Object.entries(request.fields).map(([name, data]) => ({ name, data })),
         { name: 'file', filename: fileName, data: ReactNativeBlobUtil.wrap(getPath(fileName)) },
       ];
       const headers = { ...request.headers, 'Content-Type': 'multipart/form-data' };
-      const response = await runTransfer(
-        () =>
-          ReactNativeBlobUtil.fetch('POST', request.url, headers, parts).uploadProgress(
-            createProgressListener(request),
-          ),
-        request.signal,
-      );
-      return { status: response.info().status, body: await response.text() };
+      return postBody(parts, { ...request, headers });
+    },
+
+    streamFile(fileName, request) {
+      const headers = {
+        ...request.headers,
+        'Content-Type': 'application/octet-stream',
+        // Without this, and for any multipart body, iOS reads the whole file into memory.
+        'Transfer-Encoding': 'chunked',
+      };
+      return postBody(ReactNativeBlobUtil.wrap(getPath(fileName)), { ...request, headers });
     },
   };
 }

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import type { FirstSyncProgress } from '../../services/sync/SyncStateStore';
+import { AppText } from './AppText';
 
-export function FirstSyncProgressBar({
-  receivedCount,
-  totalCount,
-}: FirstSyncProgress): ReactElement {
-  // Records written during the sync can take receivedCount past totalCount.
-  const percent = totalCount ? Math.min(Math.floor((100 * receivedCount) / totalCount), 99) : 0;
+interface ProgressBarProps {
+  label: string;
+  completed: number;
+  /** Null while it is unknown. */
+  total: number | null;
+}
+
+export function ProgressBar({ label, completed, total }: ProgressBarProps): ReactElement {
+  // The bar is shown only while work remains, and `completed` can pass an estimated `total`.
+  const percent = total ? Math.min(Math.floor((100 * completed) / total), 99) : 0;
   return (
     <View
       accessible
       role="progressbar"
-      aria-label="Syncing your recipes"
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
@@ -22,7 +25,7 @@ export function FirstSyncProgressBar({
     >
       <View className="flex-row justify-between gap-3">
         <AppText variant="secondary" weight="semibold" color="textSecondary" className="shrink">
-          Syncing your recipes…
+          {label}…
         </AppText>
         <AppText variant="secondary" color="textSecondary">
           {percent}%
