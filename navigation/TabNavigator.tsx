@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useEditRestoration } from '../screens/editor/useEditRestoration';
 import { CookbooksScreen } from '../screens/cookbooks/CookbooksScreen';
+import { TabTimerLayout } from '../screens/cooking/TabTimerLayout';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { TabBar } from './TabBar';
@@ -17,10 +18,12 @@ export function TabNavigator(): ReactElement {
   useEditRestoration();
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
-      <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Cookbooks" component={CookbooksScreen} />
-      <Tab.Screen name="Plan" component={PlanScreen} />
-    </Tab.Navigator>
+    <TabTimerLayout>
+      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+        <Tab.Screen name="Library" component={LibraryScreen} />
+        <Tab.Screen name="Cookbooks" component={CookbooksScreen} />
+        <Tab.Screen name="Plan" component={PlanScreen} />
+      </Tab.Navigator>
+    </TabTimerLayout>
   );
 }

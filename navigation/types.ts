@@ -25,6 +25,7 @@ export type StackParams = {
   /** `servings` is the stepper's initial count, in place of the saved one. */
   Recipe: { recipeId: string; servings?: number };
   Editor: EditorParams;
+  Cooking: { recipeId: string };
   Cookbook: { cookbookId: string };
   Settings: undefined;
   RecentlyDeleted: undefined;

@@ -29,6 +29,8 @@ const TITLE_OFFSET = 50;
 interface CollapsingPhotoLayoutProps {
   recipe: Recipe;
   menuButton: ReactNode;
+  /** Stays below the scrolling content, and pads the bottom safe area itself. */
+  footer: ReactNode;
   onEdit: () => void;
   children: ReactNode;
 }
@@ -37,6 +39,7 @@ interface CollapsingPhotoLayoutProps {
 export function CollapsingPhotoLayout({
   recipe,
   menuButton,
+  footer,
   onEdit,
   children,
 }: CollapsingPhotoLayoutProps): ReactElement {
@@ -107,7 +110,7 @@ export function CollapsingPhotoLayout({
           className="grow rounded-t-sheet bg-background pt-gutter"
           style={{
             marginTop: photoHeight - CONTENT_OVERLAP,
-            paddingBottom: bottom + GUTTER,
+            paddingBottom: footer ? GUTTER : bottom + GUTTER,
             paddingLeft: left,
             paddingRight: right,
           }}
@@ -115,6 +118,7 @@ export function CollapsingPhotoLayout({
           <View className="w-full max-w-content self-center px-gutter">{children}</View>
         </View>
       </Animated.ScrollView>
+      {footer}
     </View>
   );
 }

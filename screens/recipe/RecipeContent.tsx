@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -16,8 +16,10 @@ import { NotesSection } from './NotesSection';
 import { PlanTile } from './PlanTile';
 import { RecipeMenuButton } from './RecipeMenuButton';
 import { RecipeSummary } from './RecipeSummary';
+import { StartCookingBar } from './StartCookingBar';
 import { StepsSection } from './StepsSection';
 import { TriedTile } from './TriedTile';
+import { useChosenServings } from './useChosenServings';
 
 interface RecipeContentProps {
   details: RecipeDetails;
@@ -35,7 +37,7 @@ export function RecipeContent({
   const { recipe } = details;
   const navigation = useNavigation();
   // Null follows the saved servings, which an edit or a sync can change.
-  const [chosenServings, setChosenServings] = useState(initialServings ?? null);
+  const [chosenServings, setChosenServings] = useChosenServings(recipe.id, initialServings ?? null);
   const servings = chosenServings ?? recipe.servings;
   const sectionProps = { details, servings, unitPref };
   const openEditor = (): void =>
@@ -45,6 +47,11 @@ export function RecipeContent({
     <CollapsingPhotoLayout
       recipe={recipe}
       onEdit={openEditor}
+      footer={
+        details.steps.length > 0 && (
+          <StartCookingBar details={details} chosenServings={chosenServings} />
+        )
+      }
       menuButton={<RecipeMenuButton {...sectionProps} onEdit={openEditor} onDelete={onDelete} />}
     >
       <RecipeSummary recipe={recipe} />

@@ -6,6 +6,7 @@ import {
   createArchiveService,
   deleteArchives,
 } from '../archives/archiveService';
+import { CookingStore } from '../cooking/CookingStore';
 import { type Database, deleteDatabase, openDatabase } from '../database/database';
 import type { DeviceServices } from '../deviceServices';
 import { createGroceryService, type GroceryService } from '../grocery/groceryService';
@@ -21,12 +22,13 @@ export interface Account {
   user: Session['user'];
   api: AxiosInstance;
   archives: ArchiveService;
+  cooking: CookingStore;
   database: Database;
   grocery: GroceryService;
   images: ImageService;
   storage: UserStorage;
   sync: SyncEngine;
-  /** Cancels the requests in flight and closes the database. */
+  /** Cancels the requests in flight and the cooking timers, and closes the database. */
   close(): Promise<void>;
   /** Removes the user's data from the device. Call `close` first. */
   eraseData(): Promise<void>;
@@ -45,6 +47,7 @@ export async function openAccount(
   const database = await openDatabase(device.sqlDriver, userId);
   const images = createImageService({ userId, apiUrl, token, networkMonitor, fileStore, database });
   const storage = new UserStorage(device.keyValueStore, userId);
+  const cooking = await CookingStore.open(device, storage);
   const { sync, stopSync } = await startSync(device, { token, api, database, images, storage });
   const flushChanges = () => flushPendingChanges({ sync, images });
   const archives = createArchiveService({ userId, apiUrl, token, api, fileStore, flushChanges });
@@ -53,6 +56,7 @@ export async function openAccount(
     user,
     api,
     archives,
+    cooking,
     database,
     grocery: createGroceryService(api),
     images,
@@ -60,6 +64,7 @@ export async function openAccount(
     sync,
     async close() {
       abortController.abort();
+      await cooking.close();
       // An archive task can be waiting for a sync or an upload, so these stop together.
       await Promise.all([archives.close(), stopSync(), images.close()]);
       await database.close();

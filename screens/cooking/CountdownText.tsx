@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, type TextColor } from '../../components/AppText';
+import { type CookingTimer, getRemainingMs } from '../../domain/cooking/cookingTimer';
+import { formatCountdown } from '../../domain/cooking/formatTimerText';
+import { BAR_MAX_FONT_SCALE } from '../../theme/layout';
+
+interface CountdownTextProps {
+  timer: CookingTimer;
+  now: number;
+  color: TextColor;
+}
+
+export function CountdownText({ timer, now, color }: CountdownTextProps): ReactElement {
+  const remainingMs = getRemainingMs(timer, now);
+  return (
+    <AppText
+      variant="section"
+      weight="bold"
+      color={color}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      style={styles.digits}
+    >
+      {remainingMs > 0 ? formatCountdown(remainingMs) : 'Time’s up'}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,61 @@
+import { type ReactElement, useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { AmountText } from '../../components/AmountText';
+import { findStepTimers } from '../../domain/cooking/findStepTimers';
+import type { Step } from '../../domain/records';
+import { findMentionedIngredients } from '../../domain/steps/findMentionedIngredients';
+import { formatStepSegments } from '../../domain/steps/formatStepSegments';
+import { parseSteps } from '../../domain/steps/parseSteps';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { SectionLabel } from '../recipe/SectionLabel';
+import { IngredientChecklist } from './IngredientChecklist';
+import { StepTimerButtons } from './StepTimerButtons';
+import type { CookingSectionProps } from './types';
+
+interface StepPageProps extends CookingSectionProps {
+  step: Step;
+  stepIndex: number;
+}
+
+export function StepPage({ step, stepIndex, ...sectionProps }: StepPageProps): ReactElement {
+  const { details, servings, unitPref } = sectionProps;
+  const { recipe, ingredients } = details;
+  const scaleFactor = servings / recipe.servings;
+  const segments = useMemo(
+    () =>
+      parseSteps([step], ingredients).flatMap(parsedStep =>
+        formatStepSegments(parsedStep, { scaleFactor, unitPref }),
+      ),
+    [step, ingredients, scaleFactor, unitPref],
+  );
+  const mentionedIngredients = useMemo(
+    () => findMentionedIngredients(step, ingredients),
+    [step, ingredients],
+  );
+  const stepTimers = findStepTimers(step.id, stepIndex, segments);
+  useAnnouncement(`Step ${stepIndex + 1}. ${segments.map(({ text }) => text).join('')}`);
+
+  return (
+    <ScrollView
+      testID="cooking-step"
+      alwaysBounceVertical={false}
+      contentContainerClassName="w-full max-w-content self-center px-gutter pb-4 pt-6"
+    >
+      <View className="gap-2">
+        {step.section ? <SectionLabel title={step.section} /> : null}
+        <AmountText variant="cooking" segments={segments} />
+      </View>
+      {stepTimers.length > 0 && <StepTimerButtons recipe={recipe} stepTimers={stepTimers} />}
+      {mentionedIngredients.length > 0 && (
+        <View className="mt-6">
+          <IngredientChecklist
+            {...sectionProps}
+            title="For this step"
+            ingredients={mentionedIngredients}
+          />
+        </View>
+      )}
+    </ScrollView>
+  );
+}
