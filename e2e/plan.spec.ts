@@ -1,8 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { SeedRecipe } from '../dev/seedAccount';
-import { addCalendarDays, getWeekStart, toCalendarDate } from '../domain/plan/calendarDates';
+import {
+  addCalendarDays,
+  getWeekStart,
+  listWeekDates,
+  toCalendarDate,
+} from '../domain/plan/calendarDates';
 import { formatCalendarDate } from '../domain/plan/formatCalendarDate';
+import { MEAL_TYPES } from '../domain/records';
 import { pressButton } from './support/editor';
 import { expect, test } from './support/fixtures';
 
@@ -100,6 +106,17 @@ test('the mark for today moves after midnight', async ({ page, openSeededApp }) 
   await expect(app.getByRole('button', { name: /, today$/ })).toHaveAccessibleName(
     `Add a recipe to ${formatCalendarDate(tomorrow, 'long')}, today`,
   );
+});
+
+test('a full week opens scrolled to today', async ({ openSeededApp }) => {
+  const planEntries = listWeekDates(MONDAY).flatMap(date =>
+    MEAL_TYPES.map(mealType => ({ date, mealType, servings: 2 })),
+  );
+  const app = await openSeededApp({ recipes: [{ ...SOUP, planEntries }] });
+
+  await openPlanTab(app);
+
+  await expect(app.getByTestId(`plan-day-${TODAY}`)).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('with a planned recipe', () => {

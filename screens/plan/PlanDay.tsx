@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { Skeleton } from '../../components/Skeleton';
 import type { CalendarDate } from '../../domain/plan/calendarDates';
 import { formatCalendarDate } from '../../domain/plan/formatCalendarDate';
 import type { PlanEntry } from '../../domain/plan/types';
@@ -14,8 +13,7 @@ import { PlanEntryRow } from './PlanEntryRow';
 interface PlanDayProps {
   date: CalendarDate;
   isToday: boolean;
-  /** Undefined while the week loads. */
-  entries: PlanEntry[] | undefined;
+  entries: PlanEntry[];
   onAdd: () => void;
   onOpenMenu: (entry: PlanEntry) => void;
 }
@@ -28,14 +26,6 @@ export function PlanDay({ date, isToday, entries, onAdd, onOpenMenu }: PlanDayPr
     onPress: onAdd,
   } as const;
 
-  if (!entries) {
-    return (
-      <View aria-hidden className="flex-row gap-3">
-        {badge}
-        <Skeleton className="flex-1 rounded-card" />
-      </View>
-    );
-  }
   if (entries.length === 0) {
     return (
       <Pressable {...addButtonProps} className="flex-row gap-3 active:opacity-60">

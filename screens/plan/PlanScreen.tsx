@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -8,10 +9,12 @@ import { type CalendarDate, getWeekStart } from '../../domain/plan/calendarDates
 import type { PlanEntry } from '../../domain/plan/types';
 import { useToday } from '../../hooks/useToday';
 import type { TabParams } from '../../navigation/types';
+import { PlanDayList } from './PlanDayList';
 import { PlanEntryMenu } from './PlanEntryMenu';
-import { PlanWeek } from './PlanWeek';
 import { RecipePickerSheet } from './RecipePickerSheet';
+import { ShopWeekButton } from './ShopWeekButton';
 import { useSheetSubject } from './useSheetSubject';
+import { WeekSwitcher } from './WeekSwitcher';
 
 export function PlanScreen({
   route,
@@ -35,10 +38,14 @@ export function PlanScreen({
           <Chip icon={Undo2} label="This week" onPress={() => showWeekOf(today)} />
         )}
       </TabHeader>
-      <PlanWeek
+      <View className="-mt-1 w-full max-w-content flex-row flex-wrap items-center justify-between self-center px-gutter pb-1">
+        <WeekSwitcher weekStart={weekStart} today={today} onChange={showWeekOf} />
+        <ShopWeekButton weekStart={weekStart} today={today} />
+      </View>
+      <PlanDayList
+        key={weekStart}
         weekStart={weekStart}
         today={today}
-        onChangeWeek={showWeekOf}
         onAdd={picker.open}
         onOpenMenu={menu.open}
       />

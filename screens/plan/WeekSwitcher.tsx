@@ -29,7 +29,7 @@ export function WeekSwitcher({ weekStart, today, onChange }: WeekSwitcherProps):
         onPress={() => changeWeek(-1)}
       />
       {/* The minimum width keeps "Next week" under the thumb as the label's length changes. */}
-      <AppText weight="semibold" className="-mx-1.5 min-w-[84px] shrink text-center">
+      <AppText weight="semibold" className="-mx-1.5 min-w-[76px] shrink text-center">
         {formatWeekRange(weekStart, today)}
       </AppText>
       <IconButton
