@@ -39,6 +39,11 @@ export function ImportRow(): ReactElement {
 
   useEffect(() => void archives.resumeImport(), [archives]);
 
+  function openImport(): void {
+    openSheet();
+    void archives.resumeImport();
+  }
+
   function renderStartView(errorMessage: string | null): ReactElement {
     return (
       <StartView
@@ -77,7 +82,7 @@ export function ImportRow(): ReactElement {
 
   return (
     <>
-      <ListRow title={TITLE} icon={Download} value={statusLabel} onPress={openSheet} />
+      <ListRow title={TITLE} icon={Download} value={statusLabel} onPress={openImport} />
       <Sheet
         isOpen={isOpen}
         onClose={closeSheet}

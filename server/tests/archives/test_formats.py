@@ -116,3 +116,10 @@ def test_full_size_photo_is_preferred():
     photos = [{"filename": "a.jpg", "data": "other"}, {"filename": "b.jpg", "data": "large"}]
     recipe = parse_paprika_recipe({"photo_data": "small", "photo_large": "b.jpg", "photos": photos})
     assert recipe.photos[:2] == ["large", "small"]
+
+
+@pytest.mark.parametrize(
+    ("rating", "expected"), [(4, "Rating: 4/5"), (4.0, "Rating: 4/5"), (0, None)]
+)
+def test_rating_is_kept_in_the_notes(rating, expected):
+    assert read_paprika(rating=rating).recipe.notes == expected

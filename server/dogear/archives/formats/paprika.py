@@ -1,11 +1,14 @@
 """The JSON of a `.paprikarecipe` file."""
 
+import re
 from datetime import UTC, datetime
 
 from pydantic import Field
 
 from dogear.archives.formats.foreign import Categories, ForeignModel, ForeignRecipe, Text
 from dogear.archives.formats.markup import parse_ingredients, parse_steps
+
+STAR_COUNT = re.compile(r"([1-5])(?:\.0)?")
 
 
 class PaprikaPhoto(ForeignModel):
@@ -27,7 +30,7 @@ class PaprikaRecipe(ForeignModel):
     source_url: Text = ""
     nutritional_info: Text = ""
     difficulty: Text = ""
-    rating: Text = "0"
+    rating: Text = ""
     categories: Categories = Field(default=[])
     created: Text = ""
     image_url: Text = ""
@@ -51,7 +54,7 @@ def parse_paprika_recipe(document: object) -> ForeignRecipe:
         sources=[recipe.source_url, recipe.source],
         notes=[recipe.description, recipe.notes],
         details={
-            "Rating": "" if recipe.rating == "0" else f"{recipe.rating}/5",
+            "Rating": format_rating(recipe.rating),
             "Difficulty": recipe.difficulty,
             "Nutrition": recipe.nutritional_info,
         },
@@ -60,6 +63,12 @@ def parse_paprika_recipe(document: object) -> ForeignRecipe:
         created_at=parse_creation_time(recipe.created),
         image_url=recipe.image_url,
     )
+
+
+def format_rating(rating: str) -> str:
+    """An unrated recipe has the rating 0."""
+    match = STAR_COUNT.fullmatch(rating)
+    return f"{match[1]}/5" if match else ""
 
 
 def parse_creation_time(text: str) -> datetime | None:
