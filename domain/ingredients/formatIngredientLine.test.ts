@@ -53,6 +53,9 @@ describe('scaling', () => {
     ['1 Zwiebel', 2, '2 Zwiebeln'],
     ['1 citron vert', 2, '2 citrons verts'],
     ['2 limones', 0.5, '1 limón'],
+    ['1 limón', 2, '2 limones'],
+    ['1 Apfel', 2, '2 Äpfel'],
+    ['1 Zwiebel(n)', 2, '2 Zwiebel(n)'],
     ['1 Kohlrübe', 2, '2 Kohlrübe'],
   ])('makes the words of "%s" ×%d agree', (rawText, scaleFactor, expected) => {
     expect(formatLine(rawText, scaleFactor)).toBe(expected);
@@ -78,6 +81,9 @@ describe('scaling', () => {
     ['1 x 400g tin chickpeas', '2 x 400g tins chickpeas'],
     ['400g tin tomatoes', '2 × 400g tins tomatoes'],
     ['4 (6 oz) salmon fillets', '8 (6 oz) salmon fillets'],
+    ['4 pavés de saumon de 150 g', '8 pavés de saumon de 150 g'],
+    ['4 filetti da 200 g', '8 filetti da 200 g'],
+    ['400 g pasta (100 g dry per person)', '800 g pasta (100 g dry per person)'],
     ['2 steaks (8 oz each)', '4 steaks (8 oz each)'],
     ['2 steaks, each about 200g', '4 steaks, each about 200g'],
     ['2 carrots, cut into 1-inch pieces', '4 carrots, cut into 1-inch pieces'],
@@ -96,6 +102,17 @@ describe('scaling', () => {
   ])('carries ounces into pounds at ×%d', (scaleFactor, expected) => {
     expect(formatLine('1 lb 2 oz beef', scaleFactor)).toBe(expected);
   });
+
+  test('replaces the fraction that follows a unit', () => {
+    expect(formatLine('1 taza y media de harina', 2)).toBe('3 tazas de harina');
+  });
+
+  test.each(['100 g pasta per person', '1 Ei pro Person', '80 g de riz par personne'])(
+    'does not scale the rate "%s"',
+    rawText => {
+      expect(formatLine(rawText, 2)).toBe(rawText);
+    },
+  );
 
   test('keeps a decimal comma', () => {
     expect(formatLine('cream 0,25 l', 2)).toBe('cream 0,5 l');

@@ -23,13 +23,13 @@ export interface GroceryAmount extends Quantity {
   additionKey: string;
 }
 
-/** Returns the scaled amount to buy, or null if the line has no amount or no name. */
+/** Returns the scaled amount to buy, or null if the line has no scaled amount or no name. */
 export function readGroceryAmount(
   line: ParsedIngredientLine,
   { scaleFactor, unitPref }: AmountOptions,
 ): GroceryAmount | null {
   const { rawText, name, primaryGroup, groups } = line;
-  if (!primaryGroup || name === null) {
+  if (!primaryGroup?.isScaled || name === null) {
     return null;
   }
   const amount = choosePreferredAmount(primaryGroup, unitPref);

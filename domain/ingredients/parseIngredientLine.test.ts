@@ -17,7 +17,10 @@ describe('quantity', () => {
     '13/4 tsp cumin',
     '1.75 tsp cumin',
     '1,75 tsp cumin',
+    "1'75 tsp cumin",
     'one and three quarters teaspoons cumin',
+    '1 cucharadita y tres cuartos de comino',
+    'a teaspoon and three quarters of cumin',
   ])('reads the mixed number of "%s"', rawText => {
     expect(readAmount(rawText)).toEqual([1.75, 'teaspoon']);
   });
@@ -50,10 +53,19 @@ describe('quantity', () => {
     '2 to 3 leeks',
     '2 or 3 leeks',
     '2 bis 3 Eier',
+    '2/3 leeks',
+    '2/3 spicchi d’aglio',
     '2 tbsp-3 tbsp oil',
   ])('reads the range of "%s"', rawText => {
     expect(parseIngredientLine(rawText)).toMatchObject({ quantity: 2, quantityMax: 3 });
   });
+
+  test.each(['3/4 onion', '3/4 cups onions', '3/4 sticks butter', '3/4 of the eggs'])(
+    'reads "%s" as a fraction, not a range',
+    rawText => {
+      expect(parseIngredientLine(rawText).quantity).toBe(0.75);
+    },
+  );
 
   test.each([
     ['1 lb 8 oz beef', 1.5],
@@ -106,6 +118,10 @@ describe('quantity', () => {
 });
 
 describe('unit', () => {
+  test('reads a unit that is written in full', () => {
+    expect(readAmount('40 grams walnuts')).toEqual([40, 'gram']);
+  });
+
   test('tells T from t', () => {
     expect(['2 T oil', '2 t salt'].map(readAmount)).toEqual([
       [2, 'tablespoon'],
@@ -115,6 +131,10 @@ describe('unit', () => {
 
   test.each([
     ['2 EL Öl', 'tablespoon'],
+    ['1 Pfund Quark', 'metric pound'],
+    ['1 gr. Dose Mais', 'can'],
+    ['5 gr. Salz', 'gram'],
+    ['1/4 de taza de aceite', 'cup'],
     ['1 Prise Salz', 'pinch'],
     ['1 c. à soupe d’huile', 'tablespoon'],
     ['2 càc de sel', 'teaspoon'],
@@ -160,6 +180,8 @@ describe('unit', () => {
     ['rolled oats 3 cups', 3, 'cup'],
     ['cream 0,25 l', 0.25, 'liter'],
     ['Farina 00 200 g', 200, 'gram'],
+    ['Aglio 1 spicchio', 1, 'clove'],
+    ['Garlic 2 cloves', 2, 'clove'],
     ['Eggs: 2', 2, null],
     ['eggs x2', 2, null],
     ['juice of 1 lemon', 1, null],
@@ -167,12 +189,16 @@ describe('unit', () => {
     expect(readAmount(rawText)).toEqual([quantity, unit]);
   });
 
-  test.each(['4 whole cloves', '1 T-bone steak', '2 rib-eye steaks', '2 bay leaves'])(
-    'finds no unit in "%s"',
-    rawText => {
-      expect(parseIngredientLine(rawText).unit).toBeNull();
-    },
-  );
+  test.each([
+    '4 whole cloves',
+    '1 T-bone steak',
+    '2 rib-eye steaks',
+    '2 bay leaves',
+    '1 gr. Zwiebel',
+    '1 quart de citron',
+  ])('finds no unit in "%s"', rawText => {
+    expect(parseIngredientLine(rawText).unit).toBeNull();
+  });
 });
 
 test.each([

@@ -1,3 +1,5 @@
+import pluralize from 'pluralize';
+
 import { isMeasured } from '../ingredients/measures';
 import {
   chainAmounts,
@@ -10,7 +12,13 @@ import { findItem, skipBrackets } from '../ingredients/parsing/findItem';
 import { groupAmounts } from '../ingredients/parsing/groupAmounts';
 import { isItemSize } from '../ingredients/parsing/isScaledChain';
 import { readUnit } from '../ingredients/parsing/readUnit';
-import { getKey, isWord, skipKeys, tokenize, type Token } from '../ingredients/parsing/tokenize';
+import {
+  getKey,
+  isAttached,
+  skipKeys,
+  tokenize,
+  type Token,
+} from '../ingredients/parsing/tokenize';
 import type { AmountGroup } from '../ingredients/types';
 import { createWordSet } from '../ingredients/vocabulary/createWordSet';
 import { ARTICLES } from '../ingredients/vocabulary/numberWords';
@@ -18,12 +26,12 @@ import {
   CLOSING_BRACKETS,
   OPENING_BRACKETS,
   PARTITIVE_WORDS,
-  PER_ITEM_WORDS,
   PORTION_WORDS,
   UNIT_MODIFIERS,
 } from '../ingredients/vocabulary/words';
 import { findMentions, type Mention, type NamedIngredient, type NameIndex } from './findMentions';
-import { CLAUSE_ENDS, FILLER_WORDS, NON_PORTION_WORDS } from './vocabulary';
+import { isPerPortion } from './isPerPortion';
+import { FILLER_WORDS, FORM_WORDS } from './vocabulary';
 
 interface MentionIndex {
   byStart: Map<number, Mention<NamedIngredient>>;
@@ -31,8 +39,7 @@ interface MentionIndex {
 }
 
 const MAX_FILLER_COUNT = 6;
-const MAX_CLAUSE_TOKEN_COUNT = 30;
-const PHRASE_ENDS = createWordSet(', and und et y e');
+const ENGLISH_PLURAL = /^[a-z]{2,}[^isu]s$/;
 // "Preheat to 200", "cut into 8", "gas mark 4"
 const SETTING_INTRODUCERS = createWordSet('to at into gas');
 
@@ -64,46 +71,14 @@ function findOwnMention(
     : undefined;
 }
 
-function isPortionMarker(tokens: Token[], index: number): boolean {
-  const key = getKey(tokens, index);
+/** Whether the ingredient's name only describes a counted noun: "24 sugar cookies", "2 butter-lined tins". */
+function isAttributive(tokens: Token[], { endIndex }: Mention<NamedIngredient>): boolean {
+  const nextKey = getKey(tokens, endIndex);
+  const isPluralNoun = ENGLISH_PLURAL.test(nextKey) && !FORM_WORDS.has(pluralize.singular(nextKey));
   return (
-    (PER_ITEM_WORDS.has(key) && !NON_PORTION_WORDS.has(getKey(tokens, index + 1))) ||
-    (key === 'time' && getKey(tokens, index - 1) === 'a')
+    (nextKey === '-' && isAttached(tokens, endIndex)) ||
+    (isPluralNoun && !/[sx]$/.test(getKey(tokens, endIndex - 1)))
   );
-}
-
-/** Whether the amount is that of one portion: "top each with 1 tbsp cheese", "1 egg at a time". */
-function isPerPortion(
-  tokens: Token[],
-  { amount }: AmountChain,
-  mention: Mention<NamedIngredient>,
-): boolean {
-  const firstIndex = Math.max(0, amount.startIndex - MAX_CLAUSE_TOKEN_COUNT);
-  for (
-    let index = amount.startIndex - 1;
-    index >= firstIndex && !CLAUSE_ENDS.has(getKey(tokens, index));
-    index -= 1
-  ) {
-    // The "each" of "1 tsp each salt and pepper" follows a unit.
-    if (
-      getKey(tokens, index) !== 'time' &&
-      isPortionMarker(tokens, index) &&
-      !readUnit(tokens, index - 1)
-    ) {
-      return true;
-    }
-  }
-  const lastIndex = mention.endIndex + MAX_CLAUSE_TOKEN_COUNT;
-  for (let index = mention.endIndex; index < lastIndex; index += 1) {
-    const key = getKey(tokens, index);
-    if (CLAUSE_ENDS.has(key) || PHRASE_ENDS.has(key)) {
-      break;
-    }
-    if (isPortionMarker(tokens, index) || (PER_ITEM_WORDS.has(key) && !isWord(tokens, index + 1))) {
-      return true;
-    }
-  }
-  return false;
 }
 
 /** Whether the amount is a size, a setting, a share or of a mixture: "50 g dough balls", "half of the butter". */
@@ -129,6 +104,7 @@ function isFixed(tokens: Token[], chain: AmountChain, mention: Mention<NamedIngr
     writtenUnit?.unit.dimension === 'length' ||
     isShare ||
     isStepNumber ||
+    (!writtenUnit && quantity > 1 && isAttributive(tokens, mention)) ||
     SETTING_INTRODUCERS.has(introducer) ||
     ARTICLES.has(getKey(tokens, amount.startIndex))
   );
@@ -150,7 +126,11 @@ export function findStepAmounts(text: string, names: NameIndex<NamedIngredient>)
       previousChain !== undefined &&
       chain.amount.startIndex < findItem(tokens, previousChain).nameIndex;
     const mention = isSizeOfCount ? undefined : findOwnMention(tokens, chain, mentions);
-    if (mention && !isFixed(tokens, chain, mention) && !isPerPortion(tokens, chain, mention)) {
+    if (
+      mention &&
+      !isFixed(tokens, chain, mention) &&
+      !isPerPortion(tokens, chain.amount.startIndex, mention.endIndex)
+    ) {
       chainsByMention.set(mention, [...(chainsByMention.get(mention) ?? []), chain]);
     }
   });

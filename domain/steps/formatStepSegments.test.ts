@@ -13,6 +13,8 @@ const INGREDIENTS = [
   'tomatoes',
   'pizza dough',
   'Mehl',
+  'riso',
+  'uova',
   'huile d’olive',
 ].map(name => ({ name }));
 
@@ -38,6 +40,9 @@ test.each([
   ['Add 2 (14 oz) cans tomatoes.', 'Add 4 (14 oz) cans tomatoes.'],
   ['Add 1 tsp each salt and sugar.', 'Add 2 tsp each salt and sugar.'],
   ['Season each side with 1 tsp salt.', 'Season each side with 2 tsp salt.'],
+  ['Beat in 3 eggs one at a time.', 'Beat in 6 eggs one at a time.'],
+  ['Whisk 2 egg whites.', 'Whisk 4 egg whites.'],
+  ['Cuocere 200 g di riso per 10 minuti.', 'Cuocere 400 g di riso per 10 minuti.'],
   ['200 g Mehl sieben.', '400 g Mehl sieben.'],
   ['Chauffer 2 c. à soupe d’huile dans la poêle.', 'Chauffer 4 c. à soupe d’huile dans la poêle.'],
 ])('doubles the amounts of "%s"', (text, expected) => {
@@ -53,6 +58,11 @@ test.each([
   'Top each with 1 tbsp butter and ¼ tsp salt.',
   'Use 1 tsp butter per pancake.',
   'Add 1 egg at a time.',
+  'Unire 1 uovo alla volta.',
+  'Jeweils 1 EL Mehl darauf geben.',
+  'Verser 1 cl d’huile par personne dans la poêle.',
+  'You should get 24 butter cookies.',
+  'Bake in 2 butter-lined tins.',
   'Cut into 8 butter cubes.',
   'Heat to 180 C butter a 9 x 13 inch dish.',
   'Spoon in 2 tbsp of the egg mixture.',

@@ -27,7 +27,18 @@ export const FILLER_WORDS = createWordSet(`
 export const CLAUSE_ENDS = createWordSet('. ; ! ? then dann puis luego poi');
 
 /** After "each" or "per", these do not make an amount that of one portion. */
-export const NON_PORTION_WORDS = createWordSet('side addition time other seite cote lado lato , .');
+export const NON_PORTION_WORDS = createWordSet(`
+  side addition time other seite cote lado lato , .
+  circa almeno qualche pochi alcuni altri ultimo un una il la lo le i gli l
+`);
+
+export const AT_A_TIME_PHRASES = new Set([
+  'a time',
+  'la fois',
+  'la vez',
+  'alla volta',
+  'per volta',
+]);
 
 export const SECONDS_BY_UNIT = new Map([
   ...[

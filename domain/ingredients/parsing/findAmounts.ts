@@ -1,79 +1,17 @@
 import type { Amount, Term } from '../types';
 import {
-  ARTICLES,
   FRACTION_WORDS,
   NON_AMOUNT_PREFIXES,
   NON_AMOUNT_SUFFIXES,
   NUMBERED_NAME,
 } from '../vocabulary/numberWords';
 import { ADDITION_WORDS, MULTIPLICATION_SIGNS, SUBTRACTION_WORDS } from '../vocabulary/words';
-import { findCountedWords } from './findCountedWords';
-import { readQuantity, readSingleQuantity, type QuantityMatch } from './readQuantity';
-import { readModifiedUnit, readUnit } from './readUnit';
-import { getKey, getSpan, isAttached, isNumeral, isWord, type Token } from './tokenize';
-
-interface TermMatch {
-  term: Term;
-  endIndex: number;
-}
+import { readTerm, type TermMatch } from './readTerm';
+import { getKey, isAttached, isNumeral, isWord, type Token } from './tokenize';
 
 // "180 C" is an oven, not 180 cups.
 const MIN_CELSIUS_TEMPERATURE = 30;
 const MIN_ATTACHED_NAME_LENGTH = 4;
-
-/** An article is a quantity in "a pinch", "an onion" and "a 14 oz can", but not in "a little oil". */
-function readArticle(tokens: Token[], index: number): QuantityMatch | null {
-  const isQuantity =
-    ARTICLES.has(getKey(tokens, index)) &&
-    !isAttached(tokens, index + 1) &&
-    (isNumeral(tokens, index + 1) ||
-      readModifiedUnit(tokens, index + 1) !== null ||
-      findCountedWords(tokens, index + 1).some(word => word.isSingular));
-  return isQuantity ? { quantity: 1, quantityMax: null, endIndex: index + 1 } : null;
-}
-
-/** Extends a fraction over the article of "half a lemon" and "¼ of a cup". */
-function includeArticle(tokens: Token[], match: QuantityMatch): QuantityMatch {
-  const articleIndex = match.endIndex + (getKey(tokens, match.endIndex) === 'of' ? 1 : 0);
-  const hasArticle = match.quantity < 1 && ARTICLES.has(getKey(tokens, articleIndex));
-  return hasArticle ? { ...match, endIndex: articleIndex + 1 } : match;
-}
-
-/** "2 - 14 oz cans" is a count and a size, although it is written like a range. */
-function isCountBeforeSize(
-  tokens: Token[],
-  { quantity, quantityMax, endIndex }: QuantityMatch,
-): boolean {
-  if (quantityMax === null || quantityMax <= 2 * quantity) {
-    return false;
-  }
-  const size = readModifiedUnit(tokens, endIndex);
-  return (
-    size?.writtenUnit.unit.system !== undefined &&
-    readUnit(tokens, size.endIndex)?.writtenUnit.unit.isContainer === true
-  );
-}
-
-function readTerm(tokens: Token[], index: number): TermMatch | null {
-  let match = readQuantity(tokens, index) ?? readArticle(tokens, index);
-  if (match && isCountBeforeSize(tokens, match)) {
-    match = readSingleQuantity(tokens, index);
-  }
-  if (!match) {
-    return null;
-  }
-  const { quantity, quantityMax, endIndex: quantityEndIndex } = includeArticle(tokens, match);
-  const unitMatch = readModifiedUnit(tokens, quantityEndIndex);
-  const endIndex = unitMatch?.endIndex ?? quantityEndIndex;
-  const term = {
-    ...getSpan(tokens, index, endIndex),
-    quantity,
-    quantityMax,
-    quantityEnd: getSpan(tokens, index, quantityEndIndex).end,
-    writtenUnit: unitMatch?.writtenUnit ?? null,
-  };
-  return { term, endIndex };
-}
 
 /** Whether the number at `index` continues a label or a word: "No. 5", "$2", "V8". */
 function hasNonAmountPrefix(tokens: Token[], index: number, term: Term): boolean {

@@ -10,6 +10,8 @@ import {
   OPENING_BRACKETS,
   PER_ITEM_WORDS,
   PORTION_WORDS,
+  RATE_WORDS,
+  SERVING_WORDS,
   TOTAL_WORDS,
 } from '../vocabulary/words';
 import { findIntroducerIndex, isApproximate, type AmountChain } from './chainAmounts';
@@ -25,7 +27,23 @@ interface LineContext {
 const COUNT_INTRODUCERS = createWordSet(', ; / = from of with use substitute sub');
 const SIZE_INTRODUCERS = createWordSet('( [ - x ×');
 const PORTION_SUFFIXES = createWordSet('of the for to left');
+const ITEM_WEIGHT_INTRODUCERS = createWordSet("of de da von '");
 const IN = createWordSet('in en');
+
+/** Whether "per person" or an equivalent starts at `index`. */
+export function isServingRate(tokens: Token[], index: number): boolean {
+  return RATE_WORDS.has(getKey(tokens, index)) && SERVING_WORDS.has(getKey(tokens, index + 1));
+}
+
+/** Whether the chain's own phrase ends in a rate: "100 g pasta per person". */
+export function isPerServing(tokens: Token[], { endIndex }: AmountChain): boolean {
+  for (let index = endIndex; isWord(tokens, index); index += 1) {
+    if (isServingRate(tokens, index)) {
+      return true;
+    }
+  }
+  return false;
+}
 
 /** Whether the chain measures one item: "6 oz each", "50 g balls", "from a 14 oz can". */
 export function isItemSize(tokens: Token[], { amount, endIndex }: AmountChain): boolean {
@@ -78,7 +96,14 @@ function isScaledMeasure(
   // A hyphen before the unit makes an adjective: "a 14-ounce can", "one 3-pound chicken".
   const isAdjective =
     getKey(tokens, amount.endIndex - 2) === '-' && isAttached(tokens, amount.endIndex - 1);
-  return !isContainerSize && !isAdjective && !isSizeAfterCount(tokens, chain, previousChain);
+  // "4 filets de 150 g", "1 chicken of 2 kg"
+  const isItemWeight = primaryUnit?.system === undefined && ITEM_WEIGHT_INTRODUCERS.has(introducer);
+  return (
+    !isContainerSize &&
+    !isAdjective &&
+    !isItemWeight &&
+    !isSizeAfterCount(tokens, chain, previousChain)
+  );
 }
 
 /** A further count scales in "(about 3 apples)" and "or 2 limes", but not in "cut into 8 wedges". */
@@ -117,7 +142,11 @@ function isScaledCount(tokens: Token[], { amount, endIndex }: AmountChain): bool
 
 /** Whether a chain after the line's primary amount grows with the servings. */
 export function isScaledChain(tokens: Token[], chain: AmountChain, context: LineContext): boolean {
-  if (chain.amount.term.writtenUnit?.unit.dimension === 'length' || isItemSize(tokens, chain)) {
+  if (
+    chain.amount.term.writtenUnit?.unit.dimension === 'length' ||
+    isItemSize(tokens, chain) ||
+    isPerServing(tokens, chain)
+  ) {
     return false;
   }
   return isMeasured(chain.amount)

@@ -9,7 +9,7 @@ import {
 import { readUnit } from './readUnit';
 import { getKey, isNumeral, type Token } from './tokenize';
 
-interface NumberMatch {
+export interface NumberMatch {
   value: number;
   endIndex: number;
 }
@@ -22,7 +22,9 @@ const MAX_QUANTITY = 1_000_000;
 // Larger denominators are grades, such as "16/20 shrimp" and "80/20 beef".
 const MAX_DENOMINATOR = 16;
 const UNSPACED_MIXED_NUMBER = /^([1-9])([1-3])[/⁄]([2-4])$/;
-const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,\s])\d{3}$/;
+const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,'’\s])\d{3}$/;
+// Spanish also writes 1.5 as "1'5".
+const DECIMAL_MARK = /[,'’]/;
 
 /** "1,500 g" and "1.500 g" are both 1500 grams, and "1,500 kg" is 1.5 kilograms. */
 function parseDigits(tokens: Token[], index: number): number {
@@ -35,10 +37,10 @@ function parseDigits(tokens: Token[], index: number): number {
     }
   }
   // A leading zero marks a grade, such as "00 flour".
-  return /^0\d/.test(digits) ? NaN : Number(digits.replace(',', '.'));
+  return /^0\d/.test(digits) ? NaN : Number(digits.replace(DECIMAL_MARK, '.'));
 }
 
-function readFraction(tokens: Token[], index: number): NumberMatch | null {
+export function readFraction(tokens: Token[], index: number): NumberMatch | null {
   const key = getKey(tokens, index);
   if (tokens[index]?.kind === 'fraction') {
     const [numerator = 0, denominator = 0] = key.split(/[/⁄∕]/).map(Number);

@@ -129,13 +129,17 @@ export function readModifiedUnit(tokens: Token[], index: number): UnitMatch | nu
   if (!match) {
     return null;
   }
-  const { unit } = match.writtenUnit;
-  const isName =
-    UNITS_REQUIRING_NAME.has(unit.name) &&
-    (!isWord(tokens, match.endIndex) || getKey(tokens, match.endIndex) === 'eye');
+  const { unit, singular } = match.writtenUnit;
+  const nextKey = getKey(tokens, match.endIndex);
+  const hasName =
+    (isWord(tokens, match.endIndex) && nextKey !== 'eye') ||
+    (unit.name === 'clove' && tokens.some(token => token.key === 'garlic'));
+  const isName = UNITS_REQUIRING_NAME.has(singular) && !hasName;
+  // The French "1 quart de citron" is a quarter.
+  const isFalseQuart = unit.name === 'quart' && (nextKey === 'de' || nextKey === 'd');
   // An opening quotation mark is not an inch sign, nor is the "in" of "2 large in size".
   const isFalseInch =
     unit.name === 'inch' &&
     (isWord(tokens, startIndex) ? isWord(tokens, startIndex - 1) : !isAttached(tokens, startIndex));
-  return isName || isFalseInch ? null : match;
+  return isName || isFalseQuart || isFalseInch ? null : match;
 }

@@ -8,7 +8,7 @@ export interface Token extends Span {
 }
 
 const FRACTION = String.raw`[¼-¾⅐-⅞]|[¹²³⁵⁷][/⁄][₂₃₄₈]|\d{1,2}\s?[/⁄∕]\s?\d{1,2}(?!\d)`;
-const NUMBER = String.raw`[1-9]\d?\s000(?!\d)|[\d０-９]+(?:[.,]\d+(?![/⁄\d]))*|(?<![\p{L}.)])\.\d+`;
+const NUMBER = String.raw`[1-9]\d?\s000(?!\d)|[\d０-９]+(?:[.,'’]\d+(?![/⁄\d]))*|(?<![\p{L}.)])\.\d+`;
 // º is a letter to Unicode, but people type it as a degree sign.
 const WORD = String.raw`(?!º)\p{L}[\p{L}\p{M}]*`;
 const SYMBOL = String.raw`[^\s\p{Cf}\p{M}]`;

@@ -34,7 +34,7 @@ export const COUNT_UNITS = {
   cube: 'cube/cubes, Würfel',
   dash: 'dash/dashes, Spritzer, trait/traits',
   dollop: 'dollop/dollops',
-  dozen: 'dozen',
+  dozen: 'dozen, Dutzend, douzaine/douzaines, docena/docenas, dozzina/dozzine',
   drizzle: 'drizzle/drizzles',
   drop: 'drop/drops, Tropfen, goutte/gouttes, gota/gotas, goccia/gocce',
   ear: 'ear/ears',
@@ -88,5 +88,5 @@ export const TRAILING_UNIT_PHRASES = new Set([
   'grass stick',
 ]);
 
-/** Units that are ingredients themselves when no name follows, as in "4 cloves". */
+/** Spellings that are ingredients themselves when no name follows, as in "4 cloves". */
 export const UNITS_REQUIRING_NAME = new Set(['clove', 'leaf', 'rib']);

@@ -30,10 +30,10 @@ export const ENGLISH_NOUNS = createWordSet(`
 
 /** `singular/plural` pairs of German, French, Spanish and Italian nouns and adjectives. */
 export const FOREIGN_WORD_FORMS = `
-  Apfel/Äpfel Banane/Bananen Birne/Birnen Chilischote/Chilischoten Ei/Eier
+  Apfel/Äpfel Banane/Bananen Birne/Birnen Chilischote/Chilischoten Ei/Eiern Ei/Eier
   Frühlingszwiebel/Frühlingszwiebeln Gurke/Gurken Karotte/Karotten Kartoffel/Kartoffeln
   Knoblauchzehe/Knoblauchzehen Limette/Limetten Lorbeerblatt/Lorbeerblätter Möhre/Möhren
-  Paprikaschote/Paprikaschoten Schalotte/Schalotten Zitrone/Zitronen Zwiebel/Zwiebeln
+  Paprikaschote/Paprikaschoten Schalotte/Schalotten Tomate/Tomaten Zitrone/Zitronen Zwiebel/Zwiebeln
   avocat/avocats blanc/blancs carotte/carottes citron/citrons concombre/concombres échalote/échalotes
   jaune/jaunes oeuf/oeufs œuf/œufs oignon/oignons piment/piments poire/poires poireau/poireaux
   poivron/poivrons pomme/pommes rouge/rouges tomate/tomates vert/verts

@@ -29,6 +29,15 @@ export const MEASURED_UNITS = {
     words: 'gram/grams, gramme/grammes, gramm, gramo/gramos, grammo/grammi, grama/gramas',
     abbreviations: 'g, gr, gm, g/gs, gr/grs, gm/gms',
   },
+  decagram: {
+    name: 'decagram',
+    symbol: 'dag',
+    dimension: 'mass',
+    system: 'metric',
+    size: 10,
+    words: 'Dekagramm, Deka',
+    abbreviations: 'dag, dkg',
+  },
   hectogram: {
     name: 'hectogram',
     symbol: 'hg',
@@ -37,6 +46,15 @@ export const MEASURED_UNITS = {
     size: 100,
     words: 'etto/etti',
     abbreviations: 'hg',
+  },
+  metricPound: {
+    name: 'metric pound',
+    symbol: 'Pfund',
+    dimension: 'mass',
+    system: 'metric',
+    size: 500,
+    words: 'Pfund',
+    abbreviations: 'Pfd',
   },
   kilogram: {
     name: 'kilogram',
@@ -112,7 +130,8 @@ export const MEASURED_UNITS = {
     isSpoon: true,
     words: `teaspoon/teaspoons, teaspoonful/teaspoonfuls, tea spoon/tea spoons, Teelöffel,
       cuillère à café/cuillères à café, cuillerée à café/cuillerées à café, cuillère à thé/cuillères à thé,
-      cucharadita/cucharaditas, cucchiaino/cucchiaini, theelepel/theelepels, colher de chá/colheres de chá`,
+      cucharadita/cucharaditas, cucharada de café/cucharadas de café,
+      cucchiaino/cucchiaini, theelepel/theelepels, colher de chá/colheres de chá`,
     abbreviations:
       'tsp, tsp/tsps, ts, tspn, teasp, TL, Teel, c à café, c à thé, cuil à café, cuill à café, c à c, càc, cdta, cdta/cdtas, cdita, tsk',
   },
@@ -123,7 +142,8 @@ export const MEASURED_UNITS = {
     system: 'us',
     size: MILLILITERS_PER_CUP / 24,
     isSpoon: true,
-    words: 'dessertspoon/dessertspoons, dessert spoon/dessert spoons',
+    words:
+      'dessertspoon/dessertspoons, dessert spoon/dessert spoons, cucharada de postre/cucharadas de postre',
     abbreviations: 'dsp, dstspn',
   },
   tablespoon: {
@@ -135,7 +155,8 @@ export const MEASURED_UNITS = {
     isSpoon: true,
     words: `tablespoon/tablespoons, tablespoonful/tablespoonfuls, table spoon/table spoons, Esslöffel, Eßlöffel,
       cuillère à soupe/cuillères à soupe, cuillerée à soupe/cuillerées à soupe, cucharada/cucharadas,
-      cucchiaio/cucchiai, eetlepel/eetlepels, colher de sopa/colheres de sopa`,
+      cucharada sopera/cucharadas soperas, cucchiaio/cucchiai,
+      eetlepel/eetlepels, colher de sopa/colheres de sopa`,
     abbreviations:
       'tbsp, tbsp/tbsps, tbs, tb, tbl, tbls, tblsp, tbspn, EL, Essl, c à soupe, cuil à soupe, cuill à soupe, c à s, càs, cs, cda, cda/cdas, msk, spsk',
   },

@@ -19,8 +19,16 @@ export const ALTERNATIVE_WORDS = createWordSet('or oder ou o oppure');
 
 /** Mark an amount as that of one item or portion. */
 export const PER_ITEM_WORDS = createWordSet(
-  'each ea apiece per every je pro chacun chacune chaque cada ciascuno ciascuna ogni',
+  'each ea apiece per every je jeweils pro chacun chacune chaque cada ciascuno ciascuna ogni',
 );
+
+/** Mean "per" before one of `SERVING_WORDS`, and have other meanings elsewhere. */
+export const RATE_WORDS = createWordSet('per pro je par por a');
+
+export const SERVING_WORDS = createWordSet(`
+  person serving portion guest batch personne convive ramequin assiette verrine persona comensal
+  racion porcion porzione
+`);
 
 export const TOTAL_WORDS = createWordSet('total altogether combined insgesamt totale');
 
@@ -30,7 +38,7 @@ export const PARTITIVE_WORDS = createWordSet("of de d di du des del della '");
 const SIZES = `
   large lg lge medium med md small sm big little tiny jumbo extra size sized thin thick fat plump
   heaped heaping level rounded scant generous good full packed firmly lightly loosely tightly thumb long wide
-  gross grosse grosser grosses klein kleine kleiner kleines mittelgrosse dunne dicke gehaufte gehaufter geh
+  gross grosse grosser grosses kl klein kleine kleiner kleines mittelgrosse dunne dicke gehaufte gehaufter geh
   gestrichene gestrichener gestr gros petit petite petits petites grand grande grandes belle belles bonne
   pequeno pequena buen buena piccolo piccola
 `;
@@ -64,7 +72,7 @@ export const UNIT_MODIFIERS = createWordSet(
 /** End an ingredient's name: what follows is a comment. */
 export const COMMENT_WORDS = createWordSet(`
   for to plus as at from such if about approx approximately cut divided optional preferably q qb
-  zum zur nach fur pour para per al
+  zum zur nach fur pour para per al da
 `);
 
 /** End the noun phrase that a count agrees with: "1 lemon with its zest". */
