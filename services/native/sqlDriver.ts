@@ -29,7 +29,8 @@ async function openConnection(name: string): Promise<SqlConnection> {
   return {
     async query(sql, parameters) {
       const resultSet = await promisify<ResultSet>((onSuccess, onError) =>
-        executeSql(sql, parameters, onSuccess, onError),
+        // The library silently drops `parameters` unless its constructor is exactly `Array`.
+        executeSql(sql, Array.from(parameters), onSuccess, onError),
       );
       return { rows: resultSet.rows.raw(), affectedRowCount: resultSet.rowsAffected };
     },
