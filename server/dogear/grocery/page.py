@@ -53,7 +53,7 @@ templates = Environment(
 
 @dataclass(frozen=True)
 class PageItem:
-    # The index in the stored list, under which the browser saves the tick.
+    # The index in the stored list, under which the browser saves the checked state.
     index: int
     amount: str
     remainder: str

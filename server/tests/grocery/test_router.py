@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from urllib.parse import urlsplit
 
 import pytest
 from lxml import html
@@ -78,6 +79,21 @@ def test_page_forbids_indexing_referrers_and_foreign_content(client):
     assert headers["X-Robots-Tag"].startswith("noindex")
     assert headers["Referrer-Policy"] == "no-referrer"
     assert headers["Content-Security-Policy"].startswith("default-src 'none'")
+
+
+def test_url_has_the_host_that_the_proxy_passes_on(client):
+    body = {"items": [{"text": "2 leeks"}]}
+    response = client.post("/grocery", json=body, headers={"Host": "api.dogear.example"})
+    assert urlsplit(response.json()["url"]).netloc == "api.dogear.example"
+
+
+def test_forged_host_header_does_not_reach_the_page(client):
+    body = {"items": [{"text": "2 leeks"}]}
+    headers = {"Host": "forged.example"}
+    path = urlsplit(client.post("/grocery", json=body, headers=headers).json()["url"]).path
+    page_text = client.get(path, headers=headers).text
+    assert "leeks" in page_text
+    assert "forged.example" not in page_text
 
 
 def test_linked_files_are_served(client):

@@ -248,8 +248,8 @@ footer {
 }
 
 @media screen {
-  .hides-ticked li:has(:checked),
-  .hides-ticked section:not(:has(input:not(:checked))) {
+  .hides-checked li:has(:checked),
+  .hides-checked section:not(:has(input:not(:checked))) {
     display: none;
   }
 }

@@ -1,52 +1,52 @@
-const storageKey = `ticks:${location.pathname}`;
+const storageKey = `checked:${location.pathname}`;
 const checkboxes = [...document.querySelectorAll('input')];
 const statusText = document.querySelector('#status');
-const toggleButton = document.querySelector('#toggle-ticked');
-const untickButton = document.querySelector('#untick-all');
+const toggleButton = document.querySelector('#toggle-checked');
+const uncheckButton = document.querySelector('#uncheck-all');
 
-function getTickedValues() {
+function getCheckedValues() {
   return checkboxes.filter(checkbox => checkbox.checked).map(checkbox => checkbox.value);
 }
 
 function renderSummary() {
-  const tickedCount = getTickedValues().length;
+  const checkedCount = getCheckedValues().length;
   statusText.textContent =
-    tickedCount === checkboxes.length
+    checkedCount === checkboxes.length
       ? 'That’s everything'
-      : `${tickedCount} of ${checkboxes.length} in your basket`;
-  document.querySelector('progress').value = tickedCount;
-  toggleButton.disabled = tickedCount === 0;
-  untickButton.disabled = tickedCount === 0;
+      : `${checkedCount} of ${checkboxes.length} in your basket`;
+  document.querySelector('progress').value = checkedCount;
+  toggleButton.disabled = checkedCount === 0;
+  uncheckButton.disabled = checkedCount === 0;
 }
 
-function saveTicks() {
+function saveCheckedValues() {
   renderSummary();
-  localStorage.setItem(storageKey, JSON.stringify(getTickedValues()));
+  localStorage.setItem(storageKey, JSON.stringify(getCheckedValues()));
 }
 
-function restoreTicks() {
-  const tickedValues = new Set(JSON.parse(localStorage.getItem(storageKey)));
+function restoreCheckedValues() {
+  const checkedValues = new Set(JSON.parse(localStorage.getItem(storageKey)));
   for (const checkbox of checkboxes) {
-    checkbox.checked = tickedValues.has(checkbox.value);
+    checkbox.checked = checkedValues.has(checkbox.value);
   }
   renderSummary();
 }
 
-document.addEventListener('change', saveTicks);
-// Another tab with the same list changed a tick.
-window.addEventListener('storage', restoreTicks);
+document.addEventListener('change', saveCheckedValues);
+// Another tab with the same list changed a checkbox.
+window.addEventListener('storage', restoreCheckedValues);
 document.querySelector('#print').addEventListener('click', () => window.print());
 
 toggleButton.addEventListener('click', () => {
-  const isHidden = document.body.classList.toggle('hides-ticked');
+  const isHidden = document.body.classList.toggle('hides-checked');
   toggleButton.textContent = isHidden ? 'Show ticked' : 'Hide ticked';
 });
 
-untickButton.addEventListener('click', () => {
+uncheckButton.addEventListener('click', () => {
   for (const checkbox of checkboxes) {
     checkbox.checked = false;
   }
-  saveTicks();
+  saveCheckedValues();
 });
 
-restoreTicks();
+restoreCheckedValues();

@@ -8,7 +8,7 @@
   {% if title %}<p class="subtitle">{{ title }}</p>{% endif %}
   <div class="summary">
     <span id="status" role="status">0 of {{ item_count }} in your basket</span>
-    <button type="button" id="toggle-ticked" disabled>Hide ticked</button>
+    <button type="button" id="toggle-checked" disabled>Hide ticked</button>
     <progress max="{{ item_count }}" value="0" aria-labelledby="status"></progress>
   </div>
   <div class="aisles">
@@ -33,7 +33,7 @@
   </div>
 </main>
 <footer>
-  <button type="button" id="untick-all" disabled>Untick all</button>
+  <button type="button" id="uncheck-all" disabled>Untick all</button>
   <p>
     Anyone with the link can see this list until {{ expires_at.day }} {{ expires_at.strftime("%B") }}.
     Ticks stay on this device.
