@@ -14,7 +14,7 @@ from ingredient_parser.dataclasses import (
 from dogear.nutrition.ingredient_line import Amount, IngredientLine, Measure
 from dogear.nutrition.line_text import normalize_line
 from dogear.nutrition.plain_lines import parse_plain_line
-from dogear.nutrition.units import normalize_unit
+from dogear.nutrition.units import EACH, LENGTH, normalize_unit
 from dogear.nutrition.vocabulary import DESCRIPTORS
 from dogear.nutrition.words import split_stems, split_words
 
@@ -64,19 +64,27 @@ def read_names(parsed: ParsedIngredient) -> tuple[str, ...]:
     return tuple(names)
 
 
+def read_amounts(parsed: ParsedIngredient) -> tuple[Amount, ...]:
+    amounts = tuple(amount for amount in map(convert_amount, parsed.amount) if amount.measures)
+    if not amounts and parsed.size and LENGTH.search(parsed.size.text):
+        # "2 inch ginger" and "9-inch pie crust" are one item of that length.
+        return (Amount((Measure(1, EACH),)),)
+    return amounts
+
+
 def parse_with_model(text: str) -> IngredientLine:
     try:
         with parser_lock:
             parsed = parse_ingredient(
                 text, string_units=True, standard_cans=False, custom_units=CUSTOM_UNITS
             )
-        amounts = [convert_amount(amount) for amount in parsed.amount]
+        amounts = read_amounts(parsed)
     except (ArithmeticError, LookupError, ValueError):
         # The parser raises on input such as "" and "1/0 cup".
         return IngredientLine()
     return IngredientLine(
         names=read_names(parsed),
-        amounts=tuple(amount for amount in amounts if amount.measures),
+        amounts=amounts,
         size=parsed.size.text if parsed.size else "",
         stems=split_stems(text),
     )

@@ -12,22 +12,22 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from dogear.nutrition.food_table import Aisle, Alias, load_aliases, load_foods
+from dogear.nutrition.implied_words import add_used_part, get_context
 from dogear.nutrition.ingredient_line import IngredientLine
 from dogear.nutrition.vocabulary import (
+    ALTERING_WORDS,
     AMBIGUOUS_NAMES,
     CATEGORY_WORDS,
-    CITRUS_FRUITS,
     CLAUSE_WORDS,
     DESCRIPTORS,
-    DIET_WORDS,
-    FORM_BY_WORD,
     MEAT_SUBSTITUTE_WORDS,
+    NON_FLESH_WORDS,
 )
-from dogear.nutrition.words import split_stems, split_words
+from dogear.nutrition.words import Stems, split_stems, split_words
 
 MIN_CORRECTED_WORD_LENGTH = 6
-
-Stems = tuple[str, ...]
+# The first two digits of a USDA id are its food group.
+FRUIT_GROUP = "09"
 
 
 @dataclass(frozen=True)
@@ -97,19 +97,25 @@ def is_descriptor(stem: str) -> bool:
     return stem in DESCRIPTORS or stem[0].isdigit()
 
 
-def is_different_food(alias: Alias, alias_name: Stems, modifiers: set[str]) -> bool:
-    """Whether `modifiers`, the words of a name that `alias_name` lacks, make it another food."""
+def is_different_food(alias: Alias, alias_name: Stems, name: Stems) -> bool:
+    """Whether the words of `name` that `alias_name` lacks make it another food than `alias`."""
+    modifiers = set(name) - set(alias_name)
+    is_animal = alias.aisle in (Aisle.MEAT, Aisle.SEAFOOD)
     return bool(
         (" ".join(alias_name) in AMBIGUOUS_NAMES and not all(map(is_descriptor, modifiers)))
-        or (alias.aisle in (Aisle.MEAT, Aisle.SEAFOOD) and modifiers & MEAT_SUBSTITUTE_WORDS)
+        or (is_animal and modifiers & MEAT_SUBSTITUTE_WORDS)
+        or (is_animal and name[-1] in modifiers & NON_FLESH_WORDS)
+        or (alias.food.id.startswith(FRUIT_GROUP) and "leaf" in modifiers)
         or (alias.aisle is Aisle.PRODUCE and "dried" in modifiers)
-        or modifiers & DIET_WORDS
+        or modifiers & ALTERING_WORDS
         or ("free" in modifiers and "sugar" in modifiers.union(alias_name))
     )
 
 
 def apply_form(alias: Alias, form_words: set[str]) -> Alias | None:
     """Return the cooked or canned form of `alias`: "cooked rigatoni" is "cooked pasta"."""
+    if alias.names[0].startswith("cooked "):
+        form_words = form_words - {"cooked"}
     aliases_by_name = load_match_index().aliases_by_name
     for form in sorted(form_words & {"cooked", "canned"}):
         if form_aliases := aliases_by_name.get((form, *split_stems(alias.names[0]))):
@@ -122,12 +128,11 @@ def match_name(name: Stems, context: Stems) -> list[Alias]:
     """Return the aliases for `name`. `context` holds words of the line that may refine it."""
     for end in range(len(name), 0, -1):
         if alias_name := find_longest_alias_name((*context, *name[end:], *name[:end])):
-            modifiers = set(name) - set(alias_name)
             form_words = {*context, *name} - set(alias_name)
             aliases = [
                 form
                 for alias in load_match_index().aliases_by_name[alias_name]
-                if not is_different_food(alias, alias_name, modifiers)
+                if not is_different_food(alias, alias_name, name)
                 and (form := apply_form(alias, form_words))
             ]
             if aliases:
@@ -147,24 +152,6 @@ def match_specific_name(name: Stems, context: Stems) -> list[Alias]:
     return aliases
 
 
-def get_context(line: IngredientLine, name: Stems) -> Stems:
-    """Return the words before `name`, as in "cooked rice" but not "rice, cooked", and forms."""
-    name_position = line.stems.index(name[0]) if name[0] in line.stems else 0
-    forms = [FORM_BY_WORD[stem] for stem in line.stems if stem in FORM_BY_WORD]
-    percentages = [stem for stem in line.stems if stem.endswith("%")]
-    return (*forms, *percentages, *line.stems[:name_position])
-
-
-def add_citrus_part(line: IngredientLine, name: Stems) -> Stems:
-    """Turn the "lemon" of "juice of 1 lemon" or "1 lemon, zested" into the part that is used."""
-    if name[-1] in CITRUS_FRUITS:
-        if {"juice", "juiced"}.intersection(line.stems):
-            return (*name, "juice")
-        if {"zest", "zested", "rind"}.intersection(line.stems):
-            return (*name, "zest")
-    return name
-
-
 def match_line(line: IngredientLine) -> list[Alias]:
     """Return the aliases that the first recognised name of `line` can mean, likeliest first.
 
@@ -174,7 +161,7 @@ def match_line(line: IngredientLine) -> list[Alias]:
         name = remove_trailing_clause(tuple(map(correct_spelling, split_stems(name_text))))
         if not name:
             continue
-        if aliases := match_specific_name(add_citrus_part(line, name), get_context(line, name)):
+        if aliases := match_specific_name(add_used_part(line, name), get_context(line, name)):
             last_word = split_words(name_text)[-1]
             return sorted(aliases, key=lambda alias: last_word not in alias.names)
     return []

@@ -1,6 +1,5 @@
 """The weight of one unit of a food, from its alias or from USDA's portions."""
 
-import re
 from collections.abc import Iterator
 
 from dogear.nutrition.food_table import Alias
@@ -10,6 +9,7 @@ from dogear.nutrition.units import (
     DEFAULT_GRAMS_BY_UNIT,
     EACH,
     ITEM_UNITS,
+    LENGTH,
     MILLILITERS_BY_INFORMAL_UNIT,
     MILLILITERS_BY_UNIT,
     normalize_unit,
@@ -17,7 +17,6 @@ from dogear.nutrition.units import (
 from dogear.nutrition.words import split_stems
 
 SIZE_FACTORS = {"mini": 0.5, "small": 0.7, "medium": 1.0, "large": 1.3, "jumbo": 1.5}
-LENGTH = re.compile(r"(\d+(?:\.\d+)?)[ -]?(inch|in\b|\"|cm)")
 CENTIMETERS_PER_INCH = 2.54
 
 # USDA labels that denote one item, in order of preference.
@@ -58,12 +57,20 @@ def find_usda_portion(alias: Alias, unit: str) -> float | None:
     return max(portions, key=lambda entry: "medium" in entry[1])[2] if portions else None
 
 
+def get_size(line: IngredientLine, unit: str) -> str:
+    """Return the key of SIZE_FACTORS that `line` gives for one `unit`, "medium" by default."""
+    # The parser leaves the size out of `line.size` when it precedes a unit: "1 small head".
+    preceding_stems = line.stems[: line.stems.index(unit)] if unit in line.stems else ()
+    stems = (*split_stems(line.size), *preceding_stems)
+    return next((stem for stem in stems if stem in SIZE_FACTORS), "medium")
+
+
 def find_item_grams(alias: Alias, line: IngredientLine) -> float | None:
     """Return the weight of one item of the size that `line` gives."""
     if "inch" in alias.portions and (length := LENGTH.search(line.size)):
         inches = float(length[1]) / (CENTIMETERS_PER_INCH if length[2] == "cm" else 1)
         return inches * alias.portions["inch"]
-    size = next((stem for stem in split_stems(line.size) if stem in SIZE_FACTORS), "medium")
+    size = get_size(line, EACH)
     if size in alias.portions:
         return alias.portions[size]
     if EACH in alias.portions:
@@ -87,7 +94,7 @@ def find_unit_grams(alias: Alias, line: IngredientLine, unit: str) -> float | No
     if unit == "piece" and line.size and "inch" in alias.portions:
         return find_item_grams(alias, line)
     if grams := alias.portions.get(unit):
-        return grams
+        return grams if unit in CONTAINER_UNITS else grams * SIZE_FACTORS[get_size(line, unit)]
     if unit in ITEM_LIKE_UNITS and (grams := find_item_grams(alias, line)):
         return grams
     if grams := find_usda_portion(alias, unit):

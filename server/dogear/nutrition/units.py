@@ -1,5 +1,7 @@
 """Canonical unit names and their sizes. Cups and spoons are US customary."""
 
+import re
+
 from dogear.nutrition.words import split_stems
 
 EACH = "each"
@@ -52,6 +54,8 @@ CONTAINER_UNITS = frozenset(
 
 # Units that count whole items, as in "2 pieces chicken thigh".
 ITEM_UNITS = frozenset({"piece", "whole", "unit", "count"})
+
+LENGTH = re.compile(r"(\d+(?:\.\d+)?)[ -]?(inch|in\b|\"|cm)")
 
 UNIT_MODIFIERS = frozenset(split_stems("generous heaped heaping level packed rounded scant"))
 

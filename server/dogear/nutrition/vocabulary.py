@@ -44,7 +44,7 @@ DESCRIPTORS = create_stem_set(
 # After an unknown word these usually name another food: apple butter, cauliflower rice.
 AMBIGUOUS_NAMES = create_stem_set(
     """
-    bean berry butter cream curd fat fry green ice milk mince noodle nut
+    bean berry butter cream curd fat fry green ice mash milk mince noodle nut
     pepper rice roll salad seed sprout starter steak tea toast vegetable water wing wrap
     """
 )
@@ -55,18 +55,13 @@ CLAUSE_WORDS = create_stem_set("in on with without from for plus such like or to
 # These only classify the food before them: "stilton cheese", "pita bread".
 CATEGORY_WORDS = create_stem_set("bread cheese cookie macaroni meat pasta sausage")
 
-CITRUS_FRUITS = create_stem_set("lemon lime orange grapefruit")
-MEAT_SUBSTITUTE_WORDS = create_stem_set("vegan vegetarian veggie meatless plant imitation mock")
-DIET_WORDS = create_stem_set("diet keto sugarfree sugarless shirataki konjac")
+# At the end of a meat's or a fish's name these are not its flesh: "beef bones", "fish balls".
+NON_FLESH_WORDS = create_stem_set("ball bone head heart skin")
 
-# Words that imply a form of the food wherever they stand in the line.
-FORM_BY_WORD = {
-    "can": "canned",
-    "tin": "canned",
-    "canned": "canned",
-    "drained": "canned",
-    "soaked": "dried",
-    "lean": "lean",
-    "bone": "bone",
-    "in": "in",
-}
+MEAT_SUBSTITUTE_WORDS = create_stem_set(
+    "imitation jackfruit meatless mock plant quorn seitan soy soya tofu vegan vegetarian veggie"
+)
+# These change the energy of any food: "diet cola", "chocolate covered raisins".
+ALTERING_WORDS = create_stem_set(
+    "carb coated covered diet keto konjac shirataki sugarfree sugarless"
+)

@@ -11,6 +11,8 @@ MAX_GRAMS = 100_000
 
 # Most of a pan of frying oil stays in the pan.
 MIN_DEEP_FRYING_GRAMS = 100
+# No dish absorbs this much, whether or not the line mentions frying.
+MIN_UNSTATED_FRYING_GRAMS = 600
 ABSORBED_OIL_FRACTION = 0.15
 MIN_OIL_FAT_PERCENT = 99
 
@@ -66,12 +68,10 @@ def weigh_stated_amounts(alias: Alias, line: IngredientLine) -> float | None:
 
 
 def is_deep_frying_oil(alias: Alias, line: IngredientLine, grams: float) -> bool:
-    return (
-        alias.food.nutrients.get("fat", 0) >= MIN_OIL_FAT_PERCENT
-        and grams >= MIN_DEEP_FRYING_GRAMS
-        and not {"fry", "frying"}.isdisjoint(line.stems)
-        and "plus" not in line.stems
-    )
+    is_oil = alias.food.nutrients.get("fat", 0) >= MIN_OIL_FAT_PERCENT
+    is_for_frying = not {"fry", "frying"}.isdisjoint(line.stems) and "plus" not in line.stems
+    min_grams = MIN_DEEP_FRYING_GRAMS if is_for_frying else MIN_UNSTATED_FRYING_GRAMS
+    return is_oil and grams >= min_grams
 
 
 def weigh_line(alias: Alias, line: IngredientLine) -> float | None:

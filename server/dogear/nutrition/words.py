@@ -4,6 +4,8 @@ import re
 import unicodedata
 from functools import lru_cache
 
+Stems = tuple[str, ...]
+
 WORD = re.compile(r"[^\W_]+%?")
 POSSESSIVE_OR_ACCENT = re.compile(r"['’]s\b|[\u0300-\u036f]")
 
@@ -47,5 +49,5 @@ def stem_word(word: str) -> str:
     return SPELLING_VARIANTS.get(word, word)
 
 
-def split_stems(text: str) -> tuple[str, ...]:
+def split_stems(text: str) -> Stems:
     return tuple(map(stem_word, split_words(text)))
