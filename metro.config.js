@@ -11,11 +11,24 @@ if (existsSync(envFilePath)) {
   process.loadEnvFile(envFilePath);
 }
 
+// Outside the bundle, and written to while Metro runs.
+const IGNORED_DIRECTORIES = ['android', 'build', 'ios', 'server', 'test-results'];
+
+function createDirectoryPattern(name) {
+  return new RegExp(`^${RegExp.escape(path.join(__dirname, name))}([/\\\\]|$)`);
+}
+
 const defaultConfig = getDefaultConfig(__dirname);
 
 const config = mergeConfig(defaultConfig, {
   // The variables are inlined at transform time, so a changed value must invalidate the cache.
   cacheVersion: JSON.stringify(BUILD_VARIABLE_NAMES.map(name => process.env[name])),
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...IGNORED_DIRECTORIES.map(createDirectoryPattern),
+    ],
+  },
   transformer: {
     // Metro calls this for every bundle, including those that Xcode and Gradle request.
     async getTransformOptions(entryFiles, options, getDependencies) {
