@@ -7,7 +7,6 @@ import { createGoogleIdentityProvider } from './createGoogleIdentityProvider';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { createNotifier } from './createNotifier';
 import { createShareReceiver } from './createShareReceiver';
-import { createTokenStore } from './createTokenStore';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
@@ -19,6 +18,7 @@ import { photoPicker } from './photoPicker';
 import { shareSheet } from './shareSheet';
 import { splashScreen } from './splashScreen';
 import { sqlDriver } from './sqlDriver';
+import { tokenStore } from './tokenStore';
 
 /** Call once: the monitors and the share receiver listen for the life of the process. */
 export function createNativeServices(): DeviceServices {
@@ -49,6 +49,6 @@ export function createNativeServices(): DeviceServices {
     shareSheet,
     splashScreen,
     sqlDriver,
-    tokenStore: createTokenStore(keyValueStore),
+    tokenStore,
   };
 }
