@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -14,6 +14,7 @@ import { AppText } from './AppText';
 
 const SLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
 const CLOSE_DRAG_DISTANCE = 80;
+const CLOSE_DRAG_VELOCITY = 800;
 const MIN_BOTTOM_PADDING = 16;
 const TOP_MARGIN = 16;
 
@@ -49,14 +50,16 @@ export function SheetPanel({
     return () => clearTimeout(timeout);
   }, [isOpen, hiddenOffset, offset]);
 
-  const dragGesture = Gesture.Pan()
-    .onUpdate(event => offset.set(Math.max(event.translationY, 0)))
-    .onEnd(event => {
+  const dragGesture = usePanGesture({
+    onUpdate: ({ translationY }) => offset.set(Math.max(translationY, 0)),
+    onDeactivate: ({ canceled, translationY, velocityY }) => {
+      // The owner can decline to close, so the panel returns unless `isOpen` turns false.
       offset.set(withTiming(0, SLIDE));
-      if (event.translationY > CLOSE_DRAG_DISTANCE) {
+      if (!canceled && (translationY > CLOSE_DRAG_DISTANCE || velocityY > CLOSE_DRAG_VELOCITY)) {
         scheduleOnRN(onClose);
       }
-    });
+    },
+  });
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / hiddenOffset }));
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import type { ToastContent } from '../contexts/ToastContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTabBarInset } from '../hooks/useTabBarInset';
+import { GUTTER } from '../theme/layout';
 import { shadows } from '../theme/shadows';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
+
+const KEYBOARD_GAP = 12;
 
 interface ToastProps extends ToastContent {
   onDismiss: () => void;
@@ -21,7 +25,7 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactElement 
   }
 
   return (
-    <View className="absolute inset-x-0 items-center px-gutter" style={{ bottom }}>
+    <KeyboardStickyView offset={{ opened: bottom - KEYBOARD_GAP }} style={[styles.row, { bottom }]}>
       <View
         role="status"
         className="min-h-control w-full max-w-form flex-row items-center gap-3 rounded-card bg-textPrimary px-4"
@@ -32,6 +36,16 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactElement 
         </AppText>
         {action && <TextButton label={action.label} color="primaryMuted" onPress={runAction} />}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    left: GUTTER,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: GUTTER,
+  },
+});
