@@ -9,6 +9,7 @@ import { EditorScreen } from '../screens/editor/EditorScreen';
 import { RecipeScreen } from '../screens/recipe/RecipeScreen';
 import { RecentlyDeletedScreen } from '../screens/settings/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useStatusBarStyle } from '../theme/statusBar';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -16,12 +17,13 @@ import { TabNavigator } from './TabNavigator';
 const COOKING_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 export function SignedInNavigator(): ReactElement {
+  const statusBarStyle = useStatusBarStyle();
   useDatabaseInvalidation(useAccount().database);
   useTimerAlerts();
 
   return (
     <AddRecipeProvider>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Recipe" component={RecipeScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedReaction,
@@ -17,6 +16,7 @@ import { TitleBar } from '../../components/TitleBar';
 import type { Recipe } from '../../domain/records';
 import { GUTTER, layoutStyles } from '../../theme/layout';
 import { HeaderPhoto } from './HeaderPhoto';
+import { useLightStatusBar } from './useLightStatusBar';
 import { usePhotoHeight } from './usePhotoHeight';
 
 const TITLE_BAR_HEIGHT = 60;
@@ -44,11 +44,11 @@ export function CollapsingPhotoLayout({
   children,
 }: CollapsingPhotoLayoutProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const photoHeight = usePhotoHeight();
   const coveredOffset = photoHeight - CONTENT_OVERLAP - top - TITLE_BAR_HEIGHT;
   const [isPhotoCovered, setIsPhotoCovered] = useState(false);
   const [isTitleCovered, setIsTitleCovered] = useState(false);
+  useLightStatusBar(recipe.imageUrl !== null && !isPhotoCovered);
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
@@ -79,9 +79,6 @@ export function CollapsingPhotoLayout({
 
   return (
     <View className="flex-1 overflow-hidden bg-background">
-      {isFocused && recipe.imageUrl !== null && !isPhotoCovered && (
-        <StatusBar barStyle="light-content" />
-      )}
       <HeaderPhoto recipe={recipe} height={photoHeight} scrollOffset={scrollOffset} />
       <View
         className="absolute inset-x-0 top-0 z-10"
