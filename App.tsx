@@ -1,7 +1,6 @@
 import './global.css';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from './components/ToastHost';
@@ -9,13 +8,12 @@ import { DeviceServicesContext } from './contexts/DeviceServicesContext';
 import { SessionContext } from './contexts/SessionContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FatalErrorScreen } from './screens/FatalErrorScreen';
-import { SessionManager } from './services/account/SessionManager';
+import { getSessionManager } from './services/account/SessionManager';
 import type { DeviceServices } from './services/deviceServices';
 import { layoutStyles } from './theme/layout';
 
 export function App({ services }: { services: DeviceServices }): ReactElement {
-  const [sessionManager] = useState(() => new SessionManager(services));
-  const isDark = useColorScheme() === 'dark';
+  const sessionManager = getSessionManager(services);
 
   useEffect(() => {
     void sessionManager.restoreSession();
@@ -26,7 +24,6 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
       <SessionContext value={sessionManager}>
         <GestureHandlerRootView style={layoutStyles.fill}>
           <KeyboardProvider>
-            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <ErrorBoundary FallbackComponent={FatalErrorScreen}>
               <ToastHost>
                 <RootNavigator />

@@ -4,6 +4,7 @@ const MODULES_TO_COMPILE = [
   '@react-navigation',
   '@gorhom',
   '@invertase',
+  '@lobehub',
   '@shopify',
   'fast-check',
   'kysely',

@@ -47,7 +47,9 @@ test('signing out revokes the session', async ({ app, session }) => {
   await confirmDialog(app, 'Sign out');
 
   await expect(getField(app, 'Email address')).toBeVisible();
-  expect((await requestApi('GET', '/account', session.token)).status).toBe(401);
+  await expect
+    .poll(async () => (await requestApi('GET', '/account', session.token)).status)
+    .toBe(401);
 });
 
 test('signing out offline warns with the number of pending changes', async ({ app }) => {

@@ -1,4 +1,5 @@
 import { createObservableValue } from '../device/createObservableValue';
+import { createSerialRunner } from '../device/createSerialRunner';
 import type { DeviceServices } from '../deviceServices';
 import { type Account, openAccount } from './openAccount';
 import { clearSession, loadSession, saveSession, type Session } from './sessionStorage';
@@ -14,12 +15,38 @@ export type SessionState =
 /** Owns the session's life cycle, and opens and closes the account with it. */
 export class SessionManager {
   readonly state = createObservableValue<SessionState>({ status: 'loading' });
-  private teardown: Promise<unknown> = Promise.resolve();
+  // An account opens only after the previous one has closed: they can share a database file.
+  private readonly runSerially = createSerialRunner();
 
   constructor(private readonly device: DeviceServices) {}
 
-  /** Resumes the stored session. It needs no connection. */
-  async restoreSession(): Promise<void> {
+  /** Resumes the stored session, unless one is open. It needs no connection. */
+  restoreSession(): Promise<void> {
+    return this.runSerially(async () => {
+      if (this.state.getValue().status !== 'signedIn') {
+        await this.openStoredSession();
+      }
+    });
+  }
+
+  startSession(session: Session): Promise<void> {
+    return this.runSerially(async () => {
+      await saveSession(this.device, session);
+      await this.openSession(session);
+    });
+  }
+
+  /** Erases the user's data too, except after `sessionRevoked`: pending changes then resume. */
+  async endSession(reason: SessionEndReason): Promise<void> {
+    const state = this.state.getValue();
+    if (state.status !== 'signedIn') {
+      return;
+    }
+    this.state.setValue({ status: 'signedOut', reason });
+    await this.runSerially(() => this.closeAccount(state.account, reason !== 'sessionRevoked'));
+  }
+
+  private async openStoredSession(): Promise<void> {
     try {
       const session = await loadSession(this.device);
       if (session) {
@@ -31,24 +58,6 @@ export class SessionManager {
       console.error('Restoring the session failed.', error);
       this.state.setValue({ status: 'failed' });
     }
-  }
-
-  async startSession(session: Session): Promise<void> {
-    await this.teardown;
-    await saveSession(this.device, session);
-    await this.openSession(session);
-  }
-
-  /** Erases the user's data too, except after `sessionRevoked`: pending changes then resume. */
-  async endSession(reason: SessionEndReason): Promise<void> {
-    const state = this.state.getValue();
-    if (state.status !== 'signedIn') {
-      return;
-    }
-    this.state.setValue({ status: 'signedOut', reason });
-    const teardown = this.closeAccount(state.account, reason !== 'sessionRevoked');
-    this.teardown = Promise.allSettled([teardown]);
-    await teardown;
   }
 
   private async openSession(session: Session): Promise<void> {
@@ -68,4 +77,16 @@ export class SessionManager {
       await clearSession(this.device);
     }
   }
+}
+
+const sessionManagers = new WeakMap<DeviceServices, SessionManager>();
+
+/**
+ * Returns the one manager of `device`. Android remounts the app in the same JavaScript runtime when
+ * it recreates the activity, and a second manager would open the database and start syncing again.
+ */
+export function getSessionManager(device: DeviceServices): SessionManager {
+  const sessionManager = sessionManagers.get(device) ?? new SessionManager(device);
+  sessionManagers.set(device, sessionManager);
+  return sessionManager;
 }

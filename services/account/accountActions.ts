@@ -1,8 +1,6 @@
 import type { Account } from './openAccount';
 import type { SessionManager } from './SessionManager';
 
-const REVOCATION_TIMEOUT_MS = 5000;
-
 /** Tries to upload every change and photo. Returns the number that are still pending. */
 export async function flushPendingChanges({
   sync,
@@ -12,10 +10,10 @@ export async function flushPendingChanges({
   return sync.getStatus().pendingChanges + (await images.countQueuedUploads());
 }
 
-/** Clears the device even if the server is unreachable: the token then has no holder. */
-export async function signOut({ api }: Account, sessionManager: SessionManager): Promise<void> {
-  await Promise.allSettled([api.post('/auth/sign-out', null, { timeout: REVOCATION_TIMEOUT_MS })]);
-  await sessionManager.endSession('signedOut');
+/** Clears the device at once, even if the server is unreachable: the token then has no holder. */
+export async function signOut(account: Account, sessionManager: SessionManager): Promise<void> {
+  // The session ends first. Otherwise a 401 for the revoked token would end it and keep the data.
+  await Promise.all([sessionManager.endSession('signedOut'), account.revokeToken()]);
 }
 
 /** Rejects, and leaves the device as it is, unless the server confirms the deletion. */

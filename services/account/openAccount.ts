@@ -32,6 +32,8 @@ export interface Account {
   close(): Promise<void>;
   /** Removes the user's data from the device. Call `close` first. */
   eraseData(): Promise<void>;
+  /** Asks the server to revoke the session token. Never rejects, and `close` does not cancel it. */
+  revokeToken(): Promise<void>;
 }
 
 export async function openAccount(
@@ -74,6 +76,9 @@ export async function openAccount(
       await deleteArchives(fileStore, userId);
       await deleteImages(fileStore, userId);
       await deleteDatabase(device.sqlDriver, userId);
+    },
+    async revokeToken() {
+      await Promise.allSettled([createApiClient({ apiUrl, token }).post('/auth/sign-out')]);
     },
   };
 }
