@@ -56,7 +56,7 @@ export function useNutrition({ recipe, ingredients }: RecipeDetails): Nutrition 
   };
 }
 
-export function useFoodSearchQuery(text: string): UseQueryResult<Food[]> {
+export function useMatchingFoodsQuery(text: string): UseQueryResult<Food[]> {
   const { api } = useAccount();
   const isOnline = useIsOnline();
   const searchText = text.trim().slice(0, MAX_SEARCH_LENGTH);

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Spinner';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useFoodSearchQuery } from '../../hooks/useNutrition';
+import { useMatchingFoodsQuery } from '../../hooks/useNutrition';
 import type { Food } from '../../services/nutrition/nutritionApi';
 import { FoodRow } from './FoodRow';
 
@@ -26,7 +26,7 @@ export function FoodResults({
   onSelect,
 }: FoodResultsProps): ReactElement {
   const isOnline = useIsOnline();
-  const searchQuery = useFoodSearchQuery(useDebouncedValue(searchText, SEARCH_DELAY_MS));
+  const searchQuery = useMatchingFoodsQuery(useDebouncedValue(searchText, SEARCH_DELAY_MS));
   const results = searchQuery.data ?? [];
   const foods =
     selectedFood && !results.some(food => food.id === selectedFood.id)
