@@ -1,34 +1,36 @@
-import { normalizeSearchText } from './normalizeSearchText';
+import { getWordPrefix } from './searchText';
 import type { SearchMatch } from './types';
 
-interface SearchableText {
-  /** Normalized. */
-  titleText?: string;
+interface IndexedRecipe {
+  titleText: string;
+  /** Starts with the lines of `ingredientNames`, then those of `cookbookNames`. */
+  searchText: string;
   /** As written, one name a line. */
-  ingredientNames?: string | null;
+  ingredientNames: string;
   /** As written, one name a line. */
-  cookbookNames?: string | null;
+  cookbookNames: string;
 }
 
-/** Returns the line of `lines` that contains the most of `terms`, if any contains one. */
-function findBestLine(lines: string, terms: string[]): string | undefined {
-  const matchCounts = normalizeSearchText(lines)
-    .split('\n')
-    .map(line => terms.filter(term => line.includes(term)).length);
-  const bestMatchCount = Math.max(...matchCounts);
-  return bestMatchCount > 0 ? lines.split('\n')[matchCounts.indexOf(bestMatchCount)] : undefined;
+/** Returns the index of the line with the most of `terms`, or -1. A word prefix counts twice. */
+function findBestLineIndex(lines: string[], terms: string[]): number {
+  const substrings = [...terms, ...terms.map(getWordPrefix)];
+  const scores = lines.map(line => substrings.filter(substring => line.includes(substring)).length);
+  const bestScore = Math.max(...scores);
+  return bestScore > 0 ? scores.indexOf(bestScore) : -1;
 }
 
 /** Explains why a recipe that matched all of `terms` did so, unless its title shows that. */
-export function findSearchMatch(terms: string[], text: SearchableText): SearchMatch | null {
-  const otherTerms = terms.filter(term => !text.titleText?.includes(term));
+export function findSearchMatch(terms: string[], recipe: IndexedRecipe): SearchMatch | null {
+  const otherTerms = terms.filter(term => !recipe.titleText.includes(term));
   if (otherTerms.length === 0) {
     return null;
   }
-  const ingredientName = findBestLine(text.ingredientNames ?? '', otherTerms);
-  if (ingredientName) {
-    return { field: 'ingredient', name: ingredientName };
+  const ingredientNames = recipe.ingredientNames.split('\n');
+  const names = [...ingredientNames, ...recipe.cookbookNames.split('\n')];
+  const index = findBestLineIndex(recipe.searchText.split('\n', names.length), otherTerms);
+  const name = names[index];
+  if (name === undefined) {
+    return { field: 'notes' };
   }
-  const cookbookName = findBestLine(text.cookbookNames ?? '', otherTerms);
-  return cookbookName ? { field: 'cookbook', name: cookbookName } : { field: 'notes' };
+  return { field: index < ingredientNames.length ? 'ingredient' : 'cookbook', name };
 }

@@ -1,13 +1,14 @@
 import pluralize from 'pluralize';
 
 import { normalizeSearchText } from './normalizeSearchText';
+import { WORD_PUNCTUATION } from './searchText';
 
 const MIN_SEARCH_LENGTH = 2;
 /** Keeps a pasted paragraph within SQLite's limits on variables and pattern length. */
 const MAX_SEARCH_LENGTH = 200;
 /** Shorter stems match unrelated words: "peas" would find "peach". */
 const MIN_STEM_LENGTH = 4;
-const TERM_SEPARATOR = /[\s\0,.;:!?&+()"“”\-\u2010-\u2015]+/;
+const TERM_SEPARATOR = new RegExp(`[\\s\\0${WORD_PUNCTUATION}]+`);
 
 /** Returns the prefix that a plural shares with its singular: "berr" for "berries". */
 function getStem(term: string): string {

@@ -140,7 +140,9 @@ const INITIAL_SCHEMA = [
     mealTypes text not null,
     sortKey text not null,
     titleText text not null,
-    searchText text not null
+    searchText text not null,
+    ingredientNames text not null,
+    cookbookNames text not null
   )`,
   'create index recipeSearchByCreatedAt on recipeSearch (createdAt, recipeId)',
   'create index recipeSearchBySortKey on recipeSearch (sortKey, recipeId)',

@@ -49,8 +49,11 @@ interface RecipeSearchRow {
   mealTypes: string;
   sortKey: string;
   titleText: string;
-  /** The normalized title, ingredient names, cookbook names and notes. */
+  /** The normalized ingredient names, cookbook names, title and notes. */
   searchText: string;
+  /** As written, one name a line. A card shows the one that matched. */
+  ingredientNames: string;
+  cookbookNames: string;
 }
 
 export type Schema = { [Table in SyncedTableName]: SyncedRow<Table> } & {

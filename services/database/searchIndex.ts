@@ -1,18 +1,19 @@
 import { sql } from 'kysely';
 
-import { getSortKey, normalizeSearchText } from '../../domain/search/normalizeSearchText';
+import { getSortKey } from '../../domain/search/normalizeSearchText';
+import { createSearchText } from '../../domain/search/searchText';
 import { deleteRowsWhereIn, insertOrReplaceRows, splitIntoBatches } from './batchedQueries';
 import type { QueryExecutor } from './schema';
 
 /** A subquery for the ingredient names of `recipes.id`, one a line. */
-export const INGREDIENT_NAMES = sql<string | null>`(
-  select group_concat(coalesce(name, rawText), char(10)) from ingredients
+const INGREDIENT_NAMES = sql<string>`(
+  select coalesce(group_concat(coalesce(name, rawText), char(10)), '') from ingredients
   where ingredients.recipeId = recipes.id and ingredients.deletedAt is null
 )`;
 
 /** A subquery for the names of the cookbooks that hold `recipes.id`, one a line. */
-export const COOKBOOK_NAMES = sql<string | null>`(
-  select group_concat(name, char(10)) from cookbookEntries
+const COOKBOOK_NAMES = sql<string>`(
+  select coalesce(group_concat(name, char(10)), '') from cookbookEntries
   inner join cookbooks on cookbooks.id = cookbookId and cookbooks.deletedAt is null
   where cookbookEntries.recipeId = recipes.id and cookbookEntries.deletedAt is null
 )`;
@@ -38,10 +39,12 @@ export async function reindexRecipes(
       triedAt: recipe.triedAt,
       mealTypes: recipe.mealTypes,
       sortKey: getSortKey(recipe.title),
-      titleText: normalizeSearchText(recipe.title),
-      searchText: normalizeSearchText(
-        [recipe.title, recipe.ingredientNames, recipe.cookbookNames, recipe.notes].join('\n'),
+      titleText: createSearchText(recipe.title),
+      searchText: createSearchText(
+        [recipe.ingredientNames, recipe.cookbookNames, recipe.title, recipe.notes].join('\n'),
       ),
+      ingredientNames: recipe.ingredientNames,
+      cookbookNames: recipe.cookbookNames,
     }));
     await insertOrReplaceRows(executor, 'recipeSearch', rows);
   }

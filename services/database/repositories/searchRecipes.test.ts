@@ -80,6 +80,30 @@ describe('search text', () => {
     expect(await findTitles({ text: 'freeze leek stew' })).toEqual(['Stew']);
   });
 
+  it('ranks the start of a word above its interior, in the title and then elsewhere', async () => {
+    await saveTitles(['Fried-Rice Bowl', 'Liquorice Twists']);
+    await saveTestRecipe(database, { title: 'Paella', ingredients: ['1 cup rice'] });
+    await saveTestRecipe(database, { title: 'Toffee', ingredients: ['50 g liquorice'] });
+    expect(await findTitles({ text: 'rice' })).toEqual([
+      'Fried-Rice Bowl',
+      'Liquorice Twists',
+      'Paella',
+      'Toffee',
+    ]);
+  });
+
+  it('ranks a short term inside a title’s word last', async () => {
+    await saveTestRecipe(database, { title: 'Quiche', ingredients: ['3 eggs'] });
+    await saveTitles(['Veggie Burgers']);
+    expect(await findTitles({ text: 'egg' })).toEqual(['Quiche', 'Veggie Burgers']);
+  });
+
+  it('names the ingredient that has a word starting with the term', async () => {
+    await saveTestRecipe(database, { ingredients: ['1 l veggie stock', '3 eggs'] });
+    const { recipes } = await search({ text: 'egg' });
+    expect(recipes[0].match).toEqual({ field: 'ingredient', name: 'eggs' });
+  });
+
   it('puts title matches first and says where the others matched', async () => {
     const cookbook = { name: 'Crème Classics', description: null, coverUrl: null };
     const cookbookIds = [await createCookbook(database, cookbook)];

@@ -2,12 +2,15 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import { findSearchMatch } from '../../../domain/search/findSearchMatch';
 import { parseSearchTerms } from '../../../domain/search/parseSearchTerms';
+import { getWordPrefix } from '../../../domain/search/searchText';
 import type { RecipeSearchPage, RecipeSort, SearchCriteria } from '../../../domain/search/types';
 import type { Database } from '../database';
-import { COOKBOOK_NAMES, INGREDIENT_NAMES } from '../searchIndex';
 import { RECIPE_SUMMARY_COLUMNS, toRecipeSummary } from './recipeSummaries';
 
 export const SEARCH_PAGE_SIZE = 48;
+
+/** Inside a word, such a term is seldom part of a compound: "egg" in "veggie", "oil" in "boiled". */
+const SHORT_LATIN_TERM = /^[a-z]{1,3}$/;
 
 /** Each ends in `recipeId` so that pages never overlap, and has a matching index. */
 const ORDER_BY_SORT: Record<RecipeSort, RawBuilder<unknown>> = {
@@ -33,11 +36,22 @@ function buildConditions(criteria: SearchCriteria, terms: string[]): RawBuilder<
   return [...conditions, ...terms.map(term => buildContains('searchText', term))];
 }
 
-/** Recipes with more of `terms` in their title come first. */
+/** A match in the title outranks one elsewhere, and a word's start outranks its interior. */
+function buildScore(term: string): RawBuilder<number> {
+  const wordPrefix = getWordPrefix(term);
+  const compoundCase = SHORT_LATIN_TERM.test(term)
+    ? sql``
+    : sql`when ${buildContains('titleText', term)} then 4`;
+  return sql`case
+    when ${buildContains('titleText', wordPrefix)} then 5
+    ${compoundCase}
+    else ${buildContains('searchText', wordPrefix)}
+  end`;
+}
+
 function buildOrder(sort: RecipeSort, terms: string[]): RawBuilder<unknown> {
-  const titleMatches = terms.map(term => buildContains('titleText', term));
   return terms.length > 0
-    ? sql`${sql.join(titleMatches, sql` + `)} desc, ${ORDER_BY_SORT[sort]}`
+    ? sql`${sql.join(terms.map(buildScore), sql` + `)} desc, ${ORDER_BY_SORT[sort]}`
     : ORDER_BY_SORT[sort];
 }
 
@@ -73,13 +87,7 @@ export function searchRecipes(
       .selectFrom('recipes')
       .innerJoin('recipeSearch', 'recipeSearch.recipeId', 'recipes.id')
       .select(RECIPE_SUMMARY_COLUMNS)
-      .$if(terms.length > 0, query =>
-        query.select([
-          'titleText',
-          INGREDIENT_NAMES.as('ingredientNames'),
-          COOKBOOK_NAMES.as('cookbookNames'),
-        ]),
-      )
+      .select(['titleText', 'searchText', 'ingredientNames', 'cookbookNames'])
       .where('recipes.id', 'in', recipeIds)
       .execute();
     const resultsById = new Map(
