@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import {
   type CookbookDraft,
@@ -20,13 +20,14 @@ interface CookbookFormProps {
   submitLabel: string;
   /** Receives the draft, and the draft that the form opened with. */
   onSubmit: (draft: CookbookDraft, initialDraft: CookbookDraft) => Promise<void>;
+  onDirtyChange: (isDirty: boolean) => void;
 }
 
-/** The content of the sheets that create and edit a cookbook. */
 export function CookbookForm({
   initialDraft = EMPTY_DRAFT,
   submitLabel,
   onSubmit,
+  onDirtyChange,
 }: CookbookFormProps): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(cookbookDraftSchema),
@@ -35,6 +36,9 @@ export function CookbookForm({
   const name = useController({ control, name: 'name' }).field;
   const description = useController({ control, name: 'description' }).field;
   const cover = useController({ control, name: 'coverUrl' }).field;
+  const { isDirty } = formState;
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   const submitForm = handleSubmit(async draft => {
     try {
@@ -66,7 +70,7 @@ export function CookbookForm({
           multiline
           className="max-h-32"
           value={description.value ?? ''}
-          onChangeText={description.onChange}
+          onChangeText={text => description.onChange(text || null)}
           errorMessage={formState.errors.description?.message}
         />
         <CookbookCoverField coverUrl={cover.value} onChange={cover.onChange} />

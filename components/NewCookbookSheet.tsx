@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { CookbookDraft } from '../domain/cookbooks/cookbookDraft';
 import { useCreateCookbookMutation } from '../hooks/useCookbooks';
-import { CookbookForm } from './CookbookForm';
-import { Sheet } from './Sheet';
+import { CookbookFormSheet } from './CookbookFormSheet';
 
 interface NewCookbookSheetProps {
   isOpen: boolean;
@@ -24,8 +23,12 @@ export function NewCookbookSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="New cookbook">
-      <CookbookForm submitLabel="Create cookbook" onSubmit={submitDraft} />
-    </Sheet>
+    <CookbookFormSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="New cookbook"
+      submitLabel="Create cookbook"
+      onSubmit={submitDraft}
+    />
   );
 }

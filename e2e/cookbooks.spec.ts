@@ -64,6 +64,17 @@ test('a name that differs only in case is refused beside the field', async ({ op
   await expect(app.getByRole('alert')).toHaveText(/already have a cookbook called “Weeknights”/);
 });
 
+test('dismissing a form with typed text asks first and keeps the text', async ({ app }) => {
+  await openTab(app, 'Cookbooks');
+  await pressButton(app, 'New cookbook');
+  await getField(app, 'Name').fill('Baking');
+
+  await app.getByRole('button', { name: 'Close' }).click({ position: { x: 20, y: 20 } });
+  await pressButton(app, 'Keep editing');
+
+  await expect(getField(app, 'Name')).toHaveValue('Baking');
+});
+
 test('a cookbook can be renamed', async ({ openSeededApp }) => {
   const app = await openSeededApp(WEEKNIGHTS);
   await openWeeknights(app);

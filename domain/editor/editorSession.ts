@@ -12,6 +12,13 @@ export interface EditorSession {
   pendingImportId?: string;
 }
 
+/** Whether the editor holds the only copy of an import's result or of the text pasted for it. */
+export function isUnstoredImport({ mode, initialDraft, pendingImportId }: EditorSession): boolean {
+  const hasImportedContent =
+    mode === 'review' || (mode === 'create' && Boolean(initialDraft.notes));
+  return hasImportedContent && !pendingImportId;
+}
+
 export interface UnsavedEdit {
   session: EditorSession;
   values: EditorValues;

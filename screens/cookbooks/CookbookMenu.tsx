@@ -5,10 +5,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { CookbookForm } from '../../components/CookbookForm';
+import { CookbookFormSheet } from '../../components/CookbookFormSheet';
 import { IconButton } from '../../components/IconButton';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
-import { Sheet } from '../../components/Sheet';
 import type { CookbookDraft } from '../../domain/cookbooks/cookbookDraft';
 import { getChangedFields } from '../../domain/getChangedFields';
 import type { Cookbook } from '../../domain/records';
@@ -68,13 +67,14 @@ export function CookbookMenu({
         title={name}
         items={items}
       />
-      <Sheet isOpen={openOverlay === 'edit'} onClose={closeOverlay} title="Edit cookbook">
-        <CookbookForm
-          initialDraft={{ name, description, coverUrl }}
-          submitLabel="Save"
-          onSubmit={saveChanges}
-        />
-      </Sheet>
+      <CookbookFormSheet
+        isOpen={openOverlay === 'edit'}
+        onClose={closeOverlay}
+        title="Edit cookbook"
+        initialDraft={{ name, description, coverUrl }}
+        submitLabel="Save"
+        onSubmit={saveChanges}
+      />
       <ConfirmDialog
         isOpen={openOverlay === 'delete'}
         isDestructive

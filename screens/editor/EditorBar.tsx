@@ -4,11 +4,11 @@ import { useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { TextButton } from '../../components/TextButton';
 import { TitleBar } from '../../components/TitleBar';
 import { applyEditorValues } from '../../domain/editor/editorForm';
-import type { EditorSession } from '../../domain/editor/editorSession';
+import { type EditorSession, isUnstoredImport } from '../../domain/editor/editorSession';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useSaveEditorSession } from '../../hooks/useSaveEditorSession';
 import type { EditorForm } from './types';
@@ -30,7 +30,11 @@ export function EditorBar({ form, session, isRestored }: EditorBarProps): ReactE
   const { isDirty } = useFormState({ control: form.control });
   const save = useSaveEditorSession(session);
   const removeStoredEdit = useEditPersistence(form, session);
-  const guard = useDiscardGuard((isDirty || isRestored) && !save.isSuccess, removeStoredEdit);
+  const isImport = isUnstoredImport(session);
+  const guard = useDiscardGuard(
+    (isDirty || isRestored || isImport) && !save.isSuccess,
+    removeStoredEdit,
+  );
   const recipeId = session.initialDraft.id;
   const isEditing = session.mode === 'edit';
 
@@ -61,13 +65,10 @@ export function EditorBar({ form, session, isRestored }: EditorBarProps): ReactE
           <Button size="compact" label="Save" isLoading={save.isPending} onPress={submitForm} />
         }
       />
-      <ConfirmDialog
+      <DiscardDialog
         isOpen={guard.isAsking}
-        title="Discard changes?"
+        title={isImport ? 'Discard this import?' : undefined}
         message={isEditing ? 'The recipe will stay as it was.' : 'This recipe hasn’t been saved.'}
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
         onConfirm={guard.confirmDiscard}
         onCancel={guard.cancelDiscard}
       />

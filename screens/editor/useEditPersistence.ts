@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
 import { useDeviceServices } from '../../contexts/DeviceServicesContext';
-import type { EditorSession } from '../../domain/editor/editorSession';
+import { type EditorSession, isUnstoredImport } from '../../domain/editor/editorSession';
 import { useUnsavedEdits } from '../../hooks/useUnsavedEdits';
 import type { EditorForm } from './types';
 
@@ -16,8 +16,7 @@ export function useEditPersistence(form: EditorForm, session: EditorSession): ()
   const { storeEdit, removeEdit } = useUnsavedEdits();
   const isRemoved = useRef(false);
   const recipeId = session.initialDraft.id;
-  // Nothing else holds the result of an import that has no pending import.
-  const isStoredOnOpen = session.mode === 'review' && !session.pendingImportId;
+  const isStoredOnOpen = isUnstoredImport(session);
 
   const writeEdit = useEffectEvent(() => {
     if (!isRemoved.current) {
