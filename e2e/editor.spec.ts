@@ -86,6 +86,15 @@ test('a paste splits into headings and lines without their markers', async ({ ap
   expect(await readRows(app, 'Step')).toEqual(['Dough', 'Mix.', 'Knead.']);
 });
 
+test('a long paste shows every line in order and keeps the focus', async ({ app }) => {
+  const lines = Array.from({ length: 50 }, (_, index) => `${index + 1} g flour`);
+
+  await getField(app, 'Ingredient 1').fill(lines.join('\n'));
+
+  await expect.poll(() => readRows(app, 'Ingredient')).toEqual(lines);
+  await expect(getField(app, 'Ingredient 50')).toBeFocused();
+});
+
 test('a paste over the limit names it and changes nothing', async ({ app }) => {
   await getField(app, 'Ingredient 1').fill('1 egg\n'.repeat(301));
 
@@ -95,7 +104,7 @@ test('a paste over the limit names it and changes nothing', async ({ app }) => {
 
 test('Undo brings back a removed line', async ({ app }) => {
   await getField(app, 'Ingredient 1').fill('Flour\nSalt\nEggs');
-  await pressButton(app, 'Remove ingredient 2');
+  await pressButton(app, 'Remove Salt');
   expect(await readRows(app, 'Ingredient')).toEqual(['Flour', 'Eggs']);
 
   await pressButton(app, 'Undo');
@@ -105,7 +114,7 @@ test('Undo brings back a removed line', async ({ app }) => {
 
 test('a line is reordered by dragging its handle', async ({ app }) => {
   await getField(app, 'Ingredient 1').fill('Flour\nSalt\nEggs');
-  await app.getByRole('button', { name: 'Reorder ingredient 1' }).hover();
+  await app.getByRole('button', { name: 'Reorder Flour' }).hover();
   const target = (await getField(app, 'Ingredient 3').boundingBox())!;
 
   await app.mouse.down();

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { type TextInputKeyPressEvent, View } from 'react-native';
 
@@ -15,6 +15,8 @@ import { IngredientReading } from './IngredientReading';
 import { ROW_LIST_LABELS } from './rowListLabels';
 import type { EditorControl } from './types';
 import type { RowListActions } from './useRowListActions';
+
+const MAX_EXCERPT_LENGTH = 60;
 
 interface RowFieldProps {
   control: EditorControl;
@@ -51,6 +53,27 @@ export const RowField = memo(function RowFieldView({
   const isStep = listName === 'steps' && !isHeading;
   const hasReading = isIngredient && text.trim() !== '';
 
+  // An insertion renumbers every later row. These do not use `ordinal`, so they skip that render.
+  const excerpt = text.trim().slice(0, MAX_EXCERPT_LENGTH) || 'blank line';
+  const dragHandle = useMemo(
+    () => (
+      <DragHandle label={`Reorder ${excerpt}`} onMove={offset => actions.moveRow(rowKey, offset)} />
+    ),
+    [actions, excerpt, rowKey],
+  );
+  const removeButton = useMemo(
+    () => (
+      <IconButton
+        variant="plain"
+        icon={X}
+        color="textSecondary"
+        label={`Remove ${excerpt}`}
+        onPress={() => actions.removeRow(rowKey)}
+      />
+    ),
+    [actions, excerpt, rowKey],
+  );
+
   function handleChangeText(changedText: string): void {
     // An imported step can hold line breaks of its own; only added ones split it.
     if (countLineBreaks(changedText) <= countLineBreaks(text)) {
@@ -76,10 +99,7 @@ export const RowField = memo(function RowFieldView({
         isHeading ? 'bg-surfaceMuted' : 'bg-surface',
       )}
     >
-      <DragHandle
-        label={`Reorder ${label.toLowerCase()}`}
-        onMove={offset => actions.moveRow(rowKey, offset)}
-      />
+      {dragHandle}
       {isStep && (
         <View
           aria-hidden
@@ -116,13 +136,7 @@ export const RowField = memo(function RowFieldView({
           </View>
         )}
       </View>
-      <IconButton
-        variant="plain"
-        icon={X}
-        color="textSecondary"
-        label={`Remove ${label.toLowerCase()}`}
-        onPress={() => actions.removeRow(rowKey)}
-      />
+      {removeButton}
     </View>
   );
 });

@@ -3,7 +3,11 @@ import 'react-native-gesture-handler/jestSetup';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  useAnimatedRef,
+} from 'react-native-reanimated';
 
 import { DeviceServicesContext } from '../../contexts/DeviceServicesContext';
 import { ToastContext } from '../../contexts/ToastContext';
@@ -11,6 +15,11 @@ import { createTestServices } from '../../dev/standIns/createTestServices';
 import { createEditorValues } from '../../domain/editor/editorForm';
 import { createEmptyDraft, createStepDraft } from '../../domain/recipes/recipeDraft';
 import { RowListField } from './RowListField';
+
+// Sortable passes dependency arrays that only the web uses, and Jest has no native scroll view for it
+// to observe. Reanimated warns about both.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+jest.useFakeTimers();
 
 const { services } = createTestServices();
 const showToast = jest.fn();
@@ -33,9 +42,9 @@ function StepList() {
 }
 
 test.each([
-  ['Reorder step 2', 'moveUp', ['Knead', 'Mix', 'Bake']],
-  ['Reorder step 2', 'moveDown', ['Mix', 'Bake', 'Knead']],
-  ['Reorder step 1', 'moveUp', ['Mix', 'Knead', 'Bake']],
+  ['Reorder Knead', 'moveUp', ['Knead', 'Mix', 'Bake']],
+  ['Reorder Knead', 'moveDown', ['Mix', 'Bake', 'Knead']],
+  ['Reorder Mix', 'moveUp', ['Mix', 'Knead', 'Bake']],
 ])('the screen reader action on "%s", %s, gives %j', async (label, actionName, expected) => {
   await render(<StepList />);
 

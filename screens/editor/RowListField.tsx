@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useRef } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -15,6 +15,7 @@ import { AddRowButton } from './AddRowButton';
 import { RowField } from './RowField';
 import { ROW_LIST_LABELS } from './rowListLabels';
 import type { EditorForm } from './types';
+import { useBatchedRows } from './useBatchedRows';
 import { useRowListActions } from './useRowListActions';
 
 interface RowListFieldProps {
@@ -49,6 +50,7 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
     control,
     name: `${listName}.rows`,
   }).field;
+  const batchedRows = useBatchedRows(useMemo(() => numberRows(rows), [rows]));
   const actions = useRowListActions(form, listName, setRows);
   const triggerHaptic = useHapticFeedback();
   const labels = ROW_LIST_LABELS[listName];
@@ -58,6 +60,22 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
   const cancelPendingFocus = useCallback(() => {
     keyToFocus.current = null;
   }, []);
+
+  const renderRow = useCallback(
+    ({ item: { row, ordinal, headingKey } }: { item: NumberedRow }) => (
+      <RowField
+        control={control}
+        listName={listName}
+        rowKey={row.key}
+        isHeading={row.isHeading}
+        ordinal={ordinal}
+        headingKey={headingKey}
+        actions={actions}
+        onFocus={cancelPendingFocus}
+      />
+    ),
+    [actions, cancelPendingFocus, control, listName],
+  );
 
   function appendRow(isHeading: boolean): void {
     keyToFocus.current = actions.appendRow(isHeading);
@@ -82,19 +100,9 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
       <View className="overflow-hidden rounded-card bg-surface" style={shadows.card}>
         <View onLayout={handleListLayout}>
           <Sortable.Grid
-            data={numberRows(rows)}
-            renderItem={({ item: { row, ordinal, headingKey } }) => (
-              <RowField
-                control={control}
-                listName={listName}
-                rowKey={row.key}
-                isHeading={row.isHeading}
-                ordinal={ordinal}
-                headingKey={headingKey}
-                actions={actions}
-                onFocus={cancelPendingFocus}
-              />
-            )}
+            data={batchedRows}
+            renderItem={renderRow}
+            sortEnabled={batchedRows.length === rows.length}
             customHandle
             dragActivationDelay={0}
             overDrag="none"
