@@ -85,6 +85,15 @@ test('a shared TikTok post opens Review import', async ({ app }) => {
   await expectReview(app, /Chilli Peanut Noodles/);
 });
 
+test('Cancel on an unedited import asks before discarding it', async ({ app }) => {
+  await shareText(app, TIKTOK_SHARE);
+  await expectReview(app, /Chilli Peanut Noodles/);
+
+  await pressButton(app, 'Cancel');
+
+  await expect(app.getByRole('heading', { name: 'Discard this import?' })).toBeVisible();
+});
+
 test('a post shared while signed out is imported after sign-in', async ({ page }) => {
   const email = createEmailAddress();
   await page.goto('/phone.html');

@@ -71,6 +71,14 @@ test.each([
   expect(formatStep(text, 2)).toBe(text);
 });
 
+test('scales an ingredient that is stored without a name', () => {
+  const [step] = parseSteps([{ text: 'Add 100 g rice.' }], [{ name: null, rawText: '200 g rice' }]);
+
+  expect(joinSegments(formatStepSegments(step, { scaleFactor: 2, unitPref: 'original' }))).toBe(
+    'Add 200 g rice.',
+  );
+});
+
 test('converts an ingredient to the preferred units', () => {
   expect(formatStep('Pour 475 ml stock into a 2 litre dish.', 1, 'us')).toBe(
     'Pour 2 cups stock into a 2 litre dish.',

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-/** More than a screenful of rows. */
-const BATCH_SIZE = 20;
+/** About one screen of rows. */
+const BATCH_SIZE = 12;
 
 /**
  * Returns the `rows` to render: those already mounted, and one batch of new ones. Later batches
