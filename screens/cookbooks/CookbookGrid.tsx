@@ -6,13 +6,13 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { GridSkeleton } from '../../components/GridSkeleton';
 import { IconBadge } from '../../components/IconBadge';
+import { TabPlaceholder } from '../../components/TabPlaceholder';
 import { useCookbooksQuery } from '../../hooks/useCookbooks';
 import { GRID_EDGE_PADDING, useGridColumnCount } from '../../hooks/useGridColumnCount';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { GRID_GAP } from '../../theme/layout';
-import { LibraryPlaceholder } from '../library/LibraryPlaceholder';
-import { RecipeGridSkeleton } from '../library/RecipeGridSkeleton';
 import { CookbookTile } from './CookbookTile';
 import { NewCookbookTile } from './NewCookbookTile';
 
@@ -22,14 +22,14 @@ export function CookbookGrid({ onCreate }: { onCreate: () => void }): ReactEleme
   const paddingBottom = useTabBarInset();
 
   if (cookbooks.isPending) {
-    return <RecipeGridSkeleton />;
+    return <GridSkeleton label="Loading cookbooks" />;
   }
   if (cookbooks.isError) {
     return <ErrorState title="Couldn’t load your cookbooks" onRetry={cookbooks.refetch} />;
   }
   if (cookbooks.data.length === 0) {
     return (
-      <LibraryPlaceholder>
+      <TabPlaceholder>
         <EmptyState
           illustration={<IconBadge icon={LibraryBig} size="large" />}
           title="Create your first cookbook"
@@ -37,7 +37,7 @@ export function CookbookGrid({ onCreate }: { onCreate: () => void }): ReactEleme
         >
           <Button label="New cookbook" icon={Plus} onPress={onCreate} />
         </EmptyState>
-      </LibraryPlaceholder>
+      </TabPlaceholder>
     );
   }
   return (

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { ErrorState } from '../../components/ErrorState';
+import { GridSkeleton } from '../../components/GridSkeleton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { TabPlaceholder } from '../../components/TabPlaceholder';
 import { useCollectionCountsQuery } from '../../hooks/useCollectionCountsQuery';
 import { useIsFirstSyncPending } from '../../hooks/useSync';
 import { PendingImportList } from '../add/PendingImportList';
 import { FirstSyncState } from '../sync/FirstSyncState';
 import { EmptyLibrary } from './EmptyLibrary';
-import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { RecipeBrowser } from './RecipeBrowser';
-import { RecipeGridSkeleton } from './RecipeGridSkeleton';
 
 export function LibraryScreen(): ReactElement {
   const counts = useCollectionCountsQuery();
@@ -23,7 +23,7 @@ export function LibraryScreen(): ReactElement {
       return <FirstSyncState />;
     }
     // The count is refetched after a first sync's last page, when it may still read 0.
-    return counts.isFetching ? <RecipeGridSkeleton /> : <EmptyLibrary />;
+    return counts.isFetching ? <GridSkeleton label="Loading recipes" /> : <EmptyLibrary />;
   }
 
   return (
@@ -32,10 +32,10 @@ export function LibraryScreen(): ReactElement {
       {counts.data?.recipeCount ? (
         <RecipeBrowser />
       ) : (
-        <LibraryPlaceholder>
+        <TabPlaceholder>
           <PendingImportList />
           {renderPlaceholder()}
-        </LibraryPlaceholder>
+        </TabPlaceholder>
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
+import { GridSkeleton } from '../../components/GridSkeleton';
 import { SearchField } from '../../components/SearchField';
 import { DEFAULT_SEARCH_CRITERIA, type SearchCriteria } from '../../domain/search/types';
 import { useRecipeSearchQuery } from '../../hooks/useRecipeSearchQuery';
@@ -9,7 +10,6 @@ import { LibrarySyncNotice } from '../sync/LibrarySyncNotice';
 import { LibraryFilters } from './LibraryFilters';
 import { NoMatches } from './NoMatches';
 import { RecipeGrid } from './RecipeGrid';
-import { RecipeGridSkeleton } from './RecipeGridSkeleton';
 import { SortButton } from './SortButton';
 
 /** The search field, filters and grid of a library that has recipes. */
@@ -32,7 +32,7 @@ export function RecipeBrowser(): ReactElement {
       return <ErrorState title="Couldn’t load your recipes" onRetry={search.refetch} />;
     }
     if (search.isPending) {
-      return <RecipeGridSkeleton />;
+      return <GridSkeleton label="Loading recipes" />;
     }
     return (
       <NoMatches

@@ -2,10 +2,10 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import type { RecipeSearchResult, SearchCriteria } from '../../domain/search/types';
 import { GRID_EDGE_PADDING, useGridColumnCount } from '../../hooks/useGridColumnCount';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
-import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { RecipeCard } from './RecipeCard';
 
 interface RecipeGridProps {

@@ -2,13 +2,13 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { type CalendarDate, listWeekDates } from '../../domain/plan/calendarDates';
 import { getDayEntries } from '../../domain/plan/planEntries';
 import type { PlanEntry } from '../../domain/plan/types';
 import { usePlanEntriesQuery } from '../../hooks/usePlan';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { LibrarySyncNotice } from '../sync/LibrarySyncNotice';
-import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { PlanDay } from './PlanDay';
 import { PlanDaySkeleton } from './PlanDaySkeleton';
 

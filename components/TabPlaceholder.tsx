@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useTabBarInset } from '../../hooks/useTabBarInset';
-import { SyncRefreshControl } from '../sync/SyncRefreshControl';
+import { useTabBarInset } from '../hooks/useTabBarInset';
+import { SyncRefreshControl } from './SyncRefreshControl';
 
-/** Centres a state that replaces the grid above the tab bar, and scrolls if it does not fit. */
-export function LibraryPlaceholder({ children }: { children: ReactNode }): ReactElement {
+/** Centres a state that replaces a tab's content above the tab bar, and scrolls if it does not fit. */
+export function TabPlaceholder({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = useTabBarInset();
   return (
     <ScrollView

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Skeleton } from '../../components/Skeleton';
-import { useGridColumnCount } from '../../hooks/useGridColumnCount';
+import { Skeleton } from './Skeleton';
+import { useGridColumnCount } from '../hooks/useGridColumnCount';
 
 const ROW_COUNT = 3;
 
-export function RecipeGridSkeleton(): ReactElement {
+export function GridSkeleton({ label }: { label: string }): ReactElement {
   const columnCount = useGridColumnCount();
   return (
-    <View accessible role="progressbar" aria-label="Loading recipes" className="gap-5 px-gutter">
+    <View accessible role="progressbar" aria-label={label} className="gap-5 px-gutter">
       {Array.from({ length: ROW_COUNT }, (_row, rowIndex) => (
         <View key={rowIndex} className="flex-row gap-grid">
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
