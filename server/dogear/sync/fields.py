@@ -14,6 +14,7 @@ from pydantic import (
 from pydantic_core import to_json
 
 MAX_COOKBOOK_NAME_LENGTH = 60
+MAX_RECIPE_TITLE_LENGTH = 200
 MAX_URL_LENGTH = 8_192
 MAX_JSON_BYTES = 1_000_000
 MAX_SAFE_JAVASCRIPT_INTEGER = 2**53 - 1

@@ -12,6 +12,7 @@ from dogear.schemas import Schema
 from dogear.sync import models
 from dogear.sync.fields import (
     MAX_COOKBOOK_NAME_LENGTH,
+    MAX_RECIPE_TITLE_LENGTH,
     MAX_URL_LENGTH,
     ImageUrl,
     JsonObject,
@@ -71,7 +72,7 @@ class RecipeRecord(SyncedRecord):
     model = models.Recipe
 
     id: UUID
-    title: str = Field(min_length=1, max_length=200)
+    title: str = Field(min_length=1, max_length=MAX_RECIPE_TITLE_LENGTH)
     image_url: ImageUrl | None = None
     source_url: WebUrl | None = None
     source_key: str | None = Field(default=None, max_length=MAX_URL_LENGTH)
