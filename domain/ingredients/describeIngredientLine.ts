@@ -1,4 +1,4 @@
-import { formatQuantity } from './formatting/formatQuantity';
+import { formatRoundedQuantity } from './formatting/formatRoundedQuantity';
 import type { ParsedIngredientLine } from './types';
 
 export interface IngredientLineLabels {
@@ -18,7 +18,7 @@ export function describeIngredientLine({
     return null;
   }
   return {
-    quantity: formatQuantity({ quantity, quantityMax }, writtenUnit?.unit),
+    quantity: formatRoundedQuantity({ quantity, quantityMax }, writtenUnit?.unit),
     unit: writtenUnit?.unit.symbol ?? null,
     name,
   };

@@ -1,6 +1,6 @@
 import { convertMeasure, formatMeasure } from './formatting/convertMeasure';
 import { formatAmount } from './formatting/formatAmount';
-import { formatQuantity, isPluralQuantity } from './formatting/formatQuantity';
+import { formatRoundedQuantity, isPluralQuantity } from './formatting/formatRoundedQuantity';
 import { inflectWord } from './formatting/inflectWord';
 import { choosePreferredAmount } from './formatting/rewriteAmounts';
 import { getTotalQuantity, isMeasured, scaleQuantity } from './measures';
@@ -107,7 +107,7 @@ export function formatGroceryAmount(
     ? `${isPlural ? writtenUnit.plural : writtenUnit.singular} ${name}`
     : inflectName(name, isPlural);
   return [
-    { text: formatQuantity(amount), isAmount: true },
+    { text: formatRoundedQuantity(amount), isAmount: true },
     { text: sizeText === null ? ` ${item}` : ` (${sizeText}) ${item}`, isAmount: false },
   ];
 }

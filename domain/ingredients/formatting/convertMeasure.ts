@@ -3,12 +3,12 @@ import type { AmountOptions, Measure, Unit } from '../types';
 import { MEASURED_UNITS } from '../vocabulary/units';
 import {
   findNearestFraction,
-  formatQuantity,
+  formatRoundedQuantity,
   isCupOrSpoon,
   isPluralQuantity,
   isRoundedToZero,
   roundToDecimals,
-} from './formatQuantity';
+} from './formatRoundedQuantity';
 
 const {
   milligram,
@@ -117,5 +117,5 @@ export function moveToMeasurableUnit(measure: Measure): Measure {
 export function formatMeasure(measure: Measure): string {
   const shown = moveToMeasurableUnit(measure);
   const { unit } = shown;
-  return `${formatQuantity(shown, unit)} ${unit === cup && isPluralQuantity(shown, unit) ? 'cups' : unit.symbol}`;
+  return `${formatRoundedQuantity(shown, unit)} ${unit === cup && isPluralQuantity(shown, unit) ? 'cups' : unit.symbol}`;
 }

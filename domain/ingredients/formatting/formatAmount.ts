@@ -1,7 +1,7 @@
 import { changeUnit, getTotalQuantity, scaleQuantity } from '../measures';
 import type { Amount, AmountOptions, Measure, Term } from '../types';
 import { moveToMeasurableUnit, convertMeasure, formatMeasure } from './convertMeasure';
-import { formatQuantity, isPluralQuantity, roundToDecimals } from './formatQuantity';
+import { formatRoundedQuantity, isPluralQuantity, roundToDecimals } from './formatRoundedQuantity';
 import { inflectWord } from './inflectWord';
 
 const DECIMAL_COMMA = /^0,|\d,\d{1,2}(?!\d)/;
@@ -13,7 +13,7 @@ function formatTerm(text: string, term: Term): string {
   const applyDecimalMark = (formatted: string): string =>
     DECIMAL_COMMA.test(writtenQuantity) ? formatted.replace(/\./g, ',') : formatted;
   if (!writtenUnit) {
-    return applyDecimalMark(formatQuantity(term));
+    return applyDecimalMark(formatRoundedQuantity(term));
   }
   const { unit } = writtenUnit;
   const measure = moveToMeasurableUnit({
@@ -28,7 +28,9 @@ function formatTerm(text: string, term: Term): string {
   // A hyphenated unit is an adjective, which has no plural: "6-pound chicken".
   const isPlural = isPluralQuantity(term, unit) && infix !== '-';
   return (
-    applyDecimalMark(formatQuantity(term, unit)) + infix + inflectWord(text, writtenUnit, isPlural)
+    applyDecimalMark(formatRoundedQuantity(term, unit)) +
+    infix +
+    inflectWord(text, writtenUnit, isPlural)
   );
 }
 

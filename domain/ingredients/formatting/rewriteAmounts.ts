@@ -1,7 +1,7 @@
 import { isMeasured, scaleQuantity } from '../measures';
 import type { Amount, AmountGroup, AmountOptions, Span, TextSegment } from '../types';
 import { formatAmount } from './formatAmount';
-import { isPluralQuantity } from './formatQuantity';
+import { isPluralQuantity } from './formatRoundedQuantity';
 import { inflectWord } from './inflectWord';
 
 type Replacement = Span & TextSegment;

@@ -1,5 +1,5 @@
 import type { Unit, WordForms, WrittenUnit } from '../types';
-import { CONTAINER_UNITS, COUNT_UNITS, UNITS_REQUIRING_NAME } from '../vocabulary/countUnits';
+import { CONTAINER_UNITS, PIECE_UNITS, UNITS_REQUIRING_NAME } from '../vocabulary/countUnits';
 import { createWordSet } from '../vocabulary/createWordSet';
 import { MEASURED_UNITS, type UnitDefinition } from '../vocabulary/units';
 import { UNIT_MODIFIERS } from '../vocabulary/words';
@@ -58,7 +58,7 @@ function indexSpellings(units: UnitDefinition[]): Map<string, Spelling> {
 const SPELLINGS_BY_KEY = indexSpellings([
   ...Object.values(MEASURED_UNITS),
   ...defineCountUnits(CONTAINER_UNITS, true),
-  ...defineCountUnits(COUNT_UNITS, false),
+  ...defineCountUnits(PIECE_UNITS, false),
 ]);
 
 const FIRST_KEYS = new Set(Array.from(SPELLINGS_BY_KEY.keys(), key => key.split(' ')[0]));

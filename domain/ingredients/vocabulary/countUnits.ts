@@ -23,7 +23,7 @@ export const CONTAINER_UNITS = {
   tube: 'tube/tubes',
 };
 
-export const COUNT_UNITS = {
+export const PIECE_UNITS = {
   ball: 'ball/balls, Kugel/Kugeln, boule/boules',
   bar: 'bar/bars, Tafel/Tafeln',
   bulb: 'bulb/bulbs, Knolle/Knollen',

@@ -60,7 +60,7 @@ function formatNumber(value: number, unit: Unit | undefined): string {
 }
 
 /** Rounds to two decimals, or to a common fraction for cups and spoons, but never to 0. */
-export function formatQuantity({ quantity, quantityMax }: Quantity, unit?: Unit): string {
+export function formatRoundedQuantity({ quantity, quantityMax }: Quantity, unit?: Unit): string {
   const lower = formatNumber(quantity, unit);
   const upper = quantityMax === null ? lower : formatNumber(quantityMax, unit);
   return lower === upper ? lower : `${lower}–${upper}`;
