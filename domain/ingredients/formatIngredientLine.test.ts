@@ -103,16 +103,29 @@ describe('scaling', () => {
     expect(formatLine('1 lb 2 oz beef', scaleFactor)).toBe(expected);
   });
 
-  test('replaces the fraction that follows a unit', () => {
-    expect(formatLine('1 taza y media de harina', 2)).toBe('3 tazas de harina');
+  test.each([
+    ['1 taza y media de harina', '3 tazas de harina'],
+    ['1 l 1/2 de lait', '3 l de lait'],
+    ['1 kg 250 de pommes', '2.5 kg de pommes'],
+  ])('includes the fraction after the unit of "%s"', (rawText, expected) => {
+    expect(formatLine(rawText, 2)).toBe(expected);
   });
 
-  test.each(['100 g pasta per person', '1 Ei pro Person', '80 g de riz par personne'])(
-    'does not scale the rate "%s"',
-    rawText => {
-      expect(formatLine(rawText, 2)).toBe(rawText);
-    },
-  );
+  test.each([
+    ['half a 400 g can beans', '1 × 400 g can beans'],
+    ['2-8 oz packages tofu', '4 × 8 oz packages tofu'],
+  ])('separates the scaled count of "%s" from the size', (rawText, expected) => {
+    expect(formatLine(rawText, 2)).toBe(expected);
+  });
+
+  test.each([
+    '100 g pasta per person',
+    '1 Ei pro Person',
+    '80 g de riz par personne',
+    '10 g salt per litre',
+  ])('does not scale the rate "%s"', rawText => {
+    expect(formatLine(rawText, 2)).toBe(rawText);
+  });
 
   test('keeps a decimal comma', () => {
     expect(formatLine('cream 0,25 l', 2)).toBe('cream 0,5 l');

@@ -4,7 +4,7 @@ import { findAmounts } from './parsing/findAmounts';
 import { findItem, type Item } from './parsing/findItem';
 import { findPrimaryChain, isLeading } from './parsing/findPrimaryChain';
 import { groupAmounts } from './parsing/groupAmounts';
-import { isPerServing, isScaledChain } from './parsing/isScaledChain';
+import { isRate, isScaledChain } from './parsing/isScaledChain';
 import { readName } from './parsing/readName';
 import { readModifiedUnit } from './parsing/readUnit';
 import { isWord, tokenize, type Token } from './parsing/tokenize';
@@ -91,7 +91,7 @@ export function parseIngredientLine(rawText: string): ParsedIngredientLine {
   const { writtenUnit } = item;
   const otherChains = chains.filter(chain => chain !== primaryChain);
   const groups = groupAmounts(tokens, [
-    { ...primaryChain, isScaled: !isPerServing(tokens, primaryChain) },
+    { ...primaryChain, isScaled: !isRate(tokens, primaryChain) },
     ...otherChains.map((chain, index) => ({
       ...chain,
       isScaled: isScaledChain(tokens, chain, {

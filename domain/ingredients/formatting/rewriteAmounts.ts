@@ -6,6 +6,9 @@ import { inflectWord } from './inflectWord';
 
 type Replacement = Span & TextSegment;
 
+/** Matches the gap between a count and a size, which could be misread as one number: "1 400 g can". */
+const GAP_BEFORE_SIZE = /^[\s-]+(?=[\d¼-¾])/;
+
 /** Returns the amount of the group to show first: one in the user's system, or else a weight. */
 export function choosePreferredAmount(
   { amount, equivalents }: AmountGroup,
@@ -61,12 +64,13 @@ function replaceCount(
     return [{ start, end, text: text.slice(start, end), isAmount: isScaled }];
   }
   const isPlural = isPluralQuantity(scaleQuantity(term, options.scaleFactor));
-  const isImplied = start === end;
+  const gapLength = GAP_BEFORE_SIZE.exec(text.slice(end))?.[0].length ?? 0;
+  const isBeforeSize = start === end || gapLength > 0;
   return [
     {
       start,
-      end,
-      text: formatAmount(text, amount, options) + (isImplied ? ' × ' : ''),
+      end: end + gapLength,
+      text: formatAmount(text, amount, options) + (isBeforeSize ? ' × ' : ''),
       isAmount: true,
     },
     ...countedWords.map(word => ({

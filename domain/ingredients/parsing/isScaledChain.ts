@@ -35,10 +35,20 @@ export function isServingRate(tokens: Token[], index: number): boolean {
   return RATE_WORDS.has(getKey(tokens, index)) && SERVING_WORDS.has(getKey(tokens, index + 1));
 }
 
-/** Whether the chain's own phrase ends in a rate: "100 g pasta per person". */
-export function isPerServing(tokens: Token[], { endIndex }: AmountChain): boolean {
+/** Whether "per litre" or "every 500 g" starts at `index`. */
+function isMeasureRate(tokens: Token[], index: number): boolean {
+  const key = getKey(tokens, index);
+  const unitIndex = index + (isNumeral(tokens, index + 1) ? 2 : 1);
+  return (
+    (key === 'every' || (RATE_WORDS.has(key) && !ARTICLES.has(key))) &&
+    readUnit(tokens, unitIndex)?.writtenUnit.unit.system !== undefined
+  );
+}
+
+/** Whether the chain's own phrase ends in a rate: "100 g pasta per person", "10 g salt per litre". */
+export function isRate(tokens: Token[], { endIndex }: AmountChain): boolean {
   for (let index = endIndex; isWord(tokens, index); index += 1) {
-    if (isServingRate(tokens, index)) {
+    if (isServingRate(tokens, index) || isMeasureRate(tokens, index)) {
       return true;
     }
   }
@@ -145,7 +155,7 @@ export function isScaledChain(tokens: Token[], chain: AmountChain, context: Line
   if (
     chain.amount.term.writtenUnit?.unit.dimension === 'length' ||
     isItemSize(tokens, chain) ||
-    isPerServing(tokens, chain)
+    isRate(tokens, chain)
   ) {
     return false;
   }

@@ -20,6 +20,7 @@ export interface TermMatch {
 
 const SLASHED_RANGE = /^([2-9])\/(\d)$/;
 const INDIVISIBLE_UNITS = createWordSet('clove leaf sprig slice');
+const FRENCH_PARTITIVES = createWordSet('de d');
 const MAX_LARGE_ITEM_COUNT = 10;
 
 /** An article is a quantity in "a pinch", "an onion" and "a 14 oz can", but not in "a little oil". */
@@ -81,16 +82,31 @@ function readTermUnit(tokens: Token[], { quantity, endIndex }: QuantityMatch): U
 }
 
 /** Reads the fraction that follows the unit in "1 taza y media de" and "a cup and a half of". */
-function readTrailingFraction(tokens: Token[], index: number): NumberMatch | null {
-  const fraction = ADDITION_WORDS.has(getKey(tokens, index))
-    ? readFraction(tokens, index + 1)
-    : null;
+function readJoinedFraction(tokens: Token[], index: number): NumberMatch | null {
+  const fraction = readFraction(tokens, index + 1);
   if (!fraction || readTerm(tokens, index + 1)?.endIndex !== fraction.endIndex) {
     return null;
   }
   const hasOwnNoun =
     isWord(tokens, fraction.endIndex) && !PARTITIVE_WORDS.has(getKey(tokens, fraction.endIndex));
   return hasOwnNoun ? null : fraction;
+}
+
+/** Reads the part of a unit that follows it, also in the French "1 l 1/2 de" and "1 kg 500 de". */
+function readTrailingFraction(
+  tokens: Token[],
+  { writtenUnit, endIndex }: UnitMatch,
+): NumberMatch | null {
+  const key = getKey(tokens, endIndex);
+  if (ADDITION_WORDS.has(key)) {
+    return readJoinedFraction(tokens, endIndex);
+  }
+  if (!isNumeral(tokens, endIndex) || !FRENCH_PARTITIVES.has(getKey(tokens, endIndex + 1))) {
+    return null;
+  }
+  return writtenUnit.unit.name === 'kilogram' && /^\d{3}$/.test(key)
+    ? { value: Number(key) / writtenUnit.unit.size, endIndex: endIndex + 1 }
+    : readFraction(tokens, endIndex);
 }
 
 /** "2 - 14 oz cans" is a count and a size, although it is written like a range. */
@@ -123,7 +139,7 @@ export function readTerm(tokens: Token[], index: number): TermMatch | null {
   const unitMatch = readTermUnit(tokens, match);
   const fraction =
     unitMatch && Number.isInteger(quantity) && quantityMax === null
-      ? readTrailingFraction(tokens, unitMatch.endIndex)
+      ? readTrailingFraction(tokens, unitMatch)
       : null;
   const endIndex = fraction?.endIndex ?? unitMatch?.endIndex ?? quantityEndIndex;
   const term = {
