@@ -7,14 +7,13 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RecipeImage } from '../../components/RecipeImage';
 import { Tag } from '../../components/Tag';
-import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
 import { formatMinutes } from '../../domain/recipes/recipeTimes';
 import type { RecipeSearchResult } from '../../domain/search/types';
-import { describeMatch, describeRecipeCard } from './libraryText';
+import { describeMatch, describeMealTypes, describeRecipeCard } from './libraryText';
 
 export function RecipeCard({ recipe }: { recipe: RecipeSearchResult }): ReactElement {
   const navigation = useNavigation();
-  const [firstMealType, ...otherMealTypes] = recipe.mealTypes;
+  const mealTypesLabel = describeMealTypes(recipe.mealTypes);
   return (
     <Pressable
       role="button"
@@ -41,8 +40,7 @@ export function RecipeCard({ recipe }: { recipe: RecipeSearchResult }): ReactEle
             </AppText>
           </View>
         )}
-        {firstMealType && <Tag label={MEAL_TYPE_LABELS[firstMealType]} />}
-        {otherMealTypes.length > 0 && <Tag label={`+${otherMealTypes.length}`} />}
+        {mealTypesLabel !== null && <Tag label={mealTypesLabel} />}
       </View>
       {recipe.match && (
         <AppText variant="secondary" weight="medium" color="primary" numberOfLines={2}>

@@ -1,5 +1,5 @@
 import { DEFAULT_SEARCH_CRITERIA } from '../../domain/search/types';
-import { describeNoMatches, describeResultCount } from './libraryText';
+import { describeMealTypes, describeNoMatches, describeResultCount } from './libraryText';
 
 it.each([
   [{ text: ' rhubarb ' }, 'No recipe mentions “rhubarb”.'],
@@ -15,4 +15,12 @@ it.each([
   [5000, '5,000 recipes · A–Z'],
 ])('describeResultCount(%i) is %j', (recipeCount, expected) => {
   expect(describeResultCount(recipeCount, 'title')).toBe(expected);
+});
+
+test.each([
+  [[], null],
+  [['lunch'], 'Lunch'],
+  [['lunch', 'dinner'], 'Lunch +1'],
+])('a card labels the meal types %j as %j', (mealTypes, expected) => {
+  expect(describeMealTypes(mealTypes)).toBe(expected);
 });

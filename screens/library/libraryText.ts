@@ -1,6 +1,7 @@
 import pluralize from 'pluralize';
 import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
 import { formatMinutes } from '../../domain/recipes/recipeTimes';
+import type { MealType } from '../../domain/records';
 import { parseSearchTerms } from '../../domain/search/parseSearchTerms';
 import type {
   RecipeSearchResult,
@@ -29,6 +30,12 @@ export function describeMatch(match: SearchMatch): string {
     case 'notes':
       return 'In your notes';
   }
+}
+
+/** Returns the first meal type and the number of others: "Lunch +1". */
+export function describeMealTypes([first, ...others]: readonly MealType[]): string | null {
+  const suffix = others.length > 0 ? ` +${others.length}` : '';
+  return first ? MEAL_TYPE_LABELS[first] + suffix : null;
 }
 
 /** The card's accessibility label. Unlike the card, it names every meal type. */
