@@ -56,6 +56,8 @@ def test_labels_become_sections(name, sections):
         ("BANANA BREAD 🍌 the only one you need", "Banana bread"),
         ("𝗕𝗮𝗻𝗮𝗻𝗮 𝗕𝗿𝗲𝗮𝗱 recipe", "Banana Bread"),
         ("Day 12: Miso Soup", "Miso Soup"),
+        ("30 days of soup: Miso Soup", "Miso Soup"),
+        ("You will love this. Roast a tray of veg!\nHIDDEN VEG PASTA\n", "Hidden veg pasta"),
         ("How to make crêpes", "Crêpes"),
         (
             "You have to try these Lemon Ricotta Pancakes before summer ends",

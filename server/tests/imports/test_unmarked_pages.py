@@ -25,6 +25,9 @@ LAYOUTS = {
     "one_paragraph_an_item": wrap_each("p", ["Ingredients", *INGREDIENTS, "Directions", *STEPS]),
     "table": "<h2>Ingredients</h2><table><tr><td>2</td><td>leeks</td></tr>"
     f"<tr><td>500 ml</td><td>stock</td></tr><tr><td></td><td>Salt</td></tr></table>{METHOD}",
+    "preformatted_text": "<pre>" + "\n".join([*INGREDIENTS, "", *STEPS]) + "</pre>",
+    "linked_ingredients": INGREDIENT_LIST.replace("<li>", "<li><a>").replace("</li>", "</a></li>")
+    + METHOD,
     "method_first": METHOD + INGREDIENT_LIST,
     "numbers_in_own_elements": f"{INGREDIENT_LIST}<h2>Steps</h2><h3>Step 1</h3><p>{STEPS[0]}</p>"
     f"<h3>Step 2</h3><p>{STEPS[1]}</p>",

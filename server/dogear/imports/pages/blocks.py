@@ -8,6 +8,8 @@ from lxml.html import HtmlElement
 
 from dogear.imports.text.lines import NUMBER_MARKER
 from dogear.imports.text.normalize import normalize_characters
+from dogear.imports.text.patterns import MEASURE
+from dogear.imports.text.vocabulary import fold_text
 
 HEADING_TAGS = {"h1", "h2", "h3", "h4", "h5", "h6"}
 EMPHASIS_TAGS = HEADING_TAGS | {"b", "strong", "u", "th", "summary"}
@@ -49,10 +51,16 @@ def is_skipped(element: HtmlElement) -> bool:
     names = f"{element.get('class', '')} {element.get('id', '')}"
     if SKIPPED_CLASS.search(names) and element.tag not in ("html", "body", "main", "article"):
         return element.find(".//h1") is None
-    if element.tag != "ul":
+    return element.tag == "ul" and is_menu(element)
+
+
+def is_menu(element: HtmlElement) -> bool:
+    """A list of links is a menu, unless the links are ingredients with amounts."""
+    link_texts = [link.text_content() for link in element.iter("a")]
+    link_length = len("".join("".join(link_texts).split()))
+    if link_length <= MIN_MENU_LINK_SHARE * len("".join(element.text_content().split())):
         return False
-    link_length = sum(len("".join(link.text_content().split())) for link in element.iter("a"))
-    return link_length > MIN_MENU_LINK_SHARE * len("".join(element.text_content().split()))
+    return not any(MEASURE.match(fold_text(text.strip())) for text in link_texts)
 
 
 class BlockCollector:
@@ -69,8 +77,7 @@ class BlockCollector:
     def open_element(self, element: HtmlElement) -> None:
         self.break_at(str(element.tag))
         if element.tag == "br":
-            self.follows_gap |= not self.parts
-            self.flush()
+            self.break_line()
         elif element.tag == "li":
             self.marker = NUMBER_MARKER if self.open_tags[-1:] == ["ol"] else "•"
         self.open_tags.append(str(element.tag))
@@ -92,7 +99,16 @@ class BlockCollector:
             self.flush()
             self.follows_gap = True
 
+    def break_line(self) -> None:
+        self.follows_gap |= not self.parts
+        self.flush()
+
     def add_text(self, text: str | None) -> None:
+        if text and "\n" in text and "pre" in self.open_tags[-3:]:
+            *complete_lines, text = text.split("\n")
+            for line in complete_lines:
+                self.add_text(line)
+                self.break_line()
         if not text or (text.isspace() and not self.parts):
             return
         self.parts.append(text)

@@ -24,18 +24,16 @@ HEADING_KEYS = {
 }
 HEADING_CONTINUATION = build_pattern("section_prefixes", "yield_prefixes", "ingredient_headings")
 # What may follow a heading: "Ingredients for 4", "Macros per serving", "Ingredients / Zutaten".
-HEADING_SUFFIX = (
-    rf"(?: ?[:/|,-]? (?:{HEADING_CONTINUATION}"
-    r"|&|and|van|\d).{0,50})?"
-)
+HEADING_SUFFIX = rf"(?: ?[:/|,-]? (?:{HEADING_CONTINUATION}|&|and|\d).{{0,50}})?"
 HEADINGS = {
     kind: re.compile(build_pattern(key) + HEADING_SUFFIX) for kind, key in HEADING_KEYS.items()
 }
 QUALIFIED_HEADING = re.compile(
-    r"(?P<qualifier>(?:[^\W\d_]+ ){1,3})(?:ingredients|(?P<step>instructions|directions|method))"
+    r"(?P<qualifier>(?:[^\W\d_]+ ){1,3})"
+    r"(?:ingredients|(?P<step>instructions|directions|method)|(?P<note>notes|tips))"
 )
 SECTION_PREFIX = re.compile(build_pattern("section_prefixes"))
-INLINE_NOTE = re.compile(rf"{build_pattern('note_headings')} ?\d? ?[:-] ")
+INLINE_NOTE = re.compile(rf"{build_pattern('note_headings')}(?: (?:&|and) \w+)? ?\d? ?[:-] ")
 LEADING_AMOUNT = re.compile(
     rf"(?:(?:about|approx\.?|ca\.?|optional:?) |[~x(] ?)?{QUANTITY}.*[^\W\d_]"
     rf"|{build_pattern('amount_phrases')} |(?:an?|{build_pattern('number_words')}) {UNIT}"
@@ -86,11 +84,8 @@ def classify_text(text: str) -> Kind:
         return Kind.NOISE
     if heading_kind := match_heading(main_clause):
         # "Method (in the comments)" heads nothing.
-        return (
-            Kind.NOISE
-            if heading_kind is Kind.STEP_HEADING and PROMOTION.search(folded)
-            else heading_kind
-        )
+        is_reference = heading_kind is Kind.STEP_HEADING and PROMOTION.search(folded)
+        return Kind.NOISE if is_reference else heading_kind
     if is_detail_line(folded) and not starts_instruction(folded):
         return Kind.DETAIL
     if has_amount:
@@ -128,6 +123,8 @@ def match_heading(main_clause: str) -> Kind | None:
         return None
     if not TERMS["chatter"].isdisjoint(match["qualifier"].split()) and ":" not in main_clause:
         return None
+    if match["note"]:
+        return Kind.NOTE_HEADING
     return Kind.STEP_HEADING if match["step"] else Kind.INGREDIENT_HEADING
 
 

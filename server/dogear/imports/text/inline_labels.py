@@ -4,7 +4,7 @@ import re
 
 from dogear.imports.text.instructions import starts_instruction
 from dogear.imports.text.lines import split_marker
-from dogear.imports.text.patterns import DURATION, mask_parentheses
+from dogear.imports.text.patterns import DURATION, MEASURE, mask_parentheses
 from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
 
 SECTION_NAME = build_pattern("section_names")
@@ -54,4 +54,5 @@ def has_value(folded_label: str, following: str) -> bool:
         return True
     if any(map(is_food, WORD.findall(folded_label))) and NAMELESS_AMOUNT.match(following):
         return True
-    return starts_instruction(folded) or DURATION_OR_COUNT.match(folded) is not None
+    is_step = starts_instruction(folded) and not MEASURE.match(folded)
+    return is_step or DURATION_OR_COUNT.match(folded) is not None

@@ -27,7 +27,6 @@ TRAILING_SEPARATOR = re.compile(rf"[,;]? (?:{'|'.join(map(re.escape, CONJUNCTION
 NAME_FIRST_LIST = re.compile(
     r"[A-ZÀ-Þ]\D{2,30} \d+ ?[a-z]{0,10} [A-ZÀ-Þ].*(?:\d ?[a-z]{0,2}|q\.?b\.?)$"
 )
-SALT_FLAVOURS = {"garlic", "celery", "onion", "chicken", "seasoning"}
 LOOKAHEAD_LENGTH = 120
 MIN_ITEMS_IN_INSTRUCTION = 3
 
@@ -50,6 +49,11 @@ class Token:
     @property
     def is_capitalized(self) -> bool:
         return self.text[0].isupper()
+
+    @property
+    def precedes_food(self) -> bool:
+        next_word = WORD.search(self.following, len(self.text))
+        return next_word is not None and is_food(next_word[0])
 
 
 @dataclass
@@ -115,6 +119,7 @@ def split_inline_list(text: str, is_list_expected: bool) -> list[str]:
             starts_amount(previous, token, item)
             or (is_in_list and not is_joined and starts_name(previous, token, item))
             or (is_in_list and has_comma_separators and follows_separator(previous, token))
+            or (has_comma_separators and len(starts) > 2 and is_last_item(previous, token))
         ):
             starts.append(token.start)
             item = Item()
@@ -129,6 +134,8 @@ def is_inline_list(tokens: list[Token], is_list_expected: bool) -> bool:
     amount_indexes = [index for index, token in enumerate(tokens) if token.is_amount]
     introduction = tokens[: amount_indexes[0]] if amount_indexes else []
     has_verb = any(token.word in TERMS["verbs"] for token in introduction[-4:])
+    if is_list_expected and tokens[0].is_amount:
+        return True
     if starts_instruction(tokens[0].following) or (has_verb and not is_list_expected):
         # The amounts of a step follow a verb, a comma or a connector.
         predecessors = [tokens[index - 1] for index in amount_indexes if index > 0]
@@ -147,6 +154,7 @@ def starts_method(token: Token, item: Item) -> bool:
     if token.is_capitalized:
         # A German step ends with its verb, so it starts with an article or an opener.
         has_own_start = starts_instruction(" ".join(words[:3])) or token.word in CONNECTORS
+        has_own_start |= words[1].rstrip(",.") in TERMS["final_verbs"]
         is_opener = STEP_OPENER.match(token.following) is not None
         is_verb = has_own_start and not AMOUNT_START.match(words[1]) and not token.is_in_name
         return (is_opener or is_verb) and starts_instruction(token.following)
@@ -163,26 +171,49 @@ def starts_amount(previous: Token, token: Token, item: Item) -> bool:
 
 def starts_name(previous: Token, token: Token, item: Item) -> bool:
     """Return whether an item without an amount starts at `token`."""
-    next_word = WORD.search(token.following, len(token.text))
     is_remark = token.word in TERMS["preparations"] - {"optional", "freshly"}
-    if (is_remark and not (next_word and is_food(next_word[0]))) or previous.text.endswith(","):
+    if (is_remark and not token.precedes_food) or previous.text.endswith(","):
         return False
     if token.text.isupper() and previous.text.istitle():
         return False
     if not token.is_capitalized:
-        is_complete = previous.word in TERMS["final_food_words"] or previous.text.endswith(")")
-        is_staple = is_food(previous.word) and previous.word not in SALT_FLAVOURS
-        starts_staple = ITEM_START.match(token.following) and (is_complete or is_staple)
-        starts_food = is_complete and token.word in TERMS["foods"]
-        return item.has_food and bool(starts_staple or starts_food)
+        return item.has_food and starts_food_name(previous, token)
     if not previous.is_capitalized:
         return item.has_food or not item.has_amount
     if token.word in FOOD_HEADS or not item.has_food:
         return False
-    names_food = is_food(token.word) or (next_word is not None and is_food(next_word[0]))
+    if ITEM_START.match(token.following) and starts_food_name(previous, token):
+        return True
+    names_food = is_food(token.word) or token.precedes_food
     return not item.has_amount or (previous.word in TERMS["final_food_words"] and names_food)
 
 
+def starts_food_name(previous: Token, token: Token) -> bool:
+    """`spinach banana` is two items, whereas `cherry tomatoes` and `garlic salt` are one each."""
+    is_plural = previous.word.endswith("s") and is_food(previous.word)
+    is_complete = previous.word in TERMS["final_food_words"] or previous.text.endswith(")")
+    if not is_complete and not is_food(previous.word):
+        return False
+    if ITEM_START.match(token.following):
+        return is_complete or previous.word not in TERMS["salt_flavours"]
+    if token.word in TERMS["food_modifiers"]:
+        return token.precedes_food
+    if not is_food(token.word) or {token.word, token.word.removesuffix("s")} & FOOD_HEADS:
+        return False
+    is_compound = bool({token.word, token.word.removesuffix("s")} & TERMS["compound_heads"])
+    return is_complete or is_plural or not is_compound
+
+
+def is_last_item(previous: Token, token: Token) -> bool:
+    """In `eggs, milk and flour` the conjunction separates items; in `salt and pepper` it joins."""
+    is_name = is_food(token.word) or token.precedes_food
+    is_seasoning = not TERMS["staples"].isdisjoint(WORD.findall(token.following)[:2])
+    return previous.word in CONJUNCTIONS - {"with"} and is_name and not is_seasoning
+
+
 def follows_separator(previous: Token, token: Token) -> bool:
-    is_remark = token.word in TERMS["preparations"] or token.word in CONNECTORS - CONJUNCTIONS
+    is_preparation = token.word in TERMS["preparations"]
+    # "1 onion, diced" has a remark; "mayo, diced celery" has two items.
+    names_food = token.precedes_food and "," not in token.text
+    is_remark = (is_preparation and not names_food) or token.word in CONNECTORS - CONJUNCTIONS
     return previous.text.endswith((",", ";")) and not is_remark

@@ -13,6 +13,8 @@ LEADING_CLAUSE = re.compile(r"[^\d,:.!?]{2,40}[,:] ")
 # "Let's", "scoop of", "garnish: parsley".
 NOUN_CONTINUATION = re.compile(r"'| ?:| of\b")
 NOUN_PHRASE = re.compile(build_pattern("noun_phrases"))
+REMARK_OPENER = re.compile(build_pattern("remark_openers"))
+STORAGE_TERM = re.compile(build_pattern("storage_terms"))
 ALL_VERBS = TERMS["verbs"] | TERMS["final_verbs"]
 MAX_SENTENCE_LENGTH = 400
 
@@ -53,6 +55,14 @@ def starts_with_verb(sentence: str) -> bool:
     if is_food(first_word[0]):
         return next_word[0] in ("the", "a", "your")
     return next_word[0] in TERMS["verb_objects"] or STEP_CUE.search(sentence) is not None
+
+
+def is_closing_remark(folded: str) -> bool:
+    """`Keeps for 3 days` and `You can use tofu` are remarks; `Cool, slice and store` is a step."""
+    sentence = SENTENCE_END.split(folded[:MAX_SENTENCE_LENGTH], maxsplit=1)[0]
+    if REMARK_OPENER.match(sentence) or STORAGE_TERM.match(sentence):
+        return True
+    return STORAGE_TERM.search(sentence) is not None and not starts_instruction(sentence)
 
 
 def count_cooking_terms(folded: str) -> int:

@@ -21,7 +21,7 @@ STEP_NUMBER = (
 MARKER = re.compile(
     rf"(?:(?![{GEOMETRIC_SHAPES}])[{EMOJI_RANGES} ])*"
     rf"(?:(?P<number>{STEP_NUMBER})"
-    rf"|(?P<bullet>[{BULLETS}{GEOMETRIC_SHAPES}*+>=°_–—-]+|~ |\[[ x]?\]))?"
+    rf"|(?P<bullet>[{BULLETS}{GEOMETRIC_SHAPES}*+>=°_–—-]+|[~/] |\[[ x]?\]))?"
     rf"[{EMOJI_RANGES} ]*"
 )
 

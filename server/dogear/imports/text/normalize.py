@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from string import ascii_lowercase
 
 CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\ud800-\udfff]")
 INVISIBLE_CHARACTERS = re.compile(
@@ -13,6 +14,15 @@ INVISIBLE_CHARACTERS = re.compile(
 SPACES = re.compile("[\t\xa0\u2000-\u200a\u202f\u205f\u2800\u3000\u3164]")
 # Mathematical bold and italic letters, and full-width forms. NFKC of the rest would break "1½".
 STYLED_CHARACTERS = re.compile("[\U0001d400-\U0001d7ff\u210a-\u2113\uff01-\uff5e]+")
+# Small capitals and enclosed letters, which NFKC leaves unchanged.
+DECORATIVE_LETTERS = {
+    ord(character): letter
+    for alphabet in (
+        "ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘꞯʀꜱᴛᴜᴠᴡxʏᴢ",
+        *(map(chr, range(start, start + 26)) for start in (0x24B6, 0x1F130, 0x1F150, 0x1F170)),
+    )
+    for character, letter in zip(alphabet, ascii_lowercase, strict=True)
+}
 ENCLOSED_NUMBER = re.compile("\\d\u20e3|[①-⑳❶-❿➀-➓]")
 MARKDOWN_SYNTAX = re.compile(r"^#{1,6} |\*\*|__", re.MULTILINE)
 HASHTAG = re.compile(r"(?<![&/])#(?!\d+\b)(\w+)")
@@ -28,7 +38,7 @@ def normalize_characters(text: str) -> str:
 
 def normalize_text(text: str) -> list[str]:
     """Return the lines of `text`. Removed hashtags leave two spaces, like a lost line break."""
-    text = MARKDOWN_SYNTAX.sub("", normalize_characters(text))
+    text = MARKDOWN_SYNTAX.sub("", normalize_characters(text).translate(DECORATIVE_LETTERS))
     text = ENCLOSED_NUMBER.sub(lambda match: f" {unicodedata.numeric(match[0][0]):.0f}. ", text)
     text = HASHTAG.sub("  ", INLINE_HASHTAG.sub(r"\1\2", text))
     return [line.strip() for line in text.splitlines()]

@@ -1,6 +1,7 @@
 """Stage 4: corrects the kinds and gaps of lines from their neighbours."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from dogear.imports.text.instructions import INGREDIENT_PHRASE
 from dogear.imports.text.lines import (
@@ -31,13 +32,36 @@ def refine_lines(lines: list[Line]) -> list[Line]:
         previous = refined[-1] if refined else BOUNDARY
         if line.kind is Kind.PHRASE and is_section_label(previous, line, following):
             refined.append(replace(line, kind=Kind.LABEL))
+        elif is_numbered_label(line, following):
+            refined.append(replace(line, kind=Kind.LABEL, marker=""))
         elif is_nutrition_fact(previous, line, following) or is_footnote(previous, line, following):
             refined.append(replace(line, kind=Kind.NOISE))
         elif line.kind not in ITEM_KINDS and is_list_item(previous, line, following):
             refined.append(replace(line, kind=Kind.PHRASE))
         else:
             refined.append(line)
-    return refined
+    return label_first_section(refined)
+
+
+def label_first_section(lines: list[Line]) -> list[Line]:
+    """In a list with later sections, a short phrase under the heading names the first one."""
+    start = next((i + 1 for i, line in enumerate(lines) if line.kind is Kind.INGREDIENT_HEADING), 0)
+    items = list(takewhile(lambda line: line.kind in (*ITEM_KINDS, Kind.LABEL), lines[start:]))
+    later_labels = [line for line in items[2:-1] if line.kind is Kind.LABEL]
+    if start == 0 or not later_labels or items[1].kind is not Kind.AMOUNT:
+        return lines
+    first = items[0]
+    has_label_style = first.marker == later_labels[0].marker and ":" not in later_labels[0].text
+    if first.kind is not Kind.PHRASE or len(first.words) > 2 or not has_label_style:
+        return lines
+    return [*lines[:start], replace(first, kind=Kind.LABEL), *lines[start + 1 :]]
+
+
+def is_numbered_label(line: Line, following: Line) -> bool:
+    """`2. Sauce` above unnumbered amounts names their section."""
+    is_short = line.kind in (Kind.PHRASE, Kind.INSTRUCTION) and len(line.words) <= 2
+    has_amounts_below = following.is_measured and following.marker != NUMBER_MARKER
+    return line.marker == NUMBER_MARKER and is_short and has_amounts_below
 
 
 def is_how_to_title(first_line: Line) -> bool:
@@ -71,9 +95,12 @@ def is_section_label(previous: Line, line: Line, following: Line) -> bool:
     if following.kind not in ITEM_KINDS or line.marker not in ("", EMOJI_MARKER):
         return False
     is_capitals = line.text.isupper() and not following.text.isupper() and len(line.text) > 3
-    if is_capitals or TERMS["section_names"].issuperset(line.words):
+    is_below_label = previous.kind is Kind.LABEL and not line.follows_gap
+    if (is_capitals and not is_below_label) or TERMS["section_names"].issuperset(line.words):
         return True
     if following.marker == line.marker == EMOJI_MARKER:
+        return False
+    if line.text.islower() and line.has_food and following.kind is Kind.PHRASE:
         return False
     if following.marker:
         return following.marker != EMOJI_MARKER or line.follows_gap or not line.has_food
@@ -130,5 +157,7 @@ def is_list_item(previous: Line, line: Line, following: Line) -> bool:
         return is_remark or (line.has_food and (is_enclosed or following.kind is Kind.STEP_HEADING))
     if line.kind is Kind.NOISE:
         return is_enclosed and line.has_food
-    ends_list = following.kind in (Kind.LABEL, Kind.STEP_HEADING)
+    is_last_bullet = following.follows_gap and following.kind not in COOKING_KINDS
+    is_garnish = is_last_bullet and line.words[0] in TERMS["garnish_verbs"]
+    ends_list = is_garnish or following.kind in (Kind.LABEL, Kind.STEP_HEADING)
     return is_enclosed or ends_list or line.kind is Kind.PROSE

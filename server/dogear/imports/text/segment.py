@@ -33,11 +33,15 @@ INLINE_HEADING = re.compile(
     rf"(?: ?\([^()]{{1,40}}\)| {build_pattern('yield_prefixes')} [^:.,]{{1,25}}(?=:))?"
     rf"[{EMOJI_RANGES} ]{{0,6}}+(?P<colon>:(?! ?{DURATION}))?"
 )
+POINTER = re.compile("[👉👇⬇➡⤵→]")
 LIST_START = re.compile(rf" ?(?:[{BULLETS}*–-]|{QUANTITY}|{STEP_NUMBER})")
 INLINE_NUMBER = re.compile(rf"(?<![\w/,–-])(?<!\d\.)(?={STEP_NUMBER})\D{{0,10}}(\d+)")
 # A dash between two numbers is a range.
 INLINE_DASH = re.compile(r"(?<!\S)(?:(?<![\d½¼¾] )[*–-]|[–-](?! ?\d))(?= ?[^\s–-])")
-INLINE_BULLET = re.compile(rf"[{BULLETS}]|(?<= )(?:\| |\*(?=[a-zA-Z]+ [a-z]+ [a-z]+ [a-z]))")
+INLINE_BULLET = re.compile(rf"[{BULLETS}]|(?<= )(?:\| |\*(?=[^\W\d_]))")
+# After a unit, these join two amounts of one item: "200 g / 7 oz".
+INLINE_SEPARATOR = re.compile(r"(?<![^\W\d_])([^\W\d_]+) (?P<separator>[+/]) ")
+FINAL_AMOUNT = re.compile(rf"(?<!\S){QUANTITY}\D{{1,40}}$")
 # "Crust: 1 cup flour, 1/2 cup butter"
 LABELLED_LIST = re.compile(rf"[^\d:]{{2,30}}: {QUANTITY} ?[^,(]{{3,60}}, {QUANTITY}")
 ABBREVIATIONS = TERMS["units"] | {"approx", "ca", "aprox", "env", "min", "b", "z", "a"}
@@ -79,6 +83,7 @@ def split_run_on_line(line: str) -> list[str]:
         *find_heading_breaks(line),
         *find_number_breaks(line),
         *find_bullet_breaks(mask_parentheses(line)),
+        *find_separator_breaks(mask_parentheses(line)),
         *find_emoji_breaks(line),
         *(match.start() for match in re.finditer(" {2,}", line)),
     ]
@@ -142,11 +147,12 @@ def find_heading_breaks(line: str) -> list[int]:
         starts_clause = term[0].isupper() or not preceding[-1:].isalnum()
         starts_list = LIST_START.match(folded, match.end()) is not None
         if match["colon"]:
-            is_heading = starts_clause or starts_list
+            is_heading = starts_clause or starts_list or " " in term
         else:
             is_capital_next = line[match.end() : match.end() + 1].isupper()
             is_standalone = term[0].isupper() and " " not in term and is_capital_next
-            is_heading = (starts_clause and starts_list) or is_standalone
+            has_pointer = POINTER.search(match[0]) is not None
+            is_heading = (starts_clause and (starts_list or has_pointer)) or is_standalone
         if is_heading and (match["colon"] or not re.search(r"\b\d$", preceding)):
             breaks += [match.start(), match.end()]
     return breaks
@@ -167,6 +173,17 @@ def find_bullet_breaks(line: str) -> list[int]:
     dashes = [match.start() for match in INLINE_DASH.finditer(line)]
     bullets = [match.start() for match in INLINE_BULLET.finditer(line)]
     return bullets + (dashes if len(dashes) >= MIN_RUN_ON_ITEMS else [])
+
+
+def find_separator_breaks(line: str) -> list[int]:
+    """Unlike a bullet, a separator does not precede the first item, which starts at its amount."""
+    folded = fold_text(line)
+    matches = [m for m in INLINE_SEPARATOR.finditer(folded) if m[1] not in TERMS["units"]]
+    if len(matches) < MIN_RUN_ON_ITEMS:
+        return []
+    offsets = [match.start("separator") for match in matches]
+    first_item = FINAL_AMOUNT.search(folded, 0, offsets[0])
+    return [first_item.start(), *offsets] if first_item else offsets
 
 
 def find_emoji_breaks(line: str) -> list[int]:

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 
-from dogear.imports.text.instructions import count_cooking_terms
+from dogear.imports.text.instructions import count_cooking_terms, is_closing_remark
 from dogear.imports.text.lines import (
     COOKING_KINDS,
     EMOJI_MARKER,
@@ -12,7 +12,7 @@ from dogear.imports.text.lines import (
     Line,
 )
 from dogear.imports.text.patterns import DURATION_OR_TEMPERATURE, MEASURE
-from dogear.imports.text.vocabulary import is_food
+from dogear.imports.text.vocabulary import TERMS, is_food
 
 MIN_PROSE_WORDS = 4
 
@@ -70,7 +70,9 @@ def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage
     for position, index in enumerate(indexes):
         last_step = lines[indexes[positions[-1]]] if positions else None
         is_adjacent = bool(positions) and indexes[positions[-1]] == index - 1
-        if last_step is not None:
+        if last_step is not None and is_remark_after(last_step, lines[index]):
+            is_step = False
+        elif last_step is not None:
             is_step = continues_method(last_step, lines[index], is_adjacent) or (
                 has_heading and is_adjacent and is_unmarked_paragraph(last_step, lines[index])
             )
@@ -89,12 +91,28 @@ def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage
 
 def find_block_start(lines: list[Line], index: int) -> int:
     """Return where the block of the step at `index` starts, so that no earlier step is lost."""
-    while index > 0 and not lines[index].follows_gap:
+    while index > 0:
         previous = lines[index - 1]
+        if lines[index].follows_gap and not is_impersonal_paragraph(previous):
+            break
         if previous.kind not in (Kind.PROSE, Kind.PHRASE) or previous.marker != lines[index].marker:
             break
         index -= 1
     return index
+
+
+def is_impersonal_paragraph(line: Line) -> bool:
+    """A sentence about food that addresses nobody is a step whose verb the vocabulary lacks."""
+    is_sentence = len(line.words) >= MIN_PROSE_WORDS and line.text.endswith(".")
+    return is_sentence and line.has_food and TERMS["chatter"].isdisjoint(line.words)
+
+
+def is_remark_after(last_step: Line, line: Line) -> bool:
+    """Advice on storage or substitutes is a step only as an item of the method's list."""
+    is_same_list = line.marker not in ("", EMOJI_MARKER) and line.marker == last_step.marker
+    is_set_apart = line.follows_gap or line.marker != last_step.marker
+    is_listed = is_same_list or line.marker == NUMBER_MARKER
+    return is_set_apart and not is_listed and is_closing_remark(line.folded)
 
 
 def is_unmarked_paragraph(last_step: Line, line: Line) -> bool:

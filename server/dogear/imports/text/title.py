@@ -8,10 +8,13 @@ from dogear.imports.text.lines import HEADING_KINDS, Kind, Line
 from dogear.imports.text.patterns import EMOJI_RANGES
 from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
 
-CLAUSE_END = re.compile(rf"[{EMOJI_RANGES}!?|•:(…]+|\.(?!\w)| [-–—] |,(?= [a-z])| \+(?=\d)")
+CLAUSE_END = re.compile(rf"[{EMOJI_RANGES}!?|•:(…]+|\.(?!\w)| [-–—] |,(?= [a-z])")
 TITLE_PREFIX = re.compile(rf"{build_pattern('title_prefixes')} ")
 TITLE_SUFFIX = re.compile(r"(?: (?:recipe|by|with|from|using))+$", re.IGNORECASE)
-SERIES_NUMBER = re.compile(rf"{build_pattern('series_words')}\.? ?\d|\d recipes")
+# "Day 12", "30 days of soup"
+SERIES_NUMBER = re.compile(
+    rf"{build_pattern('series_words')}\.? ?\d|\d (?:{'|'.join(TERMS['series_words'])})s\b"
+)
 CAPITALIZED_WORD = r"[A-ZÀ-Þ][\w'’-]{1,30}"
 CAPITALIZED_RUN = re.compile(
     rf"\b{CAPITALIZED_WORD}(?: (?:& |and |with )?{CAPITALIZED_WORD}){{1,6}}"
@@ -29,7 +32,7 @@ MAX_SEARCHED_LINES = 12
 
 
 def find_title(lines: list[Line]) -> str | None:
-    """Prefer a short opening clause, then a dish's name anywhere, then any clause."""
+    """Prefer a short opening clause, then a dish's name (first in capitals), then any clause."""
     lines = list(takewhile(lambda line: line.kind is not Kind.INGREDIENT_HEADING, lines))
     lines = lines[:MAX_SEARCHED_LINES]
     clauses = [clause for line in lines for clause in split_clauses(line)]
@@ -39,6 +42,7 @@ def find_title(lines: list[Line]) -> str | None:
     opens_with_name = is_name(clauses[0]) and not is_fragment(clauses[0], lines)
     candidates = [
         *(clauses[:1] if opens_with_name else []),
+        *(name for name in names if name.isupper() and " " in name and mentions_dish(name)),
         *(name for clause in clauses for name in find_dish_names(clause)),
         *names,
         *clauses,
@@ -68,7 +72,7 @@ def split_clauses(line: Line) -> list[str]:
 
 
 def clean_clause(clause: str) -> str:
-    clause = " ".join(clause.split()).strip(" \"“”'*_~-–—,;)")
+    clause = " ".join(clause.split()).strip(" \"“”'*_~-–—,;)<>=")
     prefix = TITLE_PREFIX.match(fold_text(clause))
     return TITLE_SUFFIX.sub("", clause[prefix.end() :] if prefix else clause)
 
