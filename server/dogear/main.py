@@ -20,6 +20,7 @@ from dogear.errors import ErrorResponse, register_error_handlers
 from dogear.grocery.router import router as grocery_router
 from dogear.grocery.router import static_files as grocery_static_files
 from dogear.images.router import router as images_router
+from dogear.imports.importer import ParserRunner, preload_parsers, run_in_process
 from dogear.imports.router import router as imports_router
 from dogear.nutrition.router import router as nutrition_router
 from dogear.nutrition.service import preload_nutrition_data
@@ -30,7 +31,9 @@ from dogear.sync.router import router as sync_router
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    preload_nutrition_data()
+    await asyncio.gather(
+        asyncio.to_thread(preload_nutrition_data), preload_parsers(app.state.run_parser)
+    )
     async with app.state.http_transport, app.state.change_listener.run_in_background():
         yield
     app.state.engine.dispose()
@@ -68,11 +71,13 @@ def create_app(
     *,
     http_transport: httpx.AsyncBaseTransport,
     identity_key_source: IdentityKeySource,
+    run_parser: ParserRunner = run_in_process,
 ) -> FastAPI:
     """Return the API. `http_transport` carries every request to a URL that a user supplied."""
     app = create_api()
     app.state.settings = settings
     app.state.http_transport = http_transport
+    app.state.run_parser = run_parser
     app.state.identity_key_cache = IdentityKeyCache(identity_key_source)
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
     app.state.change_listener = ChangeListener(settings.database_url)

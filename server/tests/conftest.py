@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -58,7 +59,11 @@ def identity_issuer():
 def app(settings, http_transport, identity_issuer):
     """The production app. Its requests really commit, so the tables are emptied afterwards."""
     app = create_app(
-        settings, http_transport=http_transport, identity_key_source=identity_issuer.fetch_keys
+        settings,
+        http_transport=http_transport,
+        identity_key_source=identity_issuer.fetch_keys,
+        # A thread starts faster than a parser process.
+        run_parser=asyncio.to_thread,
     )
     yield app
     with app.state.engine.begin() as connection:

@@ -44,6 +44,11 @@ async def run_in_process(parser: Callable[[], ExtractedRecipe]) -> ExtractedReci
     return await to_process.run_sync(parser, cancellable=True)
 
 
+async def preload_parsers(run_parser: ParserRunner) -> None:
+    """Start a parser process and load its modules, which would otherwise delay the first import."""
+    await run_parser(partial(parse_page, "<p>1 cup flour</p>", "https://example.com/"))
+
+
 @dataclass(frozen=True)
 class ImportContext:
     transport: httpx.AsyncBaseTransport
@@ -72,7 +77,7 @@ async def run_import(context: ImportContext, request: ImportRequest) -> ImportRe
             fetcher, recipe.image_url, context.media_directory, context.user_id, deadline
         )
         recipe = replace(recipe, image_url=image_url)
-    return build_result(recipe, reader.resolved_url, error)
+    return build_result(recipe, reader.get_source_url(error), error)
 
 
 class SourceReader:
@@ -81,14 +86,22 @@ class SourceReader:
     def __init__(self, fetcher: Fetcher, run_parser: ParserRunner) -> None:
         self.fetcher = fetcher
         self.run_parser = run_parser
+        self.requested_url: str | None = None
         self.resolved_url: str | None = None
         self.recipe = ExtractedRecipe()
+
+    def get_source_url(self, error: ImportFailedError | None) -> str | None:
+        """A redirect that leads to no recipe, such as to a home page, does not replace the link."""
+        is_blocked = error is not None and error.reason is FailureReason.BLOCKED
+        is_post = self.resolved_url is not None and is_post_url(self.resolved_url)
+        is_target_useful = is_blocked or is_post or not self.recipe.is_empty
+        return self.resolved_url if is_target_useful else self.requested_url
 
     async def read_request(self, request: ImportRequest) -> None:
         url = (request.url or "").strip()
         if request.url is not None:
             validate_url(url)
-            self.resolved_url = url
+            self.requested_url = self.resolved_url = url
         check_size(request)
 
         if request.text is not None:

@@ -1,13 +1,20 @@
-from fastapi import APIRouter, Depends
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Request
 
 from dogear.auth.dependencies import CurrentUser
 from dogear.database import SessionFactory
 from dogear.dependencies import AppSettings, HttpTransport
-from dogear.imports.importer import ImportContext, run_import, run_in_process
+from dogear.imports.importer import ImportContext, ParserRunner, run_import
 from dogear.imports.schemas import ImportRequest, ImportResult
 from dogear.rate_limits import RateLimit, enforce_rate_limit
 
 router = APIRouter(tags=["imports"])
+
+
+async def get_parser_runner(request: Request) -> ParserRunner:
+    run_parser: ParserRunner = request.app.state.run_parser
+    return run_parser
 
 
 def limit_import_rate(
@@ -19,8 +26,12 @@ def limit_import_rate(
 
 @router.post("/import", dependencies=[Depends(limit_import_rate)])
 async def import_recipe(
-    body: ImportRequest, user: CurrentUser, settings: AppSettings, transport: HttpTransport
+    body: ImportRequest,
+    user: CurrentUser,
+    settings: AppSettings,
+    transport: HttpTransport,
+    run_parser: Annotated[ParserRunner, Depends(get_parser_runner)],
 ) -> ImportResult:
     """Read a recipe from a link, a page or pasted text. A failed import has status 200."""
-    context = ImportContext(transport, run_in_process, settings.media_directory, user.id)
+    context = ImportContext(transport, run_parser, settings.media_directory, user.id)
     return await run_import(context, body)

@@ -5,6 +5,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.main import create_dev_app
+from dogear.imports.importer import run_in_process
 from dogear.imports.limits import MAX_PAGE_BYTES, MAX_TEXT_LENGTH
 
 GUARDED_URL = "https://guarded.example/pea-risotto"
@@ -25,7 +26,8 @@ def test_imports_pasted_text_with_a_stray_nul(client):
     assert (draft["title"], draft["sourceType"], draft["resolvedUrl"]) == ("Toast", "manual", None)
 
 
-def test_failure_raised_in_the_parser_process_keeps_its_reason(client):
+def test_failure_raised_in_the_parser_process_keeps_its_reason(client, app):
+    app.state.run_parser = run_in_process
     body = {"url": "https://www.instagram.com/p/Abc/", "html": "<title>Log in</title>"}
 
     assert client.post("/import", json=body).json()["reason"] == "blocked"
