@@ -6,11 +6,11 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-type ShowToast = (content: ToastContent) => void;
+type ShowToast = (content: ToastContent | null) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 
-/** Returns the function that shows a toast in place of the current one. */
+/** Returns the function that shows a toast in place of the current one. Null hides it. */
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
 }

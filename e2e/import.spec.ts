@@ -4,10 +4,11 @@ import { createEmailAddress } from './support/accounts';
 import { getField, pressButton, readRows } from './support/editor';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { shareText, submitLink } from './support/imports';
+import { dismissSheet, shareText, submitLink } from './support/imports';
 
 const RECIPE_LINK = 'https://kitchen.example/lentil-soup';
 const NO_RECIPE_LINK = 'https://journal.example/market';
+const NO_RECIPE_MESSAGE = 'We couldn’t find a recipe at this link.';
 const TIKTOK_SHARE = 'Look at this! https://vm.tiktok.com/ZMdogear/';
 const SAVED_SOUP = { recipes: [{ title: 'My Soup', sourceUrl: RECIPE_LINK }] };
 const IMPORT_TIMEOUT = { timeout: 30_000 };
@@ -45,9 +46,7 @@ test('acceptance 4: a page with no recipe offers manual entry with the link kept
 }) => {
   await submitLink(app, NO_RECIPE_LINK);
 
-  await expect(app.getByText('We couldn’t find a recipe at this link.')).toBeVisible(
-    IMPORT_TIMEOUT,
-  );
+  await expect(app.getByText(NO_RECIPE_MESSAGE)).toBeVisible(IMPORT_TIMEOUT);
   await app.getByRole('button', { name: /^Enter manually/ }).click();
   await pressButton(app, 'Save');
   await expect
@@ -163,4 +162,53 @@ test('a saved link that fails shows why, and can be removed', async ({ app }) =>
   await expect(app.getByText('No recipe found')).toBeVisible(IMPORT_TIMEOUT);
   await app.getByRole('button', { name: /^Remove / }).click();
   await expect(app.getByText('No recipe found')).toBeHidden();
+});
+
+test('a failed link stays in Library after the sheet is closed', async ({ app }) => {
+  await shareText(app, NO_RECIPE_LINK);
+  await expect(app.getByText(NO_RECIPE_MESSAGE)).toBeVisible(IMPORT_TIMEOUT);
+
+  await dismissSheet(app);
+
+  await app.getByRole('button', { name: /No recipe found/ }).click();
+  await expect(app.getByText(NO_RECIPE_MESSAGE)).toBeVisible();
+});
+
+test('closing the sheet during an import finishes it in Library', async ({ app }) => {
+  await app.route(`${API_URL}/import`, () => {});
+  await shareText(app, RECIPE_LINK);
+  await expect(app.getByText('Reading the recipe…')).toBeVisible();
+
+  await dismissSheet(app);
+
+  await expect(app.getByText('Ready to review')).toBeVisible(IMPORT_TIMEOUT);
+});
+
+test('a cancelled import offers to keep the link', async ({ app }) => {
+  await app.route(`${API_URL}/import`, () => {});
+  await shareText(app, RECIPE_LINK);
+
+  await pressButton(app, 'Cancel');
+  await pressButton(app, 'Keep link');
+
+  await expect(app.getByText('Ready to review')).toBeVisible(IMPORT_TIMEOUT);
+});
+
+test('a share replaces the failure of an earlier import', async ({ app }) => {
+  await shareText(app, NO_RECIPE_LINK);
+  await expect(app.getByText(NO_RECIPE_MESSAGE)).toBeVisible(IMPORT_TIMEOUT);
+
+  await shareText(app, TIKTOK_SHARE);
+
+  await expectReview(app, /Chilli Peanut Noodles/);
+});
+
+test('opening the Add sheet hides the toast that would cover it', async ({ app }) => {
+  await app.route(`${API_URL}/import`, () => {});
+  await shareText(app, RECIPE_LINK);
+  await pressButton(app, 'Cancel');
+
+  await pressButton(app, 'Add a recipe');
+
+  await expect(app.getByText('Import cancelled')).toBeHidden({ timeout: 2_000 });
 });

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../contexts/AccountContext';
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
+import type { ImportJob } from '../domain/imports/importJob';
 import type { PendingImport } from '../domain/records';
 import {
   listPendingImports,
@@ -8,7 +9,6 @@ import {
   removePendingImport,
 } from '../services/database/repositories/pendingImports';
 import {
-  type ImportJob,
   type ImportOutcome,
   importText,
   runImport,
@@ -17,12 +17,18 @@ import {
 import { queryKeys } from './queryKeys';
 import { useDatabaseMutation, useDatabaseQuery } from './useDatabase';
 
-export function useImportMutation(): UseMutationResult<ImportOutcome, Error, ImportJob> {
+interface ImportVariables {
+  job: ImportJob;
+  signal: AbortSignal;
+}
+
+export function useImportMutation(): UseMutationResult<ImportOutcome, Error, ImportVariables> {
   const { api, database } = useAccount();
   const { networkMonitor, pageFetcher } = useDeviceServices();
   return useMutation({
     meta: { hasInlineError: true },
-    mutationFn: job => runImport({ api, database, networkMonitor, pageFetcher }, job),
+    mutationFn: ({ job, signal }) =>
+      runImport({ api, database, networkMonitor, pageFetcher }, job, signal),
   });
 }
 

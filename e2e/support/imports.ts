@@ -11,3 +11,8 @@ export async function submitLink(page: Page, link: string) {
 export function shareText(page: Page, text: string) {
   return page.evaluate(sharedText => window.previewControls.shareText(sharedText), text);
 }
+
+/** Presses the backdrop above the open sheet. */
+export function dismissSheet(page: Page) {
+  return page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 10 } });
+}

@@ -24,7 +24,7 @@ export function AddSheet({ flow }: { flow: AddFlow }): ReactElement {
       case 'link':
         return <LinkForm flow={flow} />;
       case 'importing':
-        return <ImportingView url={view.url} onCancel={flow.closeSheet} />;
+        return <ImportingView url={view.url} onCancel={() => flow.cancelImport(view.url)} />;
       case 'text':
         return (
           <TextForm key={view.sharedText} flow={flow} view={view} unsentTextRef={unsentTextRef} />
@@ -37,7 +37,12 @@ export function AddSheet({ flow }: { flow: AddFlow }): ReactElement {
   }
 
   return (
-    <Sheet isOpen={flow.isOpen} onClose={flow.closeSheet} title={TITLES[view.name]}>
+    <Sheet
+      isOpen={flow.isOpen}
+      onClose={flow.dismissSheet}
+      title={TITLES[view.name]}
+      subtitle={view.name === 'link' ? 'From TikTok, Instagram or any website' : undefined}
+    >
       {renderView()}
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { RecipeLine } from '../../components/RecipeLine';
 import { SheetScrollView } from '../../components/SheetScrollView';
 import { useRemovePendingImportMutation } from '../../hooks/useImports';
-import { type AddFlow, getPendingImportId, type OutcomeView } from './useAddFlow';
+import type { AddFlow, OutcomeView } from './useAddFlow';
 
 interface DuplicateViewProps {
   flow: AddFlow;
@@ -18,11 +18,10 @@ export function DuplicateView({ flow, view: { job, outcome } }: DuplicateViewPro
   const removePendingImport = useRemovePendingImportMutation();
 
   function openRecipe(): void {
-    const pendingImportId = getPendingImportId(job);
-    if (pendingImportId) {
-      removePendingImport.mutate(pendingImportId);
+    if (outcome.pendingImportId) {
+      removePendingImport.mutate(outcome.pendingImportId);
     }
-    flow.closeSheet();
+    flow.dismissSheet();
     navigation.dispatch(StackActions.push('Recipe', { recipeId: outcome.recipe.id }));
   }
 

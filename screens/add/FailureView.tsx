@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { SheetScrollView } from '../../components/SheetScrollView';
 import { TextButton } from '../../components/TextButton';
+import { getImportUrl } from '../../domain/imports/importJob';
+import { FailedLinkSummary } from './FailedLinkSummary';
 import { FAILURE_MESSAGES } from './failureMessages';
 import { OtherWaysCard } from './OtherWaysCard';
-import { type AddFlow, getPendingImportId, type OutcomeView } from './useAddFlow';
+import type { AddFlow, OutcomeView } from './useAddFlow';
 
 interface FailureViewProps {
   flow: AddFlow;
@@ -14,20 +16,25 @@ interface FailureViewProps {
 
 export function FailureView({ flow, view: { job, outcome } }: FailureViewProps): ReactElement {
   const { explanation, isRetryable } = FAILURE_MESSAGES[outcome.reason];
-  // A pending import has its own Retry in Library.
-  const canRetry = isRetryable && job.source.type === 'link';
+  const url = getImportUrl(job.source);
+
+  function retryImport(): void {
+    flow.startImport({ ...job, source: { type: 'link', url } });
+  }
+
   return (
     <SheetScrollView>
       <Notice
         tone="danger"
         icon={TriangleAlert}
         message={explanation}
-        action={canRetry ? { label: 'Try again', onPress: () => flow.startImport(job) } : undefined}
+        action={isRetryable ? { label: 'Try again', onPress: retryImport } : undefined}
       />
+      {outcome.pendingImportId ? <FailedLinkSummary url={url} title={outcome.draft.title} /> : null}
       <OtherWaysCard
         flow={flow}
         failedDraft={outcome.draft}
-        pendingImportId={getPendingImportId(job)}
+        pendingImportId={outcome.pendingImportId}
       />
       <TextButton label="Try another link" onPress={() => flow.showView({ name: 'link' })} />
     </SheetScrollView>

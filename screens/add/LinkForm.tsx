@@ -49,7 +49,7 @@ export function LinkForm({ flow }: { flow: AddFlow }): ReactElement {
       <TextField
         label="Recipe link"
         isLabelHidden
-        placeholder="TikTok, Instagram or web"
+        placeholder="Recipe link"
         icon={Link}
         inputMode="url"
         autoCapitalize="none"

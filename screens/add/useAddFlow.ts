@@ -1,10 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useToast } from '../../contexts/ToastContext';
+import { getImportUrl, type ImportJob } from '../../domain/imports/importJob';
 import type { RecipeDraft } from '../../domain/recipes/recipeDraft';
-import { useImportMutation } from '../../hooks/useImports';
+import { useImportMutation, useQueueImportMutation } from '../../hooks/useImports';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { EditorParams } from '../../navigation/types';
-import type { ImportJob, ImportOutcome } from '../../services/imports/runImport';
+import type { ImportOutcome } from '../../services/imports/runImport';
 
 export interface TextView {
   name: 'text';
@@ -32,14 +34,12 @@ export interface AddFlow {
   /** Keeps its value while the sheet slides out. */
   view: AddView;
   showView: (view: AddView) => void;
-  /** Also abandons an import in progress. */
-  closeSheet: () => void;
+  /** An import in progress continues as a pending import. */
+  dismissSheet: () => void;
   startImport: (job: ImportJob) => void;
+  cancelImport: (url: string) => void;
+  queueLink: (url: string) => void;
   openEditor: (params: EditorParams) => void;
-}
-
-export function getPendingImportId({ source }: ImportJob): string | undefined {
-  return source.type === 'pending' ? source.pendingImport.id : undefined;
 }
 
 /** The state of the Add sheet, and the transitions between its views. */
@@ -47,17 +47,49 @@ export function useAddFlow(): AddFlow {
   const navigation = useNavigation();
   const showToast = useToast();
   const importRecipe = useImportMutation();
+  const queueImport = useQueueImportMutation();
+  const isOnline = useIsOnline();
+  const abortControllerRef = useRef<AbortController>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [view, setView] = useState<AddView>({ name: 'link' });
 
   function showView(nextView: AddView): void {
+    // An earlier toast would cover the sheet's buttons.
+    showToast(null);
     setView(nextView);
     setIsOpen(true);
   }
 
   function closeSheet(): void {
+    abortControllerRef.current?.abort();
     importRecipe.reset();
     setIsOpen(false);
+  }
+
+  function showQueuedToast(): void {
+    const message = isOnline
+      ? 'Link saved. It will be in Library to review.'
+      : 'Link saved. Will import when online.';
+    showToast({ message });
+  }
+
+  function queueLink(url: string): void {
+    queueImport.mutate(url, { onSuccess: showQueuedToast });
+  }
+
+  function dismissSheet(): void {
+    closeSheet();
+    if (view.name === 'importing') {
+      queueLink(view.url);
+    }
+  }
+
+  function cancelImport(url: string): void {
+    closeSheet();
+    showToast({
+      message: 'Import cancelled',
+      action: { label: 'Keep link', onPress: () => queueLink(url) },
+    });
   }
 
   function openEditor(params: EditorParams): void {
@@ -66,11 +98,10 @@ export function useAddFlow(): AddFlow {
     navigation.dispatch(StackActions.push('Editor', params));
   }
 
-  function handleOutcome(outcome: ImportOutcome, job: ImportJob): void {
+  function handleOutcome(outcome: ImportOutcome, { job }: { job: ImportJob }): void {
     switch (outcome.type) {
       case 'imported': {
-        const { draft, isServingsGuessed } = outcome;
-        const pendingImportId = getPendingImportId(job);
+        const { draft, isServingsGuessed, pendingImportId } = outcome;
         return openEditor({ mode: 'review', draft, isServingsGuessed, pendingImportId });
       }
       case 'failed':
@@ -79,7 +110,7 @@ export function useAddFlow(): AddFlow {
         return showView({ name: 'duplicate', job, outcome });
       case 'queued':
         closeSheet();
-        return showToast({ message: 'Link saved. Will import when online.' });
+        return showQueuedToast();
     }
   }
 
@@ -90,13 +121,14 @@ export function useAddFlow(): AddFlow {
 
   function startImport(job: ImportJob): void {
     const { source } = job;
-    if (source.type === 'link') {
-      showView({ name: 'importing', url: source.url });
-    } else if (source.pendingImport.status !== 'done') {
-      showView({ name: 'importing', url: source.pendingImport.url });
+    // A finished pending import opens without a request.
+    if (source.type === 'link' || source.pendingImport.status !== 'done') {
+      showView({ name: 'importing', url: getImportUrl(source) });
     }
-    importRecipe.mutate(job, { onSuccess: handleOutcome, onError: handleError });
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    importRecipe.mutate({ job, signal }, { onSuccess: handleOutcome, onError: handleError });
   }
 
-  return { isOpen, view, showView, closeSheet, startImport, openEditor };
+  return { isOpen, view, showView, dismissSheet, startImport, cancelImport, queueLink, openEditor };
 }

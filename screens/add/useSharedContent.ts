@@ -1,21 +1,25 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDeviceServices } from '../../contexts/DeviceServicesContext';
 import { parseSharedText, type SharedContent } from '../../domain/imports/parseSharedText';
-import { useQueueImportMutation } from '../../hooks/useImports';
 import type { AddFlow } from './useAddFlow';
 
 /** Imports what other apps share, one item at a time. */
-export function useSharedContent({ isOpen, view, showView, startImport }: AddFlow): void {
+export function useSharedContent({
+  isOpen,
+  view,
+  showView,
+  startImport,
+  queueLink,
+}: AddFlow): void {
   const { shareReceiver } = useDeviceServices();
-  const queueImport = useQueueImportMutation();
   const [waitingItems, setWaitingItems] = useState<SharedContent[]>([]);
-  const isSheetBusy = isOpen && view.name !== 'link';
+  const isSheetBusy = isOpen && (view.name === 'importing' || view.name === 'text');
 
   const receiveTexts = useEffectEvent((texts: string[]) => {
     for (const item of texts.map(parseSharedText)) {
       // Links that cannot have the sheet at once go to the server, and appear in Library.
       if (item.type === 'link' && (texts.length > 1 || isSheetBusy)) {
-        queueImport.mutate(item.url);
+        queueLink(item.url);
       } else {
         setWaitingItems(items => [...items, item]);
       }

@@ -26,7 +26,13 @@ export async function requestLinkImport(
     return result;
   }
   const page = await pageFetcher.fetchPage(result.fetchUrl);
-  return page.status === 'fetched'
-    ? requestImport(api, { url: result.resolvedUrl ?? url, html: page.html })
-    : result;
+  if (page.status === 'failed') {
+    return result;
+  }
+  const resolvedUrl = result.resolvedUrl ?? url;
+  // A post is read from a page at another URL; any other link may have redirected further.
+  const pageUrl = result.fetchUrl === resolvedUrl ? page.url : resolvedUrl;
+  const pageResult = await requestImport(api, { url: pageUrl, html: page.html });
+  // After a failure `pageUrl` may be a login or consent page.
+  return pageResult.reason ? { ...pageResult, resolvedUrl } : pageResult;
 }

@@ -10,6 +10,7 @@ import { importText, runImport } from './runImport';
 const LINK = 'https://example.com/stew';
 const LINK_JOB = { source: { type: 'link', url: LINK } };
 const DONE = { reason: null, resolvedUrl: LINK, title: 'Stew', ingredients: [], steps: [] };
+const NO_RECIPE = { ...DONE, reason: 'no_recipe' };
 const BLOCKED = { ...DONE, reason: 'blocked', fetchUrl: LINK };
 
 /** The API answers with each of `responses` in turn, and then fails. */
@@ -103,4 +104,58 @@ test('pasted text keeps the link, title and photo of the failed import', async (
   });
 
   expect(outcome).toMatchObject({ draft: keptFields });
+});
+
+test('a failed link is kept as a failed pending import', async () => {
+  const dependencies = await createDependencies(NO_RECIPE);
+
+  const outcome = await runImport(dependencies, LINK_JOB);
+
+  expect(await listPendingImports(dependencies.database)).toMatchObject([
+    { id: outcome.pendingImportId, url: LINK, status: 'failed', error: 'no_recipe' },
+  ]);
+});
+
+test('a successful retry refers to the pending import of the failure', async () => {
+  const dependencies = await createDependencies(NO_RECIPE, DONE);
+  const { pendingImportId } = await runImport(dependencies, LINK_JOB);
+
+  const outcome = await runImport(dependencies, LINK_JOB);
+
+  expect(outcome).toMatchObject({ type: 'imported', pendingImportId });
+});
+
+test('an aborted import stores no pending import', async () => {
+  const dependencies = await createDependencies(NO_RECIPE);
+
+  await expect(runImport(dependencies, LINK_JOB, AbortSignal.abort())).rejects.toThrow('aborted');
+
+  expect(await listPendingImports(dependencies.database)).toEqual([]);
+});
+
+test('an invalid link does not become the source of the draft', async () => {
+  const invalidResult = { ...DONE, reason: 'invalid_url', resolvedUrl: null };
+
+  const outcome = await runImport(await createDependencies(invalidResult), LINK_JOB);
+
+  expect(outcome).toMatchObject({ type: 'failed', draft: { sourceUrl: null } });
+});
+
+test('the page that the device fetched is posted under its URL after redirects', async () => {
+  const dependencies = await createDependencies(BLOCKED, DONE);
+  const page = { status: 'fetched', url: 'https://example.com/beef-stew', html: '<p>' };
+  dependencies.pageFetcher = { fetchPage: async () => page };
+
+  await runImport(dependencies, LINK_JOB);
+
+  expect(dependencies.requests[1].url).toBe(page.url);
+});
+
+test('a failure after a redirect on the device keeps the link', async () => {
+  const loginUrl = 'https://example.com/login';
+  const dependencies = await createDependencies(BLOCKED, { ...NO_RECIPE, resolvedUrl: loginUrl });
+  const page = { status: 'fetched', url: loginUrl, html: '<p>' };
+  dependencies.pageFetcher = { fetchPage: async () => page };
+
+  expect(await runImport(dependencies, LINK_JOB)).toMatchObject({ draft: { sourceUrl: LINK } });
 });

@@ -1,10 +1,15 @@
 import type { AxiosInstance } from 'axios';
+import { getImportUrl, type ImportJob } from '../../domain/imports/importJob';
 import { getSourceKey } from '../../domain/links/getSourceKey';
 import type { RecipeDraft } from '../../domain/recipes/recipeDraft';
 import type { RecipeSummary } from '../../domain/recipes/types';
 import type { PendingImport } from '../../domain/records';
 import type { Database } from '../database/database';
-import { queueImport } from '../database/repositories/pendingImports';
+import {
+  findPendingImport,
+  queueImport,
+  saveFailedImport,
+} from '../database/repositories/pendingImports';
 import { findRecipeBySourceKey } from '../database/repositories/recipes';
 import type { NetworkMonitor, PageFetcher } from '../deviceServices';
 import { createImportDraft } from './createImportDraft';
@@ -22,30 +27,27 @@ export interface ImportDependencies {
   pageFetcher: PageFetcher;
 }
 
-type ImportSource =
-  { type: 'link'; url: string } | { type: 'pending'; pendingImport: PendingImport };
-
-export interface ImportJob {
-  source: ImportSource;
-  isDuplicateAllowed?: boolean;
-}
-
 export interface TextImport {
   text: string;
   /** The link, title and photo of the failed import that `text` replaces. */
   failedDraft?: RecipeDraft;
 }
 
+/** `pendingImportId` is the pending import of the same link, which saving the recipe removes. */
 export type ImportOutcome =
-  | { type: 'imported'; draft: RecipeDraft; isServingsGuessed: boolean }
-  | { type: 'failed'; draft: RecipeDraft; reason: ImportFailureReason }
-  | { type: 'duplicate'; recipe: RecipeSummary }
+  | { type: 'imported'; draft: RecipeDraft; isServingsGuessed: boolean; pendingImportId?: string }
+  | { type: 'failed'; draft: RecipeDraft; reason: ImportFailureReason; pendingImportId?: string }
+  | { type: 'duplicate'; recipe: RecipeSummary; pendingImportId?: string }
   | { type: 'queued' };
 
-function createOutcome(result: ImportResult, draft: RecipeDraft): ImportOutcome {
-  return result.reason
-    ? { type: 'failed', draft, reason: result.reason }
-    : { type: 'imported', draft, isServingsGuessed: result.isServingsGuessed };
+function createOutcome(
+  { reason, isServingsGuessed }: ImportResult,
+  draft: RecipeDraft,
+  pendingImportId?: string,
+): ImportOutcome {
+  return reason
+    ? { type: 'failed', draft, reason, pendingImportId }
+    : { type: 'imported', draft, isServingsGuessed, pendingImportId };
 }
 
 export async function importText(
@@ -84,21 +86,27 @@ async function resumePendingImport(
   return (await tryLinkImport(dependencies, url)) ?? storedResult;
 }
 
-/** Imports a link. One that cannot be sent to our API now is queued as a pending import. */
+/**
+ * Imports a link. It becomes a pending import if our API cannot be reached or the import fails.
+ * Rejects and stores nothing if `signal` is aborted.
+ */
 export async function runImport(
   dependencies: ImportDependencies,
   { source, isDuplicateAllowed = false }: ImportJob,
+  signal?: AbortSignal,
 ): Promise<ImportOutcome> {
   const { database } = dependencies;
+  const url = getImportUrl(source);
+  const pendingImport =
+    source.type === 'link' ? await findPendingImport(database, url) : source.pendingImport;
 
   async function findDuplicate(link: string): Promise<ImportOutcome | null> {
     const recipe = isDuplicateAllowed
       ? null
       : await findRecipeBySourceKey(database, getSourceKey(link));
-    return recipe && { type: 'duplicate', recipe };
+    return recipe && { type: 'duplicate', recipe, pendingImportId: pendingImport?.id };
   }
 
-  const url = source.type === 'link' ? source.url : source.pendingImport.url;
   const duplicate = await findDuplicate(url);
   if (duplicate) {
     return duplicate;
@@ -106,12 +114,23 @@ export async function runImport(
   const result = await (source.type === 'link'
     ? tryLinkImport(dependencies, url)
     : resumePendingImport(dependencies, source.pendingImport));
+  if (signal?.aborted) {
+    throw new Error('The import was aborted.');
+  }
   if (!result) {
     await queueImport(database, url);
     return { type: 'queued' };
   }
-  return (
-    (await findDuplicate(result.resolvedUrl ?? url)) ??
-    createOutcome(result, createImportDraft(result, url))
-  );
+  if (result.reason === 'invalid_url' && !result.resolvedUrl) {
+    // The API would refuse `url` as the source of pasted text too.
+    return createOutcome(result, createImportDraft(result, null), pendingImport?.id);
+  }
+  const resolvedDuplicate = await findDuplicate(result.resolvedUrl ?? url);
+  if (resolvedDuplicate) {
+    return resolvedDuplicate;
+  }
+  const pendingImportId = result.reason
+    ? await saveFailedImport(database, { url, error: result.reason, draft: result })
+    : pendingImport?.id;
+  return createOutcome(result, createImportDraft(result, url), pendingImportId);
 }
