@@ -34,6 +34,7 @@ class DevSettings(Settings):
 
     sign_in_codes_per_hour_per_email: PositiveInt = RAISED_RATE_LIMIT
     sign_in_codes_per_hour_per_ip: PositiveInt = RAISED_RATE_LIMIT
+    image_uploads_per_minute: PositiveInt = RAISED_RATE_LIMIT
     imports_per_minute: PositiveInt = RAISED_RATE_LIMIT
     nutrition_requests_per_minute: PositiveInt = RAISED_RATE_LIMIT
     grocery_lists_per_minute: PositiveInt = RAISED_RATE_LIMIT

@@ -15,6 +15,7 @@ GB = 1024 * MB
 class BodyLimit:
     max_bytes: int
     description: str
+    is_json: bool = True
 
 
 # Leaves room for a 10 MB page after JSON escaping.
@@ -23,18 +24,23 @@ DEFAULT_BODY_LIMIT = BodyLimit(32 * MB, "32 MB")
 # Keyed by the first path segment.
 BODY_LIMITS = {
     # Only the upload reads its body, which it streams to disk.
-    "archives": BodyLimit(4 * GB, "4 GB"),
+    "archives": BodyLimit(4 * GB, "4 GB", is_json=False),
     "auth": BodyLimit(16 * KB, "16 KB"),
     # The allowance is for multipart framing; the route checks the file's exact size.
-    "images": BodyLimit(20 * MB + 64 * KB, "20 MB"),
+    "images": BodyLimit(20 * MB + 64 * KB, "20 MB", is_json=False),
 }
+
+
+def get_body_limit(path: str) -> BodyLimit:
+    first_segment = path.removeprefix("/").partition("/")[0]
+    return BODY_LIMITS.get(first_segment, DEFAULT_BODY_LIMIT)
 
 
 class BodyTooLargeError(HTTPException):
     """An HTTPException, because FastAPI turns any other error in body parsing into a 400."""
 
-    def __init__(self, limit: BodyLimit) -> None:
-        super().__init__(413, f"The request body exceeds the limit of {limit.description}.")
+    def __init__(self, limit_description: str) -> None:
+        super().__init__(413, f"The request body exceeds the limit of {limit_description}.")
 
 
 class BodyLimitMiddleware:
@@ -48,19 +54,18 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        first_segment = scope["path"].removeprefix("/").partition("/")[0]
-        limit = BODY_LIMITS.get(first_segment, DEFAULT_BODY_LIMIT)
+        limit = get_body_limit(scope["path"])
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
             if declared_bytes > limit.max_bytes:
-                raise BodyTooLargeError(limit)
+                raise BodyTooLargeError(limit.description)
             message = await receive()
             received_bytes += len(message.get("body", b""))
             if received_bytes > limit.max_bytes:
-                raise BodyTooLargeError(limit)
+                raise BodyTooLargeError(limit.description)
             return message
 
         await self.app(scope, receive_within_limit, send)

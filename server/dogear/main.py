@@ -19,9 +19,11 @@ from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
 from dogear.grocery.router import router as grocery_router
 from dogear.grocery.router import static_files as grocery_static_files
+from dogear.images.processing import MAX_CONCURRENT_DECODES
 from dogear.images.router import router as images_router
 from dogear.imports.importer import ParserRunner, preload_parsers, run_in_process
 from dogear.imports.router import router as imports_router
+from dogear.json_limit import JsonLimitMiddleware
 from dogear.nutrition.router import router as nutrition_router
 from dogear.nutrition.service import preload_nutrition_data
 from dogear.settings import Settings
@@ -50,6 +52,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     register_error_handlers(api)
+    api.add_middleware(JsonLimitMiddleware)
     api.add_middleware(BodyLimitMiddleware)
     # For sync pages, which shrink severalfold. Images and archives are excluded by default.
     api.add_middleware(GZipMiddleware, minimum_size=1_000, compresslevel=3)
@@ -80,6 +83,7 @@ def create_app(
     app.state.run_parser = run_parser
     app.state.identity_key_cache = IdentityKeyCache(identity_key_source)
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.upload_semaphore = asyncio.Semaphore(MAX_CONCURRENT_DECODES)
     app.state.change_listener = ChangeListener(settings.database_url)
     app.state.engine = create_database_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)

@@ -62,6 +62,7 @@ class Settings(WorkerSettings):
 
     sign_in_codes_per_hour_per_email: PositiveInt = 5
     sign_in_codes_per_hour_per_ip: PositiveInt = 100
+    image_uploads_per_minute: PositiveInt = 200
     imports_per_minute: PositiveInt = 200
     nutrition_requests_per_minute: PositiveInt = 200
     grocery_lists_per_minute: PositiveInt = 30

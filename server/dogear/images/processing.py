@@ -1,8 +1,9 @@
 """Converts an untrusted image file into upright JPEG renditions without metadata."""
 
+from contextlib import nullcontext
 from dataclasses import dataclass
 from io import BytesIO
-from threading import BoundedSemaphore
+from threading import BoundedSemaphore, Lock
 
 from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
@@ -15,8 +16,11 @@ DISPLAY_MAX_SIDE = 1600
 THUMBNAIL_MAX_SIDE = 640
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 
-# A 100-megapixel PNG takes most of a gigabyte to decode and resize.
-DECODER_SLOTS = BoundedSemaphore(4)
+MAX_CONCURRENT_DECODES = 4
+DECODER_SLOTS = BoundedSemaphore(MAX_CONCURRENT_DECODES)
+# Decoding takes up to 16 bytes a pixel, so larger images are decoded one at a time.
+LARGE_PIXEL_COUNT = 13_000_000
+LARGE_DECODE_LOCK = Lock()
 
 register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
@@ -44,12 +48,14 @@ def _decode_image(content: bytes) -> tuple[Image.Image, bytes | None]:
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
             # Only the header has been read so far, so an oversized image allocates no pixels.
-            if source.width * source.height > MAX_PIXEL_COUNT:
+            pixel_count = source.width * source.height
+            if pixel_count > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
             is_rgb = source.mode in ("RGB", "RGBA")
             icc_profile = source.info.get("icc_profile") if is_rgb else None
-            image = _convert_to_resizable_mode(source)
-            image.thumbnail((DISPLAY_MAX_SIDE, DISPLAY_MAX_SIDE))
+            with LARGE_DECODE_LOCK if pixel_count > LARGE_PIXEL_COUNT else nullcontext():
+                image = _convert_to_resizable_mode(source)
+                image.thumbnail((DISPLAY_MAX_SIDE, DISPLAY_MAX_SIDE))
             canvas = _flatten_onto_white(image)
             # `exif_transpose` parses every tag that it is given and raises on a corrupt one.
             orientation = source.getexif().get(ExifTags.Base.Orientation)

@@ -1,14 +1,17 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, Depends, Form, Request, UploadFile
 from fastapi.responses import FileResponse
 
 from dogear.auth.dependencies import CurrentUser
+from dogear.database import SessionFactory
 from dogear.dependencies import AppSettings
 from dogear.images.processing import MAX_IMAGE_BYTES
 from dogear.images.schemas import StoredImage
 from dogear.images.service import find_image, store_image
+from dogear.rate_limits import RateLimit, enforce_rate_limit
 
 router = APIRouter(prefix="/images", tags=["images"])
 
@@ -20,7 +23,23 @@ class JpegResponse(FileResponse):
     media_type = "image/jpeg"
 
 
-@router.post("")
+def limit_upload_rate(
+    user: CurrentUser, session_factory: SessionFactory, settings: AppSettings
+) -> None:
+    limit = RateLimit("image uploads", settings.image_uploads_per_minute)
+    enforce_rate_limit(session_factory, limit, str(user.id))
+
+
+async def limit_concurrent_uploads(request: Request) -> AsyncIterator[None]:
+    """Queue uploads on the event loop, where they hold neither a thread nor their content."""
+    async with request.app.state.upload_semaphore:
+        yield
+
+
+@router.post(
+    "",
+    dependencies=[Depends(limit_upload_rate), Depends(limit_concurrent_uploads, scope="function")],
+)
 def upload_image(
     file: UploadFile,
     user: CurrentUser,

@@ -22,10 +22,14 @@ MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
 
 
-def normalize_timestamp(value: datetime) -> datetime:
-    """Return `value` in UTC, truncated to the milliseconds that a device stores."""
+def check_timestamp_range(value: datetime) -> datetime:
     if not MIN_TIMESTAMP <= value < MAX_TIMESTAMP:
         raise ValueError(f"must be in the years {MIN_TIMESTAMP.year} to {MAX_TIMESTAMP.year - 1}")
+    return value
+
+
+def normalize_timestamp(value: datetime) -> datetime:
+    """Return `value` in UTC, truncated to the milliseconds that a device stores."""
     return value.replace(microsecond=value.microsecond // 1000 * 1000).astimezone(UTC)
 
 
@@ -40,8 +44,9 @@ def check_json_size(value: dict[str, JsonValue]) -> dict[str, JsonValue]:
     return value
 
 
+BoundedDatetime = Annotated[AwareDatetime, AfterValidator(check_timestamp_range)]
 Timestamp = Annotated[
-    AwareDatetime,
+    BoundedDatetime,
     AfterValidator(normalize_timestamp),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),

@@ -3,7 +3,6 @@ from typing import Annotated, Literal
 
 from fastapi import APIRouter, BackgroundTasks, Query, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
-from pydantic import AwareDatetime
 
 from dogear.auth.dependencies import CurrentUser
 from dogear.auth.sessions import AuthenticatedUser, authenticate_token
@@ -11,6 +10,7 @@ from dogear.database import DatabaseSession, SessionFactory
 from dogear.dependencies import AppSettings
 from dogear.enqueue import enqueue_task
 from dogear.sync.change_socket import serve_change_socket
+from dogear.sync.fields import BoundedDatetime
 from dogear.sync.pull import pull_page
 from dogear.sync.push import push_records
 from dogear.sync.schemas import PullResponse, PushRequest, PushResponse
@@ -25,7 +25,7 @@ def pull_changes(
     session: DatabaseSession,
     settings: AppSettings,
     since: Annotated[
-        AwareDatetime | Literal[""] | None,
+        BoundedDatetime | Literal[""] | None,
         Query(description="The last `pulledAt`; absent or empty on a first sync."),
     ] = None,
 ) -> PullResponse:

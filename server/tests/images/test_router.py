@@ -87,3 +87,14 @@ def test_oversized_upload_names_the_limit(client):
 
     assert response.status_code == 413
     assert "20 MB" in response.json()["message"]
+
+
+def test_upload_past_the_rate_limit_stores_nothing(client, settings):
+    settings.image_uploads_per_minute = 1
+    image_id = uuid4()
+    upload_image(client, create_png((10, 10)))
+
+    response = upload_image(client, create_png((10, 10)), image_id)
+
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert client.get(f"/images/{image_id}").status_code == 404
