@@ -29,7 +29,11 @@ def create_session_token(session: Session, settings: Settings, user_id: UUID) ->
     user_session = UserSession(user_id=user_id)
     session.add(user_session)
     session.flush()
-    claims = {"sub": str(user_id), "sid": str(user_session.id)}
+    return encode_session_token(settings, AuthenticatedUser(user_id, user_session.id))
+
+
+def encode_session_token(settings: Settings, user: AuthenticatedUser) -> str:
+    claims = {"sub": str(user.id), "sid": str(user.session_id)}
     return jwt.encode(claims, get_signing_key(settings), TOKEN_ALGORITHM)
 
 
