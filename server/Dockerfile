@@ -17,4 +17,4 @@ COPY dogear dogear
 USER dogear
 VOLUME /var/lib/dogear/media
 EXPOSE 8000
-CMD ["uvicorn", "dogear.asgi:app", "--host", "0.0.0.0", "--no-access-log"]
+CMD ["uvicorn", "dogear.asgi:app", "--host", "0.0.0.0"]

@@ -2,8 +2,11 @@
 
 from dogear.auth.identity_keys import fetch_identity_keys
 from dogear.imports.fetcher import create_public_transport
+from dogear.log_redaction import install_log_redaction
 from dogear.main import create_app
 from dogear.settings import Settings, load_settings
+
+install_log_redaction()
 
 app = create_app(
     load_settings(Settings),

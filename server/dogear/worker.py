@@ -10,9 +10,11 @@ from functools import cache
 
 from celery import Celery
 from celery.schedules import crontab
+from celery.signals import after_setup_logger
 from sqlalchemy.orm import Session, sessionmaker
 
 from dogear.database import create_database_engine, create_session_factory
+from dogear.log_redaction import install_log_redaction
 from dogear.settings import WorkerSettings, load_settings
 
 # Raised by the models of kombu's PostgreSQL transport in every process that uses it.
@@ -84,6 +86,11 @@ def create_celery_config(settings: WorkerSettings) -> dict[str, object]:
         "broker_url": f"sqla+{settings.database_url}",
         "broker_transport_options": {"pool_pre_ping": True},
     }
+
+
+@after_setup_logger.connect
+def redact_logs(**_: object) -> None:
+    install_log_redaction()
 
 
 celery_app = Celery("dogear", include=TASK_MODULES)

@@ -54,5 +54,7 @@ async def send_code_message(settings: Settings, email: str, code: str) -> None:
     except aiosmtplib.SMTPRecipientsRefused as error:
         raise EmailRefusedError("The mail server refused the address in `email`.") from error
     except (aiosmtplib.SMTPException, OSError) as error:
-        logger.error("SMTP delivery through %s failed: %r", settings.smtp_host, error)
+        # A server's reply can quote the subject, which holds the code.
+        reason = error.code if isinstance(error, aiosmtplib.SMTPResponseException) else error
+        logger.error("SMTP delivery through %s failed: %r", settings.smtp_host, reason)
         raise MailUnavailableError("The sign-in code could not be sent.") from error

@@ -58,3 +58,14 @@ def test_recipient_that_the_smtp_server_refuses_gives_422(anonymous_client, smtp
     response = request_code(anonymous_client)
 
     assert (response.status_code, response.json()["code"]) == (422, "email_refused")
+
+
+def test_smtp_reply_that_quotes_the_code_is_not_logged(anonymous_client, smtp_sink, caplog):
+    async def refuse_message(server, session, envelope):
+        return "554 Spam: 123456 is your Dogear sign-in code"
+
+    smtp_sink.handle_DATA = refuse_message
+
+    request_code(anonymous_client)
+
+    assert "SMTP delivery through 127.0.0.1 failed: 554\n" in caplog.text
