@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { RefreshControl, type ViewProps } from 'react-native';
 
 import { useSyncNowMutation } from '../hooks/useSync';
@@ -8,11 +8,19 @@ import { useColors } from '../theme/colors';
 export function SyncRefreshControl(props: ViewProps): ReactElement {
   const colors = useColors();
   const syncNow = useSyncNowMutation();
+  // `isPending` turns true a tick after `onRefresh`, by which time the native spinner has retracted.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh(): void {
+    setIsRefreshing(true);
+    syncNow.mutate(undefined, { onSettled: () => setIsRefreshing(false) });
+  }
+
   return (
     <RefreshControl
       {...props}
-      refreshing={syncNow.isPending}
-      onRefresh={() => syncNow.mutate()}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -39,16 +39,17 @@ export function StepPager({ stepIndex, onChangeStep, children }: StepPagerProps)
     );
   }, [stepIndex, offset]);
 
-  const swipeGesture = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(event => offset.set(event.translationX * DRAG_RATIO))
-    .onEnd((event, isCompleted) => {
+  const swipeGesture = usePanGesture({
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onUpdate: ({ translationX }) => offset.set(translationX * DRAG_RATIO),
+    onDeactivate: ({ canceled, translationX }) => {
       offset.set(withTiming(0, SLIDE));
-      if (isCompleted && Math.abs(event.translationX) > SWIPE_DISTANCE) {
-        scheduleOnRN(onChangeStep, stepIndex - Math.sign(event.translationX));
+      if (!canceled && Math.abs(translationX) > SWIPE_DISTANCE) {
+        scheduleOnRN(onChangeStep, stepIndex - Math.sign(translationX));
       }
-    });
+    },
+  });
   const pageStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
