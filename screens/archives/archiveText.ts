@@ -30,6 +30,7 @@ export const JOB_FAILURE_MESSAGES: Record<NonNullable<ArchiveJob['error']>, stri
 export const ENTRY_FAILURE_MESSAGES: Record<ArchiveJob['failures'][number]['reason'], string> = {
   corrupt_entry: 'Not imported: its file is damaged',
   entry_too_large: 'Not imported: it’s larger than 64 MB',
+  nested_archive: 'Not imported: it’s another export. Unzip your file and import it on its own.',
   no_recipe: 'Not imported: there’s no recipe in it',
   invalid_photo: 'Imported without its photo, which we couldn’t read',
 };

@@ -41,7 +41,7 @@ class Container:
         self.expanded_bytes = 0
 
     def list_entries(self) -> list[ZipInfo]:
-        """Leave out directories and the resource forks that macOS adds."""
+        """Exclude directories and the resource forks that macOS adds."""
         return [
             entry
             for entry in (self.zip_file.infolist() if self.zip_file else [])

@@ -1,4 +1,4 @@
-"""Files imported recipes into the user's cookbooks, which are matched by name."""
+"""Adds imported recipes to the user's cookbooks, which are matched by name."""
 
 from collections.abc import Sequence
 from datetime import datetime

@@ -27,7 +27,7 @@ class DuplicateFinder:
             self.ids_by_title[normalize_name(title)].append(recipe_id)
 
     def is_duplicate(self, session: Session, bundle: RecipeBundle) -> bool:
-        """A deleted recipe is not a duplicate, so an import brings it back."""
+        """A deleted recipe is not a duplicate, so an import adds it again."""
         origin_id = bundle.recipe.id
         origin = session.get(RecipeOrigin, (self.user_id, origin_id))
         recipe = session.get(Recipe, (self.user_id, origin.recipe_id if origin else origin_id))
@@ -41,9 +41,11 @@ class DuplicateFinder:
 def has_same_content(bundle: RecipeBundle, other: RecipeBundle) -> bool:
     source_url = bundle.recipe.source_url
     has_same_source = source_url is not None and source_url == other.recipe.source_url
-    return has_same_source or list_texts(bundle) == list_texts(other)
+    lines = list_normalized_lines(bundle)
+    # Two recipes without lines can still differ in their photos and notes.
+    return has_same_source or (bool(lines) and lines == list_normalized_lines(other))
 
 
-def list_texts(bundle: RecipeBundle) -> list[str]:
+def list_normalized_lines(bundle: RecipeBundle) -> list[str]:
     texts = [row.raw_text for row in bundle.ingredients] + [row.text for row in bundle.steps]
     return [normalize_name(text) for text in texts]

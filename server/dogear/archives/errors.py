@@ -12,7 +12,9 @@ JobFailureReason = Literal[
     "interrupted",
 ]
 # With `invalid_photo`, the recipe was imported without its photo.
-EntryFailureReason = Literal["corrupt_entry", "entry_too_large", "no_recipe", "invalid_photo"]
+EntryFailureReason = Literal[
+    "corrupt_entry", "entry_too_large", "nested_archive", "no_recipe", "invalid_photo"
+]
 
 
 class JobFailedError(Exception):

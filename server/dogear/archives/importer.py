@@ -75,7 +75,7 @@ class Importer:
             self.duplicates = DuplicateFinder(session, job)
 
     def read_batch(self, start_index: int, deadline: float) -> Batch:
-        """Store the photos and collect the records, without locking out the user's devices."""
+        """Store the photos and collect the records, without holding the user's row lock."""
         batch = Batch(start_index)
         if start_index == 0:
             batch.memberships += [(None, cookbook) for cookbook in self.reader.empty_cookbooks]

@@ -40,7 +40,7 @@ class Lease:
 
 
 def acquire_lease(session_factory: sessionmaker[Session], now: datetime) -> Lease | None:
-    """Lease the running job that has waited longest, so that users take turns."""
+    """Lease the running job that has waited longest, which schedules jobs round-robin."""
     query = (
         select(ArchiveJob)
         .where(

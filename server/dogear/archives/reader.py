@@ -52,7 +52,10 @@ class ForeignReader:
         self.empty_cookbooks: list[Membership] = []
 
     def read_recipe(self, index: int, now: datetime) -> ArchivedRecipe:
-        document = self.container.read_document(self.entries[index])
+        entry = self.entries[index]
+        if entry and has_suffix(entry, ARCHIVE_SUFFIXES):
+            raise EntryFailedError("nested_archive")
+        document = self.container.read_document(entry)
         is_paprika = "name" in document or "directions" in document
         with convert_decoding_errors():
             foreign = (parse_paprika_recipe if is_paprika else parse_mela_recipe)(document)
@@ -120,16 +123,21 @@ def create_reader(container: Container, now: datetime) -> ArchiveReader:
     if container.zip_file is None:
         return create_single_file_reader(container, now)
     entries = container.list_entries()
+    archive_entries = select_by_suffix(entries, ARCHIVE_SUFFIXES)
     if recipe_entries := select_by_suffix(entries, RECIPE_SUFFIXES):
-        return ForeignReader(container, [*recipe_entries])
+        # Each nested archive fails by name, so that its recipes are not omitted silently.
+        return ForeignReader(container, [*recipe_entries, *archive_entries])
     if manifest_entries := select_by_suffix(entries, (dogear.MANIFEST_NAME,)):
         return create_dogear_reader(container, manifest_entries[0])
-    is_nested = bool(select_by_suffix(entries, ARCHIVE_SUFFIXES))
-    raise JobFailedError("nested_archive" if is_nested else "unsupported_format")
+    raise JobFailedError("nested_archive" if archive_entries else "unsupported_format")
+
+
+def has_suffix(entry: ZipInfo, suffixes: tuple[str, ...]) -> bool:
+    return entry.filename.lower().endswith(suffixes)
 
 
 def select_by_suffix(entries: list[ZipInfo], suffixes: tuple[str, ...]) -> list[ZipInfo]:
-    return [entry for entry in entries if entry.filename.lower().endswith(suffixes)]
+    return [entry for entry in entries if has_suffix(entry, suffixes)]
 
 
 def create_single_file_reader(container: Container, now: datetime) -> ForeignReader:
@@ -138,7 +146,7 @@ def create_single_file_reader(container: Container, now: datetime) -> ForeignRea
         bundle = reader.read_recipe(0, now).bundle
     except EntryFailedError as error:
         raise JobFailedError("unsupported_format") from error
-    # Any JSON object with a `name` or a `title` would otherwise pass for a recipe.
+    # Any JSON object with a `name` or a `title` would otherwise be accepted as a recipe.
     if not bundle.ingredients and not bundle.steps:
         raise JobFailedError("unsupported_format")
     return reader

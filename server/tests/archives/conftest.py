@@ -12,70 +12,70 @@ from dogear.archives.runner import advance_next_job
 
 @pytest.fixture
 def build_zip():
-    def build(entries, compression=ZIP_DEFLATED):
+    def build_content(entries, compression=ZIP_DEFLATED):
         content = BytesIO()
         with ZipFile(content, "w", compression) as zip_file:
             for name, entry in entries.items():
                 zip_file.writestr(name, entry)
         return content.getvalue()
 
-    return build
+    return build_content
 
 
 @pytest.fixture
 def build_paprika_entry():
-    def build(name, **fields):
+    def build_content(name, **fields):
         recipe = {"name": name, "ingredients": "300 g flour", "directions": "Knead.", **fields}
         return gzip.compress(json.dumps(recipe).encode())
 
-    return build
+    return build_content
 
 
 @pytest.fixture
 def build_paprika_archive(build_zip, build_paprika_entry):
-    def build(*names, **fields):
+    def build_content(*names, **fields):
         return build_zip(
             {f"{name}.paprikarecipe": build_paprika_entry(name, **fields) for name in names}
         )
 
-    return build
+    return build_content
 
 
 @pytest.fixture
 def build_photo():
-    def build(width=40):
+    def build_content(width=40):
         content = BytesIO()
         Image.new("RGB", (width, 30), "orange").save(content, "JPEG")
         return content.getvalue()
 
-    return build
+    return build_content
 
 
 @pytest.fixture
 def run_worker(session_factory, media_directory):
-    def run(now=None):
+    def run_due_jobs(now=None):
         while advance_next_job(session_factory, media_directory, now or datetime.now(UTC)):
             pass
 
-    return run
+    return run_due_jobs
 
 
 @pytest.fixture
 def get_job(client):
-    def get(job_id, headers=None):
+    def find_job(job_id, headers=None):
         jobs = client.get("/archives/jobs", headers=headers).json()
         return next((job for job in jobs if job["id"] == job_id), None)
 
-    return get
+    return find_job
 
 
 @pytest.fixture
 def start_import(client):
-    def start(content, headers=None):
+    def upload_archive(content, headers=None):
         response = client.post("/archives/imports", content=content, headers=headers)
         return response.raise_for_status().json()["id"]
 
-    return start
+    return upload_archive
 
 
 @pytest.fixture
@@ -100,14 +100,14 @@ def export_archive(client, run_worker):
 
 
 @pytest.fixture
-def pull(client):
+def pull_records(client):
     return lambda headers=None: client.get("/sync", headers=headers).json()
 
 
 @pytest.fixture
 def edit_record(client):
-    def edit(record_type, record, **fields):
+    def push_edit(record_type, record, **fields):
         version = {"baseUpdatedAt": record["updatedAt"], "updatedAt": "2100-01-01T00:00:00.000Z"}
         client.post("/sync", json={record_type: [record | version | fields]}).raise_for_status()
 
-    return edit
+    return push_edit

@@ -7,6 +7,8 @@ import pytest
 from PIL import Image
 from recipe_scrapers import scrape_html
 
+from dogear.archives.importer import MAX_BATCH_ENTRIES
+
 TIMESTAMP = "2026-05-01T10:00:00.123Z"
 COLLECTION_TYPES = ("recipes", "ingredients", "steps", "cookbooks", "scheduledRecipes")
 
@@ -18,6 +20,22 @@ def build_record(**fields):
 def build_recipe(title, **fields):
     defaults = {"sourceType": "manual", "servings": 4, "createdAt": TIMESTAMP}
     return build_record(title=title, **(defaults | fields))
+
+
+def build_entry(cookbook, recipe, position):
+    key = {"cookbookId": cookbook["id"], "recipeId": recipe["id"]}
+    return key | {"position": position, "updatedAt": TIMESTAMP}
+
+
+def list_titles_by_cookbook(records):
+    titles = {recipe["id"]: recipe["title"] for recipe in records["recipes"]}
+    entries = sorted(records["cookbookEntries"], key=lambda entry: entry["position"])
+    return {
+        cookbook["name"]: [
+            titles[entry["recipeId"]] for entry in entries if entry["cookbookId"] == cookbook["id"]
+        ]
+        for cookbook in records["cookbooks"]
+    }
 
 
 @pytest.fixture
@@ -58,8 +76,7 @@ def collection(client, build_photo):
         ],
         "cookbooks": [baking, build_record(name="Empty", createdAt=TIMESTAMP)],
         "cookbookEntries": [
-            {"cookbookId": baking["id"], "recipeId": recipe["id"], "position": position}
-            | {"updatedAt": TIMESTAMP}
+            build_entry(baking, recipe, position)
             for position, recipe in enumerate([soup, deleted, loaf])
         ],
         "scheduledRecipes": [
@@ -72,11 +89,11 @@ def collection(client, build_photo):
 
 
 @pytest.fixture
-def describe_collection(client, pull):
+def describe_collection(client, pull_records):
     """Describes a user's undeleted records without ids, and each photo by its width."""
 
-    def describe(headers=None):
-        records = pull(headers)
+    def describe_records(headers=None):
+        records = pull_records(headers)
         titles = {row["id"]: row["title"] for row in records["recipes"] if not row["deletedAt"]}
         names = {row["id"]: row["name"] for row in records["cookbooks"]}
 
@@ -102,7 +119,7 @@ def describe_collection(client, pull):
             name: describe_rows(records[name]) for name in (*COLLECTION_TYPES, "cookbookEntries")
         }
 
-    return describe
+    return describe_records
 
 
 def read_entries(content):
@@ -118,23 +135,68 @@ def test_import_into_a_new_account_gives_the_same_collection(
     assert describe_collection(other_user.headers) == describe_collection()
 
 
-def test_second_import_adds_nothing(collection, export_archive, import_archive, pull, other_user):
+@pytest.mark.parametrize(
+    "title",
+    ["🍜👩‍🍳", "../../a/b\\c:d", "._fork", "__MACOSX", "manifest.json", "a.melarecipe", "汤" * 200],
+    ids=["emoji", "path", "resource fork", "macOS directory", "manifest", "suffix", "longest"],
+)
+def test_any_title_survives_export_and_import(
+    client, export_archive, import_archive, pull_records, other_user, title
+):
+    client.post("/sync", json={"recipes": [build_recipe(title)]})
+    import_archive(export_archive(), other_user.headers)
+    assert [recipe["title"] for recipe in pull_records(other_user.headers)["recipes"]] == [title]
+
+
+def test_copies_of_one_link_survive_across_batches(
+    client, export_archive, import_archive, other_user
+):
+    copy_count = MAX_BATCH_ENTRIES + 1
+    copies = [build_recipe("Dal", sourceUrl="https://example.com/dal") for _ in range(copy_count)]
+    client.post("/sync", json={"recipes": copies})
+    assert import_archive(export_archive(), other_user.headers)["importedCount"] == copy_count
+
+
+def test_each_cookbook_keeps_its_own_order_of_shared_recipes(
+    client, export_archive, import_archive, pull_records, other_user
+):
+    expected = {"🥣 A/B": ["Dal", "Stew"], "Winter": ["Stew", "Dal"]}
+    recipes = {title: build_recipe(title) for title in ("Dal", "Stew")}
+    cookbooks = [build_record(name=name, createdAt=TIMESTAMP) for name in expected]
+    entries = [
+        build_entry(cookbook, recipes[title], position)
+        for cookbook in cookbooks
+        for position, title in enumerate(expected[cookbook["name"]])
+    ]
+    client.post(
+        "/sync",
+        json={"recipes": [*recipes.values()], "cookbooks": cookbooks, "cookbookEntries": entries},
+    )
+
+    import_archive(export_archive(), other_user.headers)
+
+    assert list_titles_by_cookbook(pull_records(other_user.headers)) == expected
+
+
+def test_second_import_adds_nothing(
+    collection, export_archive, import_archive, pull_records, other_user
+):
     archive = export_archive()
     import_archive(archive, other_user.headers)
-    records = pull(other_user.headers)
+    records = pull_records(other_user.headers)
     assert import_archive(archive, other_user.headers)["duplicateCount"] == 4
-    assert pull(other_user.headers) == records
+    assert pull_records(other_user.headers) == records
 
 
 def test_import_into_the_same_account_adds_nothing(
-    collection, export_archive, import_archive, pull
+    collection, export_archive, import_archive, pull_records
 ):
-    records = pull()
+    records = pull_records()
     import_archive(export_archive())
-    assert pull() == records
+    assert pull_records() == records
 
 
-def test_export_zipped_again_in_a_directory(
+def test_export_zipped_again_in_a_directory_is_imported(
     collection, export_archive, import_archive, build_zip, describe_collection, other_user
 ):
     entries = {}
@@ -157,13 +219,13 @@ def test_recipe_file_is_read_by_a_schema_org_parser(collection, export_archive):
     assert json.loads(document)["image"].removeprefix("../") in entries
 
 
-def test_export_holds_nothing_of_another_user(collection, export_archive, other_user):
+def test_export_contains_nothing_of_another_user(collection, export_archive, other_user):
     entries = read_entries(export_archive(other_user.headers))
     assert list(entries) == ["manifest.json"]
     assert json.loads(entries["manifest.json"])["cookbooks"] == []
 
 
-def test_photo_that_was_never_uploaded_is_left_out(
+def test_photo_that_was_never_uploaded_is_omitted(
     client, export_archive, import_archive, other_user
 ):
     client.post("/sync", json={"recipes": [build_recipe("Dal", imageUrl=f"/images/{uuid4()}")]})

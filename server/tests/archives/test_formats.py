@@ -4,7 +4,7 @@ import pytest
 
 from dogear.archives.formats.durations import parse_minutes
 from dogear.archives.formats.foreign import create_bundle
-from dogear.archives.formats.markup import parse_ingredients, parse_steps
+from dogear.archives.formats.markup import parse_ingredients
 from dogear.archives.formats.mela import parse_mela_recipe
 from dogear.archives.formats.paprika import parse_paprika_recipe
 from dogear.imports.extracted_recipe import Entry
@@ -39,7 +39,7 @@ def read_mela(**fields):
         ("", None),
     ],
 )
-def test_time_field(text, expected):
+def test_time_field_is_parsed_to_minutes(text, expected):
     assert parse_minutes(text) == expected
 
 
@@ -65,10 +65,50 @@ def test_steps_lose_numbers_and_markup():
 
 
 def test_decimal_at_the_start_of_a_step_is_not_a_step_number():
-    assert parse_steps("1.5 l of water go in first.") == [Entry("1.5 l of water go in first.")]
+    [step] = read_paprika(directions="1.5 l of water go in first.").steps
+    assert step.text == "1.5 l of water go in first."
 
 
-def test_paprika_fields():
+def test_paprika_direction_that_ends_in_a_colon_is_a_section():
+    [step] = read_paprika(directions="Glaze:\nWhisk.").steps
+    assert (step.section, step.text) == ("Glaze", "Whisk.")
+
+
+def test_mela_instruction_that_ends_in_a_colon_is_a_step():
+    steps = read_mela(instructions="# Glaze\nWhisk these together:\nSugar and juice.").steps
+    assert [(step.section, step.text) for step in steps] == [
+        ("Glaze", "Whisk these together:"),
+        ("Glaze", "Sugar and juice."),
+    ]
+
+
+def test_title_of_the_maximum_length_is_kept():
+    title = "Stew " * 39 + "stews"
+    assert read_mela(title=title).recipe.title == title
+
+
+@pytest.mark.parametrize(
+    ("created", "expected"),
+    [
+        ("2018-03-26T09:00:02+02:00", datetime(2018, 3, 26, 7, 0, 2, tzinfo=UTC)),
+        ("2018-03-26 9:00:02 PM", datetime(2018, 3, 26, tzinfo=UTC)),
+        ("2099-01-01", NOW),
+    ],
+)
+def test_creation_time_is_parsed(created, expected):
+    assert read_paprika(created=created).recipe.created_at == expected
+
+
+def test_mela_date_may_be_iso_text():
+    assert read_mela(date="2018-03-26").recipe.created_at == datetime(2018, 3, 26, tzinfo=UTC)
+
+
+def test_ambiguous_creation_date_is_kept_in_the_notes():
+    recipe = read_paprika(created="03/04/2018").recipe
+    assert (recipe.created_at, recipe.notes) == (NOW, "Date added: 03/04/2018")
+
+
+def test_paprika_fields_map_to_the_recipe():
     recipe = read_paprika(
         servings="6 (3 fritters each)",
         prep_time="10 mins",
@@ -81,7 +121,7 @@ def test_paprika_fields():
     assert recipe.created_at == datetime(2018, 3, 26, 9, 0, 2, tzinfo=UTC)
 
 
-def test_mela_fields():
+def test_mela_fields_map_to_the_recipe():
     fields = {"yield": "2", "totalTime": "1h 5min", "link": "example.com/stew", "date": 86400.5}
     recipe = read_mela(**fields).recipe
     assert (recipe.servings, recipe.total_min) == (2, 65)

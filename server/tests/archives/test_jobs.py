@@ -1,4 +1,9 @@
+import signal
+import subprocess
+import sys
 from datetime import UTC, datetime, timedelta
+from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 
@@ -25,6 +30,17 @@ def import_one_entry(session_factory, media_directory):
 
 
 @pytest.fixture
+def run_killed_worker(database_url, media_directory, pytestconfig):
+    def run_process():
+        module = "tests.archives.killed_worker"
+        command = [sys.executable, "-m", module, database_url, media_directory]
+        process = subprocess.run(command, cwd=pytestconfig.rootpath, check=False)
+        assert process.returncode == -signal.SIGKILL
+
+    return run_process
+
+
+@pytest.fixture
 def list_archive_files(media_directory):
     return lambda: list(media_directory.glob("*/archives/*"))
 
@@ -36,14 +52,30 @@ def test_progress_is_reported(job_id, import_one_entry, get_job):
 
 
 def test_import_resumes_after_its_worker_is_killed(
-    job_id, session_factory, media_directory, run_worker, get_job, pull
+    job_id, import_one_entry, run_killed_worker, run_worker, get_job, pull_records
 ):
-    advance_import(acquire_lease(session_factory, datetime.now(UTC)), media_directory, 0)
+    import_one_entry()
+    run_killed_worker()
 
     run_worker(get_future_time(minutes=2))
 
     assert (get_job(job_id)["importedCount"], get_job(job_id)["duplicateCount"]) == (3, 0)
-    assert [len(pull()[name]) for name in ("recipes", "cookbooks", "cookbookEntries")] == [3, 1, 3]
+    assert [len(pull_records()[name]) for name in ("recipes", "cookbooks", "cookbookEntries")] == [
+        3,
+        1,
+        3,
+    ]
+
+
+def test_export_restarts_after_its_worker_is_killed(job_id, client, run_killed_worker, run_worker):
+    run_worker()
+    export_id = client.post("/archives/exports").json()["id"]
+    run_killed_worker()
+
+    run_worker(get_future_time(minutes=2))
+
+    with ZipFile(BytesIO(client.get(f"/archives/jobs/{export_id}/file").content)) as zip_file:
+        assert sum(name.startswith("recipes/") for name in zip_file.namelist()) == 3
 
 
 def test_leased_job_is_not_leased_again(job_id, session_factory):
@@ -65,11 +97,13 @@ def test_job_that_keeps_losing_its_worker_fails(job_id, session_factory, run_wor
     assert get_job(job_id)["error"] == "interrupted"
 
 
-def test_deleted_job_keeps_what_it_imported(job_id, import_one_entry, run_worker, client, pull):
+def test_deleted_job_keeps_what_it_imported(
+    job_id, import_one_entry, run_worker, client, pull_records
+):
     import_one_entry()
     client.delete(f"/archives/jobs/{job_id}")
     run_worker()
-    assert [recipe["title"] for recipe in pull()["recipes"]] == ["Dal"]
+    assert [recipe["title"] for recipe in pull_records()["recipes"]] == ["Dal"]
 
 
 def test_second_import_is_refused_while_one_runs(job_id, client):
@@ -118,6 +152,6 @@ def test_other_user_cannot_download_an_export(client, other_user, run_worker):
     assert response.status_code == 404
 
 
-def test_import_reaches_only_its_user(job_id, run_worker, pull, other_user):
+def test_import_reaches_only_its_user(job_id, run_worker, pull_records, other_user):
     run_worker()
-    assert pull(other_user.headers)["recipes"] == []
+    assert pull_records(other_user.headers)["recipes"] == []

@@ -31,11 +31,17 @@ def test_anonymous_upload_is_not_stored(anonymous_client, media_directory):
     ],
 )
 def test_archive_past_a_limit_adds_nothing(
-    import_archive, build_paprika_archive, pull, monkeypatch, limit_name, value, expected_error
+    import_archive,
+    build_paprika_archive,
+    pull_records,
+    monkeypatch,
+    limit_name,
+    value,
+    expected_error,
 ):
     monkeypatch.setattr(limits, limit_name, value)
     assert import_archive(build_paprika_archive("Dal", "Stew"))["error"] == expected_error
-    assert pull()["recipes"] == []
+    assert pull_records()["recipes"] == []
 
 
 def test_gzipped_content_counts_as_expanded(import_archive, build_paprika_archive, monkeypatch):

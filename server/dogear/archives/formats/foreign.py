@@ -1,5 +1,6 @@
 """What the formats of other apps share: free-text fields, and their conversion to a bundle."""
 
+import json
 import re
 from collections.abc import Iterable
 from contextlib import suppress
@@ -20,7 +21,11 @@ from dogear.imports.extracted_recipe import Entry, ExtractedRecipe
 from dogear.imports.links import is_valid_url
 from dogear.imports.result import build_result
 from dogear.imports.text.normalize import normalize_characters
-from dogear.sync.fields import MAX_COOKBOOK_NAME_LENGTH, normalize_timestamp
+from dogear.sync.fields import (
+    MAX_COOKBOOK_NAME_LENGTH,
+    MAX_RECIPE_TITLE_LENGTH,
+    normalize_timestamp,
+)
 from dogear.sync.records import IngredientRecord, RecipeRecord, StepRecord
 
 BARE_ADDRESS = re.compile(r"(?:www\.\S+|[\w-]+(?:\.[\w-]+)+/\S*)")
@@ -73,6 +78,8 @@ class ForeignRecipe:
     categories: list[str]
     # Base64, best first.
     photos: list[str]
+    created_text: str
+    # None if `created_text` is not a date.
     created_at: datetime | None
     image_url: str = ""
 
@@ -83,17 +90,17 @@ class ForeignRecipe:
 
 
 def create_bundle(foreign: ForeignRecipe, now: datetime) -> RecipeBundle:
-    """The recipe's id is derived from its text, so that every import of it has the same one."""
     source_url = find_url(foreign.sources)
     result = build_result(extract_recipe(foreign, source_url), source_url)
     if result.title is None:
         raise EntryFailedError("no_recipe")
-    entries = [*foreign.ingredients, *foreign.steps]
-    recipe_id = create_origin_id([result.title, source_url or "", *(row.text for row in entries)])
+    recipe_id = create_origin_id(foreign, source_url)
     recipe = RecipeRecord.model_validate(
         {
             **result.model_dump(by_alias=False, include=set(RecipeRecord.model_fields)),
             "id": recipe_id,
+            # `build_result` shortens a title further, since a post's title can be its caption.
+            "title": shorten(clean_line(foreign.title), MAX_RECIPE_TITLE_LENGTH) or result.title,
             "source_url": source_url,
             "created_at": choose_creation_time(foreign.created_at, now),
             "updated_at": now,
@@ -110,7 +117,7 @@ def create_bundle(foreign: ForeignRecipe, now: datetime) -> RecipeBundle:
 
 
 def extract_recipe(foreign: ForeignRecipe, source_url: str | None) -> ExtractedRecipe:
-    """A time that is not a duration, such as `overnight`, is kept in the notes."""
+    """A time, source or date that cannot be parsed, such as `overnight`, is kept in the notes."""
     times = {
         "Prep time": foreign.prep_time,
         "Cook time": foreign.cook_time,
@@ -124,6 +131,7 @@ def extract_recipe(foreign: ForeignRecipe, source_url: str | None) -> ExtractedR
             if minutes[label] != 0 and keep_plausible_minutes(minutes[label]) is None
         },
         "Source": "" if source_url else ", ".join(filter(None, foreign.sources)),
+        "Date added": "" if foreign.created_at else foreign.created_text,
         **foreign.details,
     }
     detail_lines = "\n".join(f"{label}: {text}" for label, text in details.items() if text)
@@ -146,8 +154,14 @@ def find_url(candidates: Iterable[str]) -> str | None:
     return next(filter(is_valid_url, urls), None)
 
 
-def create_origin_id(texts: list[str]) -> UUID:
-    return uuid5(NAMESPACE_OID, "\n".join(texts))
+def create_origin_id(foreign: ForeignRecipe, source_url: str | None) -> UUID:
+    """Hash the recipe's content, so that every import of it has the same id.
+
+    A recipe without ingredients and steps, such as a scanned card, is identified by its photos.
+    """
+    lines = [entry.text for entry in (*foreign.ingredients, *foreign.steps)]
+    parts = [foreign.title, source_url, foreign.notes, lines or foreign.photos]
+    return uuid5(NAMESPACE_OID, json.dumps(parts))
 
 
 def choose_creation_time(created_at: datetime | None, now: datetime) -> datetime:

@@ -12,8 +12,10 @@ LINK = re.compile(r"\[([^\[\]\n]{1,300})\]\(((?:[^\s()]|\([^\s()]{0,100}\)){1,20
 PAPRIKA_REFERENCE = re.compile(r"\[(?:recipe:([^\[\]\n]{1,200})|photo:[^\[\]\n]{1,200})\]")
 # An asterisk that touches a word on its outer side is a footnote mark or a multiplication.
 ITALIC = re.compile(r"(?<![\w*])\*(?=\S)([^*\n]{1,500})(?<=\S)\*(?![\w*])")
-# `# Sauce`, `**Sauce**` or `Sauce:`, but not `#10 can tomatoes`.
-HEADING = re.compile(r"#+(?!\d).*|\*\*[^*.!]+\*\*|.+:\**")
+# `# Sauce` or `**Sauce**`, but not `#10 can tomatoes`.
+MARKDOWN_HEADING = re.compile(r"#+(?!\d).*|\*\*[^*.!]+\*\*")
+# Also `Sauce:`.
+HEADING = re.compile(rf"{MARKDOWN_HEADING.pattern}|.+:\**")
 BULLET = re.compile(r"^[-*•] +")
 
 
@@ -23,20 +25,20 @@ def remove_markup(text: str, link_template: str = r"\1 (\2)") -> str:
 
 
 def parse_ingredients(text: str) -> list[Entry]:
-    return assign_sections([BULLET.sub("", line.strip()) for line in text.splitlines()])
+    return assign_sections([BULLET.sub("", line.strip()) for line in text.splitlines()], HEADING)
 
 
-def parse_steps(text: str) -> list[Entry]:
+def parse_steps(text: str, heading_pattern: re.Pattern[str]) -> list[Entry]:
     lines = (BULLET.sub("", line.strip()) for line in text.splitlines())
-    return assign_sections([STEP_NUMBER.sub("", line) for line in lines])
+    return assign_sections([STEP_NUMBER.sub("", line) for line in lines], heading_pattern)
 
 
-def is_heading(line: str) -> bool:
-    return len(line) <= MAX_LABEL_LENGTH and HEADING.fullmatch(line) is not None
-
-
-def assign_sections(lines: list[str]) -> list[Entry]:
+def assign_sections(lines: list[str], heading_pattern: re.Pattern[str]) -> list[Entry]:
     """A heading with no line under it stays a line, so that its text is not lost."""
+
+    def is_heading(line: str) -> bool:
+        return len(line) <= MAX_LABEL_LENGTH and heading_pattern.fullmatch(line) is not None
+
     lines = [line for line in lines if line]
     entries = []
     section = None

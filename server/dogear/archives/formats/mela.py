@@ -4,8 +4,9 @@ from datetime import UTC, datetime, timedelta
 
 from pydantic import Field
 
+from dogear.archives.formats.dates import parse_iso_time
 from dogear.archives.formats.foreign import Categories, ForeignModel, ForeignRecipe, Text
-from dogear.archives.formats.markup import parse_ingredients, parse_steps
+from dogear.archives.formats.markup import MARKDOWN_HEADING, parse_ingredients, parse_steps
 
 APPLE_EPOCH = datetime(2001, 1, 1, tzinfo=UTC)
 
@@ -32,7 +33,8 @@ def parse_mela_recipe(document: object) -> ForeignRecipe:
     return ForeignRecipe(
         title=recipe.title,
         ingredients=parse_ingredients(recipe.ingredients),
-        steps=parse_steps(recipe.instructions),
+        # In Mela an instruction that ends in a colon is a step.
+        steps=parse_steps(recipe.instructions, MARKDOWN_HEADING),
         yield_text=recipe.yield_text,
         prep_time=recipe.prep_time,
         cook_time=recipe.cook_time,
@@ -42,11 +44,12 @@ def parse_mela_recipe(document: object) -> ForeignRecipe:
         details={"Nutrition": recipe.nutrition},
         categories=recipe.categories,
         photos=[image for image in recipe.images if image],
-        created_at=parse_creation_time(recipe.date),
+        created_text=recipe.date,
+        created_at=parse_apple_time(recipe.date) or parse_iso_time(recipe.date),
     )
 
 
-def parse_creation_time(seconds: str) -> datetime | None:
+def parse_apple_time(seconds: str) -> datetime | None:
     try:
         return APPLE_EPOCH + timedelta(seconds=float(seconds))
     except (ValueError, OverflowError):

@@ -1,12 +1,12 @@
-"""The JSON of a `.paprikarecipe` file."""
+"""The JSON of a `.paprikarecipe` file. Paprika publishes no specification of it."""
 
 import re
-from datetime import UTC, datetime
 
 from pydantic import Field
 
+from dogear.archives.formats.dates import parse_iso_time
 from dogear.archives.formats.foreign import Categories, ForeignModel, ForeignRecipe, Text
-from dogear.archives.formats.markup import parse_ingredients, parse_steps
+from dogear.archives.formats.markup import HEADING, parse_ingredients, parse_steps
 
 STAR_COUNT = re.compile(r"([1-5])(?:\.0)?")
 
@@ -46,7 +46,7 @@ def parse_paprika_recipe(document: object) -> ForeignRecipe:
     return ForeignRecipe(
         title=recipe.name,
         ingredients=parse_ingredients(recipe.ingredients),
-        steps=parse_steps(recipe.directions),
+        steps=parse_steps(recipe.directions, HEADING),
         yield_text=recipe.servings,
         prep_time=recipe.prep_time,
         cook_time=recipe.cook_time,
@@ -60,7 +60,8 @@ def parse_paprika_recipe(document: object) -> ForeignRecipe:
         },
         categories=recipe.categories,
         photos=[*large_photos, recipe.photo_data, *(photo.data for photo in recipe.photos)],
-        created_at=parse_creation_time(recipe.created),
+        created_text=recipe.created,
+        created_at=parse_iso_time(recipe.created),
         image_url=recipe.image_url,
     )
 
@@ -69,11 +70,3 @@ def format_rating(rating: str) -> str:
     """An unrated recipe has the rating 0."""
     match = STAR_COUNT.fullmatch(rating)
     return f"{match[1]}/5" if match else ""
-
-
-def parse_creation_time(text: str) -> datetime | None:
-    """Paprika writes no time zone, as in `2018-03-26 09:00:02`."""
-    try:
-        return datetime.fromisoformat(text).replace(tzinfo=UTC)
-    except ValueError:
-        return None
