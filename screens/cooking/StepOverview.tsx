@@ -1,6 +1,6 @@
 import clsx from 'clsx';
-import { type ReactElement, useMemo } from 'react';
-import { Pressable } from 'react-native';
+import { type ComponentRef, type ReactElement, useMemo, useRef } from 'react';
+import { Pressable, type ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -9,12 +9,15 @@ import { formatStepSegments } from '../../domain/steps/formatStepSegments';
 import { parseSteps } from '../../domain/steps/parseSteps';
 import type { RecipeSectionProps } from '../recipe/types';
 
+/** Keeps part of the previous step in view. */
+const SCROLL_MARGIN = 96;
+
 interface StepOverviewProps extends RecipeSectionProps {
   stepIndex: number;
   onSelect: (stepIndex: number) => void;
 }
 
-/** The content of the sheet that jumps to any step. */
+/** The content of the sheet that jumps to any step. It opens scrolled to the current one. */
 export function StepOverview({
   details: { recipe, ingredients, steps },
   servings,
@@ -32,29 +35,44 @@ export function StepOverview({
     [steps, ingredients, scaleFactor, unitPref],
   );
 
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const listRef = useRef<ComponentRef<typeof View>>(null);
+  const currentRowRef = useRef<ComponentRef<typeof View>>(null);
+
+  function scrollToCurrentRow(): void {
+    if (listRef.current) {
+      currentRowRef.current?.measureLayout(listRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(y - SCROLL_MARGIN, 0), animated: false }),
+      );
+    }
+  }
+
   return (
-    <SheetScrollView>
-      <Card>
-        {rows.map(({ id, segments }, index) => (
-          <Pressable
-            key={id}
-            role="button"
-            accessibilityState={{ selected: index === stepIndex }}
-            onPress={() => onSelect(index)}
-            className={clsx(
-              'min-h-control flex-row items-center gap-3 px-4 py-2.5 active:opacity-60',
-              index === stepIndex ? 'bg-primaryMuted' : 'bg-surface',
-            )}
-          >
-            <AppText weight="bold" color="primary" className="min-w-5">
-              {index + 1}
-            </AppText>
-            <AppText numberOfLines={2} className="flex-1">
-              {segments.map(({ text }) => text).join('')}
-            </AppText>
-          </Pressable>
-        ))}
-      </Card>
+    <SheetScrollView ref={scrollViewRef}>
+      <View ref={listRef} onLayout={scrollToCurrentRow}>
+        <Card>
+          {rows.map(({ id, segments }, index) => (
+            <Pressable
+              key={id}
+              ref={index === stepIndex ? currentRowRef : undefined}
+              role="button"
+              accessibilityState={{ selected: index === stepIndex }}
+              onPress={() => onSelect(index)}
+              className={clsx(
+                'min-h-control flex-row items-center gap-3 px-4 py-2.5 active:opacity-60',
+                index === stepIndex ? 'bg-primaryMuted' : 'bg-surface',
+              )}
+            >
+              <AppText weight="bold" color="primary" className="min-w-5">
+                {index + 1}
+              </AppText>
+              <AppText numberOfLines={2} className="flex-1">
+                {segments.map(({ text }) => text).join('')}
+              </AppText>
+            </Pressable>
+          ))}
+        </Card>
+      </View>
     </SheetScrollView>
   );
 }
