@@ -3,7 +3,7 @@ import { parseSteps } from '../steps/parseSteps';
 import { findStepTimers } from './findStepTimers';
 
 function findTimers(text, scaleFactor = 1) {
-  const [step] = parseSteps([{ text }], [{ name: 'flour', section: null }]);
+  const [step] = parseSteps([{ text }], [{ name: 'flour', rawText: '1 cup flour' }]);
   return findStepTimers('step', 1, formatStepSegments(step, { scaleFactor, unitPref: 'original' }));
 }
 
@@ -12,6 +12,9 @@ it.each([
   ['Heat the oil. Fry the onion, stirring, about 5 min.', ['Step 2 · Fry the onion']],
   ['Boil for 5 minutes, then simmer for 1 hour.', ['Step 2 · Boil', 'Step 2 · Simmer']],
   ['Add 2 tbsp. oil and fry for 1 minute.', ['Step 2 · Add 2 tbsp']],
+  ['Meanwhile, in a large pan, boil the pasta for 9 minutes.', ['Step 2 · Boil the pasta']],
+  ['Once the oil and butter are hot, fry the leeks for 5 min.', ['Step 2 · Fry the leeks']],
+  ['In a bowl beat the eggs, 2 minutes.', ['Step 2 · In a bowl beat the eggs']],
   ['After 10 minutes, turn it over.', ['Step 2']],
   ['Season to taste.', []],
 ])('labels the timers of "%s"', (text, expected) => {
