@@ -11,14 +11,15 @@ const JOB_TIMEOUT = { timeout: 45_000 };
 const GARLIC_FLATBREAD = {
   name: 'Garlic Flatbread',
   ingredients: 'Dough:\n300 g flour\nTopping:\n2 cloves garlic\n1 tsp nigella seeds',
-  directions: 'Knead the dough.\nFry it.',
+  directions: 'Knead the flour with water.\nFry it.',
   servings: '2',
   source_url: 'https://kitchen.example/garlic-flatbread',
   categories: ['Breads'],
 };
 
 function runZipfile(...parameters: string[]): string {
-  return execFileSync('python3', ['-m', 'zipfile', ...parameters], { encoding: 'utf8' });
+  const command = ['-C', 'server', 'run', 'python', '-m', 'zipfile', ...parameters];
+  return execFileSync('poetry', command, { encoding: 'utf8' });
 }
 
 function writeFile(name: string, content: Buffer | string): string {
@@ -77,6 +78,16 @@ test('an imported recipe is found by an ingredient and scales', async ({ app }) 
   await pressButton(app, 'More servings');
 
   await expect(app.getByText('450 g flour')).toBeVisible();
+});
+
+test('cook mode lists the ingredients that an imported step mentions', async ({ app }) => {
+  await importPaprikaArchive(app);
+  await returnToLibrary(app);
+
+  await app.getByRole('button', { name: /^Garlic Flatbread/ }).click();
+  await pressButton(app, 'Start cooking');
+
+  await expect(app.getByTestId('cooking-step').getByRole('checkbox')).toHaveText(['300 g flour']);
 });
 
 test('the link of an imported recipe is recognised as a duplicate', async ({ app }) => {
