@@ -7,7 +7,7 @@ interface TaskSheet<Result> {
   isOpen: boolean;
   /** The task's state, frozen while the sheet slides out. */
   shownState: TaskState<Result>;
-  /** The task's state in a word, for its row in Settings. */
+  /** The status text of the task's row in Settings. */
   statusLabel: string | undefined;
   openSheet(): void;
   /** Dismisses an outcome. A running task continues. */

@@ -21,10 +21,10 @@ export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
   const today = useToday();
   const [weekStart, setWeekStart] = useState(() => getWeekStart(value));
   const entries = usePlanEntriesQuery(weekStart).data ?? [];
-  const triggerHaptic = useHapticFeedback();
+  const playHapticEffect = useHapticFeedback();
 
   function selectDate(date: CalendarDate): void {
-    triggerHaptic('selection');
+    playHapticEffect('selection');
     onChange(date);
   }
 

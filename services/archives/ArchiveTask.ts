@@ -24,7 +24,7 @@ export interface TaskControls {
   signal: AbortSignal;
   reportProgress(stage: ArchiveStage, completed?: number, total?: number | null): void;
   /** Registers the removal of a file or a job, which `reset` runs. */
-  onReset(cleanUp: () => Promise<unknown>): void;
+  onReset(cleanup: () => Promise<unknown>): void;
 }
 
 const FAILURES_BY_STATUS: Record<number, TaskFailure> = {
@@ -56,7 +56,7 @@ function classifyError(error: unknown): TaskFailure {
 export class ArchiveTask<Result> {
   private readonly state = createObservableValue<TaskState<Result>>({ status: 'idle' });
   private abortController = new AbortController();
-  private cleanUps: (() => Promise<unknown>)[] = [];
+  private cleanups: (() => Promise<unknown>)[] = [];
   private lastRun: Promise<unknown> = Promise.resolve();
 
   readonly getState = (): TaskState<Result> => this.state.getValue();
@@ -64,7 +64,7 @@ export class ArchiveTask<Result> {
   readonly subscribe = (listener: () => void): Unsubscribe => this.state.subscribe(listener);
 
   /** Replaces the previous run. Never rejects: a failure becomes the state. */
-  async run(work: (controls: TaskControls) => Promise<Result>): Promise<void> {
+  async run(operation: (controls: TaskControls) => Promise<Result>): Promise<void> {
     const previousRun = this.reset();
     const { signal } = this.abortController;
     const publishState = (state: TaskState<Result>) => {
@@ -72,16 +72,16 @@ export class ArchiveTask<Result> {
         this.state.setValue(state);
       }
     };
-    const { cleanUps } = this;
+    const { cleanups } = this;
     const controls: TaskControls = {
       signal,
       reportProgress: (stage, completed = 0, total = null) =>
         publishState({ status: 'running', progress: { stage, completed, total } }),
-      onReset: cleanUp => cleanUps.push(cleanUp),
+      onReset: cleanup => cleanups.push(cleanup),
     };
     controls.reportProgress('preparing');
     this.lastRun = previousRun
-      .then(() => work(controls))
+      .then(() => operation(controls))
       .then(
         result => publishState({ status: 'done', result }),
         error => publishState({ status: 'failed', failure: classifyError(error) }),
@@ -91,14 +91,14 @@ export class ArchiveTask<Result> {
 
   /** Cancels a run or dismisses its outcome. Never rejects. */
   async reset(): Promise<void> {
-    const { cleanUps } = this;
-    this.cleanUps = [];
-    this.lastRun = this.abort().then(() => Promise.allSettled(cleanUps.map(cleanUp => cleanUp())));
+    const { cleanups } = this;
+    this.cleanups = [];
+    this.lastRun = this.abort().then(() => Promise.allSettled(cleanups.map(cleanup => cleanup())));
     this.state.setValue({ status: 'idle' });
     await this.lastRun;
   }
 
-  /** Stops the work on this device. A job on the server continues. */
+  /** Stops the run on this device. A job on the server continues. */
   async abort(): Promise<void> {
     this.abortController.abort();
     this.abortController = new AbortController();

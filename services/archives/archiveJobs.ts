@@ -16,7 +16,7 @@ export async function deleteJob(api: AxiosInstance, jobId: string): Promise<void
   await api.delete(`/archives/jobs/${jobId}`);
 }
 
-/** Returns `job` unchanged during an outage, since the server carries on or resumes by itself. */
+/** Returns `job` unchanged during an outage, since the server continues or resumes it. */
 async function refreshJob(
   api: AxiosInstance,
   job: ArchiveJob,

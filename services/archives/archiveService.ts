@@ -49,8 +49,8 @@ function throwUnreachable(): never {
 export function createArchiveService(options: ArchiveServiceOptions): ArchiveService {
   const { userId, apiUrl, token, api, fileStore, flushChanges } = options;
   const directory = getArchiveDirectory(fileStore, userId);
-  // Removes what an earlier launch left behind.
-  const cleanup = Promise.allSettled([directory.removeAllFiles()]);
+  // Removes the files of an earlier launch.
+  const initialCleanup = Promise.allSettled([directory.removeAllFiles()]);
   const importTask = new ArchiveTask<ArchiveJob>();
   const exportTask = new ArchiveTask<ExportResult>();
 
@@ -65,7 +65,7 @@ export function createArchiveService(options: ArchiveServiceOptions): ArchiveSer
     if (sizeBytes !== null && sizeBytes > MAX_ARCHIVE_BYTES) {
       throw new TaskError('too_large');
     }
-    await cleanup;
+    await initialCleanup;
     try {
       // The sync lets the server recognise this device's latest recipes as duplicates.
       await Promise.all([directory.copyFile(uri, UPLOAD_FILE_NAME), flushChanges()]);
@@ -95,7 +95,7 @@ export function createArchiveService(options: ArchiveServiceOptions): ArchiveSer
     const { signal, reportProgress, onReset } = controls;
     onReset(() => directory.removeFile(EXPORT_FILE_NAME));
     reportProgress('downloading');
-    await cleanup;
+    await initialCleanup;
     const status = await directory
       .downloadFile(EXPORT_FILE_NAME, {
         ...createRequest(`/archives/jobs/${jobId}/file`, signal),

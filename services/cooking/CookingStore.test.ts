@@ -92,6 +92,14 @@ describe('notifications', () => {
     expect(notifications.get('boil').timestamp).toBe(MINUTE);
   });
 
+  it('schedules it again on returning to the foreground, where the time zone may differ', async () => {
+    controls.setForeground(false);
+    notifications.clear();
+    controls.setForeground(true);
+    await flushPromises();
+    expect(notifications.get('boil').timestamp).toBe(MINUTE);
+  });
+
   it('does not repeat it for a timer that finished before a restart', async () => {
     notifications.clear();
     jest.setSystemTime(2 * MINUTE);

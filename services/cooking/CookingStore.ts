@@ -101,7 +101,10 @@ export class CookingStore {
     await this.runSerially(async () => {});
   }
 
-  /** Schedules the notifications again: a force stop or a missing permission discards them. */
+  /**
+   * Schedules the notifications again. A force stop or a missing permission discards them, and
+   * iOS stores a trigger as a local time, which a change of time zone shifts.
+   */
   private restoreState(state: CookingState): void {
     this.updateState(removeExpiredEntries(state, Date.now()));
     this.state.getValue().timers.forEach(({ id }) => void this.updateNotification(id));
