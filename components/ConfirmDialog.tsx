@@ -42,7 +42,7 @@ export function ConfirmDialog({
         contentContainerClassName="grow items-center justify-center px-7 py-16"
       >
         <View
-          className="w-full max-w-[360px] rounded-sheet bg-background p-6"
+          className="w-full max-w-[360px] rounded-sheet border border-border bg-background p-6"
           style={shadows.floating}
         >
           <AppText role="heading" variant="section">

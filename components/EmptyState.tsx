@@ -1,6 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { AppText } from './AppText';
+
+/** At the default text size, gutters included. */
+const MAX_WIDTH = 350;
 
 interface EmptyStateProps {
   illustration: ReactNode;
@@ -16,10 +20,15 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort();
   return (
-    <View className="w-full max-w-form grow items-center justify-center self-center px-gutter py-6">
-      {illustration}
-      <AppText role="heading" variant="title" className="mt-5 text-center">
+    <View
+      className="w-full grow items-center justify-center self-center px-gutter py-6"
+      style={{ maxWidth: MAX_WIDTH * fontScale }}
+    >
+      {!isWindowShort && <View className="mb-5 w-full items-center">{illustration}</View>}
+      <AppText role="heading" variant="title" className="text-center">
         {title}
       </AppText>
       <AppText color="textSecondary" className="mt-2 text-center">

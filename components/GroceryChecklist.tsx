@@ -1,6 +1,6 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Share from 'lucide-react-native/icons/share';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import pluralize from 'pluralize';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -86,7 +86,7 @@ export function GroceryChecklist({
       </SheetScrollView>
       <SheetFooter>
         {!isOnline && (
-          <Notice icon={WifiOff} message="You’re offline. You can still share the list as text." />
+          <Notice icon={CloudOff} message="You’re offline. You can still share the list as text." />
         )}
         {isOnline && sendMutation.isError && (
           <Notice tone="danger" message="Couldn't create list, try again" />

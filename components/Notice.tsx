@@ -1,13 +1,17 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 import { type Tone, TONES } from './tones';
+
+/** With less room than this for the message, the action moves below it. */
+const MIN_MESSAGE_WIDTH = 140;
 
 interface NoticeProps {
   message: string;
@@ -20,11 +24,12 @@ interface NoticeProps {
 export function Notice({
   message,
   tone = 'info',
-  icon = Info,
+  icon = tone === 'danger' ? TriangleAlert : Info,
   action,
   className,
 }: NoticeProps): ReactElement {
   const { background, color } = TONES[tone];
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
@@ -35,10 +40,14 @@ export function Notice({
       )}
     >
       <Icon icon={icon} size={18} color={color} />
-      <AppText variant="secondary" weight="semibold" color={color} className="flex-1 py-3">
-        {message}
-      </AppText>
-      {action && <TextButton variant="secondary" color={color} {...action} />}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 py-3">
+        <View className="shrink grow" style={{ flexBasis: MIN_MESSAGE_WIDTH * fontScale }}>
+          <AppText variant="secondary" weight="semibold" color={color}>
+            {message}
+          </AppText>
+        </View>
+        {action && <TextButton variant="secondary" color={color} className="-my-2.5" {...action} />}
+      </View>
     </View>
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatMinutes } from '../domain/recipes/recipeTimes';
 import type { RecipeSummary } from '../domain/recipes/types';
 import { AppText } from './AppText';
 import { RecipeImage } from './RecipeImage';
+
+/** At the default text size. In a narrower window the thumbnail shrinks to leave the title room. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface RecipeLineProps {
   recipe: RecipeSummary;
@@ -22,9 +25,11 @@ export function RecipeLine({
   recipe,
   caption = getDefaultCaption(recipe),
 }: RecipeLineProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const sizeClass = width < MIN_REGULAR_WIDTH * fontScale ? 'size-touch' : 'size-16';
   return (
     <View className="flex-row items-center gap-3">
-      <RecipeImage recipe={recipe} dishSize="large" className="size-16 rounded-input" />
+      <RecipeImage recipe={recipe} dishSize="large" className={`rounded-input ${sizeClass}`} />
       <View className="flex-1 gap-0.5">
         <AppText variant="card" numberOfLines={2}>
           {recipe.title}

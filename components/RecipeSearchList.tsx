@@ -1,11 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { RecipeSummary } from '../domain/recipes/types';
 import { DEFAULT_SEARCH_CRITERIA } from '../domain/search/types';
 import { useRecipeSearchQuery } from '../hooks/useRecipeSearchQuery';
-import { AppText } from './AppText';
+import { DishCards } from './DishCards';
+import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
+import { IconBadge } from './IconBadge';
+import { RecipeListSkeleton } from './RecipeListSkeleton';
 import { SearchField } from './SearchField';
 
 interface RecipeSearchListProps {
@@ -17,6 +21,28 @@ export function RecipeSearchList({ renderRecipe }: RecipeSearchListProps): React
   const [text, setText] = useState('');
   const search = useRecipeSearchQuery({ ...DEFAULT_SEARCH_CRITERIA, text });
 
+  function renderEmptyList(): ReactElement {
+    if (search.isError) {
+      return <ErrorState title="Couldn’t load your recipes" onRetry={search.refetch} />;
+    }
+    if (search.isPending) {
+      return <RecipeListSkeleton />;
+    }
+    return text ? (
+      <EmptyState
+        illustration={<IconBadge icon={SearchX} size="large" />}
+        title="No matches"
+        message="Try another word, or an ingredient."
+      />
+    ) : (
+      <EmptyState
+        illustration={<DishCards />}
+        title="No recipes yet"
+        message="Save one with the + button in your Library, then choose it here."
+      />
+    );
+  }
+
   return (
     <View className="flex-1">
       <SearchField
@@ -26,16 +52,9 @@ export function RecipeSearchList({ renderRecipe }: RecipeSearchListProps): React
         onChangeText={setText}
         className="mx-gutter mb-2"
       />
-      {search.isError && <ErrorState title="Couldn’t load your recipes" onRetry={search.refetch} />}
-      {search.data?.totalCount === 0 && (
-        <AppText color="textSecondary" className="p-8 text-center">
-          {text
-            ? 'No matches. Try another word.'
-            : 'No recipes yet. Add one with the + button first.'}
-        </AppText>
-      )}
       <FlashList
-        data={search.data?.recipes}
+        data={search.isError ? [] : (search.data?.recipes ?? [])}
+        ListEmptyComponent={renderEmptyList()}
         keyExtractor={recipe => recipe.id}
         renderItem={({ item }) => renderRecipe(item)}
         keyboardShouldPersistTaps="handled"

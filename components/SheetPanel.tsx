@@ -76,7 +76,7 @@ export function SheetPanel({
         <Pressable role="button" aria-label="Close" onPress={onClose} className="flex-1 bg-scrim" />
       </Animated.View>
       <Animated.View style={[styles.panel, height === 'full' && styles.fullHeight, panelStyle]}>
-        <View className="shrink grow rounded-t-sheet bg-background">
+        <View className="shrink grow rounded-t-sheet border border-b-0 border-background bg-background dark:border-border">
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} className="px-gutter pb-3 pt-2">
               <View className="mb-4 h-[5px] w-9 self-center rounded-full bg-border" />

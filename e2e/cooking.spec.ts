@@ -115,7 +115,7 @@ test('a timer can be cancelled from Library', async ({ page }) => {
 test('a denied notification permission is reported once', async ({ page }) => {
   await page.evaluate(() => window.previewControls.setPermissionsDenied(true));
   await pressButton(page, 'Start 8 min');
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
   await pressButton(page, 'Not now');
 
   await pressButton(page, 'Next step');

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
+import { ScreenScrollView } from '../components/ScreenScrollView';
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
 
 interface FatalErrorScreenProps {
@@ -17,7 +18,9 @@ export function FatalErrorScreen({ resetErrorBoundary }: FatalErrorScreenProps):
 
   return (
     <Screen>
-      <ErrorState title="Something went wrong" onRetry={resetErrorBoundary} />
+      <ScreenScrollView>
+        <ErrorState title="Something went wrong" onRetry={resetErrorBoundary} />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -30,6 +30,11 @@ textarea:focus-visible {
   pointer-events: none;
 }
 
+/* A placeholder that does not fit ends in an ellipsis, as on iOS. */
+input {
+  text-overflow: ellipsis;
+}
+
 /* A multiline input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

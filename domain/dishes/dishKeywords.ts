@@ -53,6 +53,7 @@ export const DISH_KEYWORDS = {
     'bread',
     'loaf',
     'sourdough',
+    'baking',
     'focaccia',
     'flatbread',
     'rye',

@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { SheetScrollView } from '../../components/SheetScrollView';
@@ -26,7 +25,7 @@ export function FailureView({ flow, view: { job, outcome } }: FailureViewProps):
     <SheetScrollView>
       <Notice
         tone="danger"
-        icon={TriangleAlert}
+
         message={explanation}
         action={isRetryable ? { label: 'Try again', onPress: retryImport } : undefined}
       />

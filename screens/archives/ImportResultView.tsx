@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
@@ -27,9 +26,7 @@ export function ImportResultView({ job, onDone }: ImportResultViewProps): ReactE
     <>
       <SheetScrollView>
         <OutcomeHeader isSuccess={isSuccess} {...describeImport(job)} />
-        {error && (
-          <Notice tone="danger" icon={TriangleAlert} message={JOB_FAILURE_MESSAGES[error]} />
-        )}
+        {error && <Notice tone="danger" message={JOB_FAILURE_MESSAGES[error]} />}
         {failures.length > 0 && (
           <Card>
             {failures.slice(0, visibleCount).map(({ name, reason }, index) => (

@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -30,9 +30,7 @@ export function ProgressView({ progress, onCancel }: ProgressViewProps): ReactEl
   return (
     <>
       <SheetScrollView>
-        {!isOnline && (
-          <Notice tone="warning" icon={WifiOff} message="You’re offline. Waiting to reconnect." />
-        )}
+        {!isOnline && <Notice icon={CloudOff} message="You’re offline. Waiting to reconnect." />}
         <View className="items-center pb-4 pt-8">
           <Spinner size="large" />
           <AppText variant="section" className="mt-5 text-center">

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
@@ -32,10 +31,8 @@ export function StartView({
   return (
     <>
       <SheetScrollView>
-        {!isOnline && <Notice tone="warning" icon={WifiOff} message={offlineMessage} />}
-        {isOnline && errorMessage ? (
-          <Notice tone="danger" icon={TriangleAlert} message={errorMessage} />
-        ) : null}
+        {!isOnline && <Notice icon={CloudOff} message={offlineMessage} />}
+        {isOnline && errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
         <Card>
           {rows.map(({ icon, title, subtitle }) => (
             <ListRow

@@ -1,5 +1,6 @@
 import pluralize from 'pluralize';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { RecipeLine } from '../../components/RecipeLine';
@@ -26,20 +27,22 @@ export function AddRecipesForm({
   function renderRecipe(recipe: RecipeSummary): ReactElement {
     const isInCookbook = currentIds.has(recipe.id);
     return (
-      <CheckboxRow
-        isChecked={isInCookbook || recipeIds.includes(recipe.id)}
-        isDisabled={isInCookbook}
-        onChange={isChecked =>
-          setRecipeIds(ids =>
-            isChecked ? [...ids, recipe.id] : ids.filter(id => id !== recipe.id),
-          )
-        }
-      >
-        <RecipeLine
-          recipe={recipe}
-          caption={isInCookbook ? 'Already in this cookbook' : undefined}
-        />
-      </CheckboxRow>
+      <View className="px-1">
+        <CheckboxRow
+          isChecked={isInCookbook || recipeIds.includes(recipe.id)}
+          isDisabled={isInCookbook}
+          onChange={isChecked =>
+            setRecipeIds(ids =>
+              isChecked ? [...ids, recipe.id] : ids.filter(id => id !== recipe.id),
+            )
+          }
+        >
+          <RecipeLine
+            recipe={recipe}
+            caption={isInCookbook ? 'Already in this cookbook' : undefined}
+          />
+        </CheckboxRow>
+      </View>
     );
   }
 

@@ -1,8 +1,10 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { TitleBar } from '../../components/TitleBar';
@@ -13,6 +15,8 @@ import { CookbookMenu } from './CookbookMenu';
 import { CookbookRecipeList } from './CookbookRecipeList';
 import { formatRecipeCount } from './formatRecipeCount';
 
+const MAX_LARGE_NAME_LENGTH = 30;
+
 export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const [isRemoving, setIsRemoving] = useState(false);
@@ -20,11 +24,17 @@ export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactEl
   const header = (
     <View className="px-2 pb-1">
       <CookbookCover layout="banner" cookbook={cookbook} recipes={recipes} />
-      <AppText role="heading" variant="screen" className="mt-3.5">
+      <AppText
+        role="heading"
+        variant={cookbook.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'screen'}
+        className="mt-3.5"
+      >
         {cookbook.name}
       </AppText>
       {cookbook.description ? (
-        <AppText color="textSecondary">{cookbook.description}</AppText>
+        <AppText color="textSecondary" className="mt-1">
+          {cookbook.description}
+        </AppText>
       ) : null}
       <View className="mt-2.5 flex-row flex-wrap items-center justify-between gap-2">
         <AppText variant="secondary" weight="medium" color="textSecondary">
@@ -42,6 +52,14 @@ export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactEl
           />
         )}
       </View>
+      {recipes.length === 0 && (
+        <View className="mt-4 items-center gap-3 rounded-card border border-dashed border-border px-6 py-8">
+          <IconBadge icon={BookmarkPlus} />
+          <AppText color="textSecondary" className="text-center">
+            Add recipes from your Library, then drag them into the order you like.
+          </AppText>
+        </View>
+      )}
     </View>
   );
 

@@ -22,10 +22,18 @@ export function CookbookGrid({ onCreate }: { onCreate: () => void }): ReactEleme
   const paddingBottom = useTabBarInset();
 
   if (cookbooks.isPending) {
-    return <GridSkeleton label="Loading cookbooks" />;
+    return (
+      <TabPlaceholder>
+        <GridSkeleton label="Loading cookbooks" />
+      </TabPlaceholder>
+    );
   }
   if (cookbooks.isError) {
-    return <ErrorState title="Couldn’t load your cookbooks" onRetry={cookbooks.refetch} />;
+    return (
+      <TabPlaceholder>
+        <ErrorState title="Couldn’t load your cookbooks" onRetry={cookbooks.refetch} />
+      </TabPlaceholder>
+    );
   }
   if (cookbooks.data.length === 0) {
     return (

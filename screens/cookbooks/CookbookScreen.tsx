@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconBadge } from '../../components/IconBadge';
+import { RecipeListSkeleton } from '../../components/RecipeListSkeleton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
@@ -22,10 +23,13 @@ export function CookbookScreen({ route, navigation }: ScreenProps<'Cookbook'>): 
     <Screen>
       <TitleBar />
       {query.isPending && (
-        <View className="w-full max-w-content gap-4 self-center px-gutter">
-          <Skeleton className="aspect-[7/3] w-full rounded-card" />
-          <Skeleton className="h-9 w-3/5 rounded-lg" />
-        </View>
+        <>
+          <View className="mb-6 w-full max-w-content gap-4 self-center px-gutter">
+            <Skeleton className="aspect-[7/3] w-full rounded-card" />
+            <Skeleton className="h-9 w-3/5 rounded-full" />
+          </View>
+          <RecipeListSkeleton />
+        </>
       )}
       {query.isError && <ErrorState title="Couldn’t open this cookbook" onRetry={query.refetch} />}
       {query.isSuccess && (

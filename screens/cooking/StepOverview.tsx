@@ -5,6 +5,7 @@ import { Pressable, type ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SheetScrollView } from '../../components/SheetScrollView';
+import { joinSegments } from '../../domain/ingredients/formatIngredientLine';
 import { formatStepSegments } from '../../domain/steps/formatStepSegments';
 import { parseSteps } from '../../domain/steps/parseSteps';
 import type { RecipeSectionProps } from '../recipe/types';
@@ -30,7 +31,7 @@ export function StepOverview({
     () =>
       parseSteps(steps, ingredients).map(step => ({
         id: step.id,
-        segments: formatStepSegments(step, { scaleFactor, unitPref }),
+        text: joinSegments(formatStepSegments(step, { scaleFactor, unitPref })),
       })),
     [steps, ingredients, scaleFactor, unitPref],
   );
@@ -51,12 +52,12 @@ export function StepOverview({
     <SheetScrollView ref={scrollViewRef}>
       <View ref={listRef} onLayout={scrollToCurrentRow}>
         <Card>
-          {rows.map(({ id, segments }, index) => (
+          {rows.map(({ id, text }, index) => (
             <Pressable
               key={id}
               ref={index === stepIndex ? currentRowRef : undefined}
               role="button"
-              accessibilityState={{ selected: index === stepIndex }}
+              aria-label={index === stepIndex ? `Current step: ${index + 1}. ${text}` : undefined}
               onPress={() => onSelect(index)}
               className={clsx(
                 'min-h-control flex-row items-center gap-3 px-4 py-2.5 active:opacity-60',
@@ -67,7 +68,7 @@ export function StepOverview({
                 {index + 1}
               </AppText>
               <AppText numberOfLines={2} className="flex-1">
-                {segments.map(({ text }) => text).join('')}
+                {text}
               </AppText>
             </Pressable>
           ))}

@@ -66,7 +66,7 @@ export function StepTimerButtons({ recipe, stepTimers }: StepTimerButtonsProps):
         isOpen={isDialogOpen}
         title="Timers can’t ring"
         message="Your timer is running and you can follow it here. To hear it finish, allow notifications for Dogear."
-        confirmLabel="Open Settings"
+        confirmLabel="Open settings"
         cancelLabel="Not now"
         onConfirm={() => openSettings.mutate()}
         onCancel={() => setIsDialogOpen(false)}

@@ -52,11 +52,16 @@ export function TimerRow({
         role="button"
         accessibilityHint="Shows all timers"
         onPress={onPress}
-        className="min-h-control flex-1 flex-row items-center gap-3 pl-4 active:opacity-60"
+        className="min-h-control flex-1 flex-row items-center gap-2.5 pl-4 active:opacity-60"
       >
         <Icon icon={icon} size={22} color={color} />
         <View className="flex-1">
-          <AppText weight="medium" {...textProps}>
+          <AppText
+            variant="secondary"
+            weight="semibold"
+            {...textProps}
+            numberOfLines={caption ? 1 : 2}
+          >
             {timer.label}
           </AppText>
           {caption ? (

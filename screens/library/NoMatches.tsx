@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconBadge } from '../../components/IconBadge';
 import type { SearchCriteria } from '../../domain/search/types';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { describeNoMatches } from './libraryText';
 
 interface NoMatchesProps {
@@ -13,8 +14,9 @@ interface NoMatchesProps {
 }
 
 export function NoMatches({ criteria, onClear }: NoMatchesProps): ReactElement {
+  const isWindowShort = useIsWindowShort();
   return (
-    <View className="px-gutter pt-12">
+    <View className={isWindowShort ? 'pt-0' : 'pt-12'}>
       <EmptyState
         illustration={<IconBadge icon={SearchX} size="large" />}
         title="No matches"

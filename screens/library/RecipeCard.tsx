@@ -23,11 +23,6 @@ export function RecipeCard({ recipe }: { recipe: RecipeSearchResult }): ReactEle
       className="mx-[7px] mb-[18px] gap-1 active:opacity-70"
     >
       <RecipeImage recipe={recipe} className="mb-1 aspect-[9/8] rounded-card" />
-      {recipe.tried && (
-        <View className="absolute left-2 top-2 rounded-full border border-surface">
-          <Tag label="Tried" tone="success" icon={Check} />
-        </View>
-      )}
       <AppText variant="card" numberOfLines={2}>
         {recipe.title}
       </AppText>
@@ -46,6 +41,11 @@ export function RecipeCard({ recipe }: { recipe: RecipeSearchResult }): ReactEle
         <AppText variant="secondary" weight="medium" color="primary" numberOfLines={2}>
           {describeMatch(recipe.match)}
         </AppText>
+      )}
+      {recipe.tried && (
+        <View className="absolute left-2 top-2 rounded-full border border-surface">
+          <Tag label="Tried" tone="success" icon={Check} />
+        </View>
       )}
     </Pressable>
   );

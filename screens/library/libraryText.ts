@@ -38,14 +38,14 @@ export function describeMealTypes([first, ...others]: readonly MealType[]): stri
   return first ? MEAL_TYPE_LABELS[first] + suffix : null;
 }
 
-/** The card's accessibility label. Unlike the card, it names every meal type. */
+/** The card's accessibility label. It repeats the card's text in order, for voice control. */
 export function describeRecipeCard(recipe: RecipeSearchResult): string {
   return [
     recipe.title,
     recipe.totalMinutes && formatMinutes(recipe.totalMinutes),
-    ...recipe.mealTypes.map(mealType => MEAL_TYPE_LABELS[mealType]),
-    recipe.tried && 'Tried',
+    describeMealTypes(recipe.mealTypes),
     recipe.match && describeMatch(recipe.match),
+    recipe.tried && 'Tried',
   ]
     .filter(Boolean)
     .join(', ');

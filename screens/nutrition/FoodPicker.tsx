@@ -67,6 +67,7 @@ export function FoodPicker({ ingredient, estimate, onSaved }: FoodPickerProps): 
           <View className="flex-row items-end gap-2.5">
             <TextField
               containerClassName="flex-1"
+              className="min-h-[50px]"
               label="Weight in grams"
               inputMode="decimal"
               placeholder={

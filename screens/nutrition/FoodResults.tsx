@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -35,7 +35,7 @@ export function FoodResults({
 
   return (
     <>
-      {!isOnline && <Notice icon={WifiOff} message="You’re offline. Connect to search foods." />}
+      {!isOnline && <Notice icon={CloudOff} message="You’re offline. Connect to search foods." />}
       {isOnline && searchQuery.isError && (
         <Notice
           tone="danger"

@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -42,7 +42,7 @@ export function NutritionPanel({ details }: { details: RecipeDetails }): ReactEl
       </View>
       {status === 'none' && (
         <Notice
-          icon={WifiOff}
+          icon={CloudOff}
           message="You’re offline. Nutrition will appear once you’re connected."
           action={retryAction}
         />

@@ -19,7 +19,11 @@ interface PlanDayProps {
 }
 
 export function PlanDay({ date, isToday, entries, onAdd, onOpenMenu }: PlanDayProps): ReactElement {
-  const badge = <DayBadge date={date} variant={isToday ? 'filled' : 'plain'} />;
+  const badge = (
+    <View aria-hidden>
+      <DayBadge date={date} variant={isToday ? 'filled' : 'plain'} />
+    </View>
+  );
   const addButtonProps = {
     role: 'button',
     'aria-label': `Add a recipe to ${formatCalendarDate(date, 'long')}${isToday ? ', today' : ''}`,
@@ -28,23 +32,32 @@ export function PlanDay({ date, isToday, entries, onAdd, onOpenMenu }: PlanDayPr
 
   if (entries.length === 0) {
     return (
-      <Pressable {...addButtonProps} className="flex-row gap-3 active:opacity-60">
+      <View className="flex-row gap-3">
         {badge}
-        <View className="flex-1 flex-row items-center gap-2 rounded-card border border-dashed border-border px-4 py-2">
+        <Pressable
+          {...addButtonProps}
+          className="flex-1 flex-row items-center gap-2 rounded-card border border-dashed border-border px-4 py-2 active:opacity-60"
+        >
           <Icon icon={Plus} size={18} color="textSecondary" />
           <AppText weight="medium" color="textSecondary" className="shrink">
             Add a recipe
           </AppText>
-        </View>
-      </Pressable>
+        </Pressable>
+      </View>
     );
   }
   return (
     <View testID={`plan-day-${date}`} className="flex-row gap-3">
-      <Pressable {...addButtonProps} className="items-center gap-[3px] active:opacity-60">
+      <View>
         {badge}
-        <Icon icon={Plus} size={16} color="textSecondary" />
-      </Pressable>
+        {/* The 44 pt target overlaps the badge, so the column is no taller than one entry. */}
+        <Pressable
+          {...addButtonProps}
+          className="-mt-6 size-touch items-center justify-end active:opacity-60"
+        >
+          <Icon icon={Plus} size={16} color="textSecondary" />
+        </Pressable>
+      </View>
       <View className="flex-1 justify-center rounded-card bg-surface" style={shadows.card}>
         {entries.map(entry => (
           <PlanEntryRow key={entry.id} entry={entry} onOpenMenu={() => onOpenMenu(entry)} />

@@ -62,10 +62,7 @@ export function PlanDayList({
 
   return (
     <ScrollView ref={scrollViewRef} refreshControl={<SyncRefreshControl />}>
-      <View
-        className="w-full max-w-content gap-2.5 self-center px-gutter"
-        style={{ paddingTop: TOP_PADDING, paddingBottom }}
-      >
+      <View className="gap-2.5 px-gutter" style={{ paddingTop: TOP_PADDING, paddingBottom }}>
         <LibrarySyncNotice />
         {entriesQuery.isError ? (
           <ErrorState title="Couldn’t load your plan" onRetry={entriesQuery.refetch} />

@@ -38,7 +38,7 @@ export function PlanScreen({
           <Chip icon={Undo2} label="This week" onPress={() => showWeekOf(today)} />
         )}
       </TabHeader>
-      <View className="-mt-1 w-full max-w-content flex-row flex-wrap items-center justify-between self-center px-gutter pb-1">
+      <View className="-mt-1 flex-row flex-wrap items-center justify-between px-gutter pb-1">
         <WeekSwitcher weekStart={weekStart} today={today} onChange={showWeekOf} />
         <ShopWeekButton weekStart={weekStart} today={today} />
       </View>

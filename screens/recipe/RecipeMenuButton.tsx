@@ -47,7 +47,7 @@ export function RecipeMenuButton({
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title="Recipe"
+        title={details.recipe.title}
         items={[
           { label: 'Edit', icon: Pencil, onPress: onEdit },
           { label: 'Share as text', icon: Share, onPress: shareRecipe },

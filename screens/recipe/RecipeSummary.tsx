@@ -8,10 +8,16 @@ import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
 import type { Recipe } from '../../domain/records';
 import { SourceLink } from './SourceLink';
 
+/** A longer title is set smaller, so that it does not fill the screen. */
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 export function RecipeSummary({ recipe }: { recipe: Recipe }): ReactElement {
   return (
     <View>
-      <AppText role="heading" variant="title">
+      <AppText
+        role="heading"
+        variant={recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+      >
         {recipe.title}
       </AppText>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5 py-2">

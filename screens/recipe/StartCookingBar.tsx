@@ -44,7 +44,7 @@ export function StartCookingBar({
         <TimerList maxRowCount={1} recipeId={recipe.id} />
         <View className="flex-row items-center gap-2">
           <Button
-            icon={ChefHat}
+            icon={isResumable ? undefined : ChefHat}
             label={
               isResumable
                 ? `Continue from step ${getStepIndex(session, steps) + 1}`

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconBadge } from '../../components/IconBadge';
+import { RecipeListSkeleton } from '../../components/RecipeListSkeleton';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useToast } from '../../contexts/ToastContext';
 import { DELETED_RECIPE_RETENTION_DAYS, type RecipeSummary } from '../../domain/recipes/types';
@@ -26,7 +26,7 @@ export function RecentlyDeletedScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (deletedRecipes.isPending) {
-      return <Skeleton className="mx-gutter h-16 rounded-input" />;
+      return <RecipeListSkeleton />;
     }
     if (deletedRecipes.isError) {
       return <ErrorState title="Couldn’t load deleted recipes" onRetry={deletedRecipes.refetch} />;

@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useSessionState } from '../../contexts/SessionContext';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import type { ScreenProps } from '../../navigation/types';
 import type { SessionEndReason } from '../../services/account/SessionManager';
 import { EmailForm } from './EmailForm';
@@ -18,14 +19,15 @@ const SESSION_END_NOTICES: Partial<Record<SessionEndReason, string>> = {
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const session = useSessionState();
+  const isWindowShort = useIsWindowShort();
   const endReason = session.status === 'signedOut' ? session.reason : null;
   const notice = endReason && SESSION_END_NOTICES[endReason];
 
   return (
     <Screen>
-      <ScreenScrollView>
-        <View className="grow items-center justify-center pb-16 pt-6">
-          <DishCards />
+      <ScreenScrollView className="justify-center">
+        <View className="max-h-[480px] grow items-center justify-center py-6">
+          {!isWindowShort && <DishCards />}
           <AppText role="heading" variant="hero" className="mt-4">
             Dogear
           </AppText>
