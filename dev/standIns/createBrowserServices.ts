@@ -6,6 +6,7 @@ import { createBrowserSqlDriver } from './browserSqlDriver';
 import { createBrowserNotifier } from './createBrowserNotifier';
 import { createBrowserPickers } from './createBrowserPickers';
 import { createDevApiServices } from './createDevApiServices';
+import { createFaultInjectingSqlDriver, type SqlFault } from './createFaultInjectingSqlDriver';
 import { createTokenStore } from './createTokenStore';
 
 /** Something that the phone's own interface would show. */
@@ -19,6 +20,8 @@ export interface BrowserControls {
   setOffline(isOffline: boolean): void;
   /** Makes the photo picker and the notifier report a denied permission. */
   setPermissionsDenied(isDenied: boolean): void;
+  /** Makes database statements block or fail. Null clears the fault. */
+  setSqlFault(fault: SqlFault | null): void;
   /** Shares `text` to the app as another app would. */
   shareText(text: string): Promise<void>;
   subscribeToSystemEvents(listener: (event: SystemEvent) => void): Unsubscribe;
@@ -45,6 +48,7 @@ export function createBrowserServices({ apiUrl }: { apiUrl: string }): {
 
   const keyValueStore = createLocalStorageStore('storage:');
   const sharedTextQueue = createSharedTextQueue(keyValueStore);
+  const { sqlDriver, setSqlFault } = createFaultInjectingSqlDriver(createBrowserSqlDriver());
   const systemEvent = createObservableValue<SystemEvent | null>(null);
 
   const isOnline = createObservableValue(navigator.onLine);
@@ -85,7 +89,7 @@ export function createBrowserServices({ apiUrl }: { apiUrl: string }): {
         Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
     },
     splashScreen: { async hide() {} },
-    sqlDriver: createBrowserSqlDriver(),
+    sqlDriver,
     tokenStore: createTokenStore(createLocalStorageStore('keychain:')),
   };
 
@@ -97,6 +101,7 @@ export function createBrowserServices({ apiUrl }: { apiUrl: string }): {
     setPermissionsDenied(isDenied) {
       arePermissionsDenied = isDenied;
     },
+    setSqlFault,
     shareText: text => sharedTextQueue.enqueueTexts([text]),
     subscribeToSystemEvents: listener => systemEvent.subscribe(event => event && listener(event)),
   };

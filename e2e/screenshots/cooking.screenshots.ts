@@ -1,0 +1,46 @@
+import { pressButton } from '../support/editor';
+import { closeSheet, denyPermissions, getButton, openRecipe } from './actions';
+import { test } from './fixtures';
+import { createRaguSeed, RAGU_TITLE } from './seeds';
+
+test('cook mode', async ({ context, openSeededApp, captureState }) => {
+  await context.clock.install();
+  const app = await openSeededApp(createRaguSeed());
+  await openRecipe(app, RAGU_TITLE);
+  await pressButton(app, 'Start cooking');
+  await captureState('first-step', 'Step 1 of 5');
+
+  await denyPermissions(app);
+  await pressButton(app, 'Next step');
+  await pressButton(app, 'Start 8 min');
+  await captureState('permission-denied', 'Timers can’t ring');
+  await pressButton(app, 'Not now');
+
+  await pressButton(app, 'Next step');
+  await app.getByRole('checkbox', { name: /red wine/ }).click();
+  await captureState('running-timer', 'Step 3 of 5');
+  await pressButton(app, 'Start 2 h');
+  await context.clock.fastForward('08:00');
+  await captureState('finished-timer', 'Time’s up');
+
+  for (const [buttonName, stateName] of [
+    ['2 h started', 'timers-sheet'],
+    ['All ingredients', 'ingredients-sheet'],
+    ['Step 3 of 5', 'steps-sheet'],
+  ] as const) {
+    await getButton(app, buttonName).click();
+    await captureState(stateName, app.getByRole('dialog'));
+    await closeSheet(app);
+  }
+
+  await pressButton(app, 'Next step');
+  await pressButton(app, 'Next step');
+  await pressButton(app, 'Finish');
+  await captureState('finish-sheet', 'How did it go?');
+  await closeSheet(app);
+
+  await pressButton(app, 'Leave cook mode');
+  await captureState('timer-on-recipe', 'Continue from step');
+  await pressButton(app, 'Back');
+  await captureState('timer-on-library', app.getByRole('heading', { name: 'Library' }));
+});

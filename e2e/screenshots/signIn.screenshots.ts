@@ -1,0 +1,26 @@
+import { createEmailAddress } from '../support/accounts';
+import { getField, pressButton } from '../support/editor';
+import { API_URL } from '../support/environment';
+import { blockRequests } from './actions';
+import { test } from './fixtures';
+
+test('Sign in', async ({ page, captureState }) => {
+  await page.goto('/phone.html');
+  await captureState('empty', 'Every recipe you love');
+
+  await pressButton(page, 'Email me a code');
+  await captureState('invalid-address', 'Enter an email address');
+
+  const failRequests = await blockRequests(page, `${API_URL}/auth/code`);
+  await getField(page, 'Email address').fill(createEmailAddress());
+  await pressButton(page, 'Email me a code');
+  await captureState('loading', page.getByRole('progressbar'));
+  failRequests();
+  await captureState('error', page.getByRole('alert'));
+
+  await page.unrouteAll();
+  await pressButton(page, 'Email me a code');
+  await captureState('code-empty', 'Check your email');
+  await getField(page, 'Six-digit code').fill('000000');
+  await captureState('code-error', 'Code not valid');
+});
