@@ -14,9 +14,15 @@ from dogear.sync.models import Recipe
 
 
 class DuplicateFinder:
-    def __init__(self, session: Session, job: ArchiveJob) -> None:
+    def __init__(self, session: Session, job: ArchiveJob, archived_ids: set[UUID]) -> None:
+        """A recipe that originates from one of `archived_ids` matches only that entry."""
         self.user_id = job.user_id
-        # Only recipes from before the job, so that an export keeps the copies that its owner made.
+        origin_query = select(RecipeOrigin.origin_id, RecipeOrigin.recipe_id)
+        origins = session.execute(origin_query.filter_by(user_id=job.user_id))
+        matched_ids = archived_ids | {
+            recipe_id for origin_id, recipe_id in origins if origin_id in archived_ids
+        }
+        # Only recipes from before the job, so that the entries do not match each other.
         query = select(Recipe.title, Recipe.id).where(
             Recipe.user_id == job.user_id,
             Recipe.deleted_at.is_(None),
@@ -24,7 +30,8 @@ class DuplicateFinder:
         )
         self.ids_by_title: defaultdict[str, list[UUID]] = defaultdict(list)
         for title, recipe_id in session.execute(query):
-            self.ids_by_title[normalize_name(title)].append(recipe_id)
+            if recipe_id not in matched_ids:
+                self.ids_by_title[normalize_name(title)].append(recipe_id)
 
     def is_duplicate(self, session: Session, bundle: RecipeBundle) -> bool:
         """A deleted recipe is not a duplicate, so an import adds it again."""

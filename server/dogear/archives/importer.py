@@ -72,7 +72,7 @@ class Importer:
         self.photos = photos
         with lease.update_job() as (session, job):
             job.total_count = len(reader.entries)
-            self.duplicates = DuplicateFinder(session, job)
+            self.duplicates = DuplicateFinder(session, job, reader.recipe_ids)
 
     def read_batch(self, start_index: int, deadline: float) -> Batch:
         """Store the photos and collect the records, without holding the user's row lock."""

@@ -49,6 +49,8 @@ class ForeignReader:
     def __init__(self, container: Container, entries: list[ZipInfo | None]) -> None:
         self.container = container
         self.entries = entries
+        # Not known before the entries are read.
+        self.recipe_ids: set[UUID] = set()
         self.empty_cookbooks: list[Membership] = []
 
     def read_recipe(self, index: int, now: datetime) -> ArchivedRecipe:
@@ -86,6 +88,7 @@ class DogearReader:
             for name, entry in self.entries_by_name.items()
             if name.startswith(f"{dogear.RECIPE_DIRECTORY}/") and name.endswith(".json")
         ]
+        self.recipe_ids = dogear.parse_recipe_ids(self.entries_by_name)
         self.empty_cookbooks: list[Membership] = []
         self.memberships: defaultdict[UUID, list[Membership]] = defaultdict(list)
         for archived in manifest.cookbooks:

@@ -61,6 +61,11 @@ def run_worker(session_factory, media_directory):
 
 
 @pytest.fixture
+def import_one_entry(session_factory, media_directory):
+    return lambda: advance_next_job(session_factory, media_directory, datetime.now(UTC), 0)
+
+
+@pytest.fixture
 def get_job(client):
     def find_job(job_id, headers=None):
         jobs = client.get("/archives/jobs", headers=headers).json()

@@ -157,6 +157,32 @@ def test_copies_of_one_link_survive_across_batches(
     assert import_archive(export_archive(), other_user.headers)["importedCount"] == copy_count
 
 
+@pytest.fixture
+def export_of_two_copies(client, export_archive):
+    copies = [build_recipe("Dal", sourceUrl="https://example.com/dal") for _ in range(2)]
+    client.post("/sync", json={"recipes": copies})
+    return export_archive()
+
+
+def test_repeating_a_stopped_import_adds_the_remaining_copy(
+    export_of_two_copies, client, start_import, import_one_entry, import_archive, other_user
+):
+    job_id = start_import(export_of_two_copies, other_user.headers)
+    import_one_entry()
+    client.delete(f"/archives/jobs/{job_id}", headers=other_user.headers)
+
+    job = import_archive(export_of_two_copies, other_user.headers)
+
+    assert (job["importedCount"], job["duplicateCount"]) == (1, 1)
+
+
+def test_import_restores_a_deleted_copy(
+    export_of_two_copies, import_archive, pull_records, edit_record
+):
+    edit_record("recipes", pull_records()["recipes"][0], deletedAt=TIMESTAMP)
+    assert import_archive(export_of_two_copies)["importedCount"] == 1
+
+
 def test_each_cookbook_keeps_its_own_order_of_shared_recipes(
     client, export_archive, import_archive, pull_records, other_user
 ):

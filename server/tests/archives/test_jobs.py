@@ -11,7 +11,7 @@ from dogear.account.erasure import erase_pending_accounts
 from dogear.archives.errors import LeaseLostError
 from dogear.archives.importer import advance_import
 from dogear.archives.leases import acquire_lease
-from dogear.archives.runner import MAX_ATTEMPTS, advance_next_job, remove_expired_jobs
+from dogear.archives.runner import MAX_ATTEMPTS, remove_expired_jobs
 
 
 def get_future_time(**offset):
@@ -22,11 +22,6 @@ def get_future_time(**offset):
 def job_id(start_import, build_paprika_archive):
     """An import of three recipes that no worker has started."""
     return start_import(build_paprika_archive("Dal", "Stew", "Chili", categories=["Weeknights"]))
-
-
-@pytest.fixture
-def import_one_entry(session_factory, media_directory):
-    return lambda: advance_next_job(session_factory, media_directory, datetime.now(UTC), 0)
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 """Our own format: a manifest, one schema.org Recipe a file, and the photos."""
 
 import re
+from collections.abc import Iterable
 from itertools import groupby
 from typing import Any, Literal
 from uuid import UUID
@@ -17,7 +18,9 @@ MANIFEST_NAME = "manifest.json"
 RECIPE_DIRECTORY = "recipes"
 # The key of a recipe file that holds the whole bundle. An import reads only this.
 BUNDLE_KEY = "dogear"
-STORED_IMAGE_URL = re.compile(r"/images/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})")
+UUID_PATTERN = r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}"
+STORED_IMAGE_URL = re.compile(rf"/images/({UUID_PATTERN})")
+RECIPE_NAME = re.compile(rf"{RECIPE_DIRECTORY}/.*\.({UUID_PATTERN})\.json")
 MAX_SLUG_LENGTH = 60
 
 
@@ -48,6 +51,11 @@ def format_recipe_name(recipe: RecipeRecord) -> str:
     # File systems limit the length of a name in bytes.
     prefix = slug.encode()[:MAX_SLUG_LENGTH].decode(errors="ignore") or "recipe"
     return f"{RECIPE_DIRECTORY}/{prefix}.{recipe.id}.json"
+
+
+def parse_recipe_ids(entry_names: Iterable[str]) -> set[UUID]:
+    """Return the ids in the names that `format_recipe_name` produced."""
+    return {UUID(match[1]) for name in entry_names if (match := RECIPE_NAME.fullmatch(name))}
 
 
 def create_recipe_document(bundle: RecipeBundle) -> dict[str, Any]:
