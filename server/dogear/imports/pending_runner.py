@@ -8,7 +8,13 @@ from pathlib import Path
 import httpx
 from sqlalchemy.orm import Session, sessionmaker
 
-from dogear.imports.importer import ImportContext, ParserRunner, run_import, run_in_process
+from dogear.imports.importer import (
+    ImportContext,
+    ParserRunner,
+    preload_parsers,
+    run_import,
+    run_in_process,
+)
 from dogear.imports.pending import Attempt, finish_attempt, start_due_attempts
 from dogear.imports.schemas import ImportRequest
 
@@ -32,4 +38,7 @@ async def run_due_imports(
             logger.exception("Pending import %s raised", attempt.record.id)
 
     attempts = await asyncio.to_thread(start_due_attempts, session_factory, now)
+    if attempts:
+        # Loading a parser process does not count against the timeout of an import.
+        await preload_parsers(run_parser)
     await asyncio.gather(*map(run_attempt, attempts))
