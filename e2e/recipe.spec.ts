@@ -31,7 +31,9 @@ test.beforeEach(async ({ app }) => {
   await expect(app.getByRole('heading', { name: 'Pancakes' })).toBeVisible();
 });
 
-test('the stepper scales the ingredients and leaves the saved servings', async ({ app }) => {
+test('acceptance 5: the stepper scales the ingredients and leaves the saved servings', async ({
+  app,
+}) => {
   await pressButton(app, 'More servings');
   await pressButton(app, 'More servings');
 
@@ -76,7 +78,9 @@ test('the recipe can be added to a new cookbook', async ({ app }) => {
   await expect(app.getByRole('checkbox', { name: 'Brunch' })).toBeChecked();
 });
 
-test('a recipe marked tried shows its date and passes the Tried filter', async ({ app }) => {
+test('acceptance 7: a recipe marked tried shows its date and passes the Tried filter', async ({
+  app,
+}) => {
   await pressButton(app, 'Mark tried');
   await expect(app.getByText('Last cooked 4 Mar 2026')).toBeVisible();
 
