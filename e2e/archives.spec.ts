@@ -90,6 +90,16 @@ test('cook mode lists the ingredients that an imported step mentions', async ({ 
   await expect(app.getByTestId('cooking-step').getByRole('checkbox')).toHaveText(['300 g flour']);
 });
 
+test('the food search of an imported line starts with its name', async ({ app }) => {
+  await importPaprikaArchive(app);
+  await returnToLibrary(app);
+
+  await app.getByRole('button', { name: /^Garlic Flatbread/ }).click();
+  await app.getByRole('button', { name: /nigella seeds/ }).click();
+
+  await expect(getField(app, 'Search foods')).toHaveValue('nigella seeds');
+});
+
 test('the link of an imported recipe is recognised as a duplicate', async ({ app }) => {
   await importPaprikaArchive(app);
   await returnToLibrary(app);

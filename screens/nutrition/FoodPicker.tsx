@@ -7,6 +7,7 @@ import { SheetFooter } from '../../components/SheetFooter';
 import { SheetScrollView } from '../../components/SheetScrollView';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
+import { parseIngredientLine } from '../../domain/ingredients/parseIngredientLine';
 import { gramsSchema } from '../../domain/nutrition/gramsSchema';
 import type { Ingredient } from '../../domain/records';
 import { useSetFoodMatchMutation } from '../../hooks/useNutrition';
@@ -20,7 +21,9 @@ interface FoodPickerProps {
 }
 
 export function FoodPicker({ ingredient, estimate, onSaved }: FoodPickerProps): ReactElement {
-  const [searchText, setSearchText] = useState(ingredient.name ?? '');
+  const [searchText, setSearchText] = useState(
+    () => parseIngredientLine(ingredient.rawText).name ?? '',
+  );
   const [pickedFood, setPickedFood] = useState<Food | null>(null);
   const [gramsText, setGramsText] = useState(String(ingredient.grams ?? ''));
   const [gramsError, setGramsError] = useState<string>();
