@@ -1,12 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '../contexts/AccountContext';
 import { useSessionManager } from '../contexts/SessionContext';
-import { deleteAccount, flushPendingChanges, signOut } from '../services/account/accountActions';
+import { deleteAccount, flushBeforeSignOut, signOut } from '../services/account/accountActions';
 
 /** Tries to sync, and resolves to the number of changes that are still only on this device. */
 export function useFlushChangesMutation(): UseMutationResult<number, Error, void> {
   const account = useAccount();
-  return useMutation({ mutationFn: () => flushPendingChanges(account) });
+  return useMutation({ mutationFn: () => flushBeforeSignOut(account) });
 }
 
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {

@@ -1,25 +1,12 @@
 import { useMemo } from 'react';
 
 import { useAccount } from '../contexts/AccountContext';
-import type { UnsavedEdit } from '../domain/editor/editorSession';
+import {
+  createUnsavedEditStore,
+  type UnsavedEditStore,
+} from '../services/editor/createUnsavedEditStore';
 
-const KEY_PREFIX = 'unsavedEdit:';
-
-interface UnsavedEdits {
-  listEdits(): Promise<UnsavedEdit[]>;
-  storeEdit(edit: UnsavedEdit): Promise<void>;
-  removeEdit(recipeId: string): Promise<void>;
-}
-
-/** The editor's drafts on this device, one for each recipe. They do not sync. */
-export function useUnsavedEdits(): UnsavedEdits {
+export function useUnsavedEdits(): UnsavedEditStore {
   const { storage } = useAccount();
-  return useMemo(
-    () => ({
-      listEdits: () => storage.listValues<UnsavedEdit>(KEY_PREFIX),
-      storeEdit: edit => storage.setValue(KEY_PREFIX + edit.session.initialDraft.id, edit),
-      removeEdit: recipeId => storage.removeValue(KEY_PREFIX + recipeId),
-    }),
-    [storage],
-  );
+  return useMemo(() => createUnsavedEditStore(storage), [storage]);
 }

@@ -5,6 +5,7 @@ import { UserStorage } from '../../services/account/UserStorage';
 import { createApiClient } from '../../services/api/createApiClient';
 import { openDatabase, type Database } from '../../services/database/database';
 import type { SqlDriver } from '../../services/database/sqlDriver';
+import type { SyncedImages } from '../../services/sync/syncContext';
 import { SyncEngine, type SyncStatus } from '../../services/sync/SyncEngine';
 import { SyncStateStore } from '../../services/sync/SyncStateStore';
 import { createMemoryKeyValueStore } from '../standIns/createMemoryKeyValueStore';
@@ -19,11 +20,11 @@ export function createNetworkError(): AxiosError {
   return new AxiosError('The connection was dropped.', AxiosError.ERR_NETWORK);
 }
 
-const NO_IMAGES = { async uploadQueuedImages() {}, async prefetchThumbnails() {} };
-
 /** The real database and sync engine, with a network and a clock that a test controls. */
 export class SimulatedDevice {
   readonly keyValueStore = createMemoryKeyValueStore();
+  /** The images that the engine asked to upload again. The device has no image files. */
+  readonly requeuedImageUrls: string[] = [];
   network = RELIABLE_NETWORK;
   getCurrentTime = Date.now;
   api!: AxiosInstance;
@@ -74,7 +75,14 @@ export class SimulatedDevice {
       new UserStorage(this.keyValueStore, user.id),
       database,
     );
-    this.engine = await SyncEngine.open({ api, database, stateStore, images: NO_IMAGES });
+    const images: SyncedImages = {
+      uploadQueuedImages: async () => {},
+      prefetchThumbnails: async () => {},
+      requeueImages: async imageUrls => {
+        this.requeuedImageUrls.push(...imageUrls);
+      },
+    };
+    this.engine = await SyncEngine.open({ api, database, stateStore, images });
     this.api = api;
     this.database = database;
   }

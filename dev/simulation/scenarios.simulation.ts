@@ -2,6 +2,8 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, it } from 'node:test';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createDraftFromRecipe, type RecipeDraft } from '../../domain/recipes/recipeDraft';
 import { listConflicts } from '../../services/database/repositories/conflicts';
 import { createCookbook, listCookbooks } from '../../services/database/repositories/cookbooks';
@@ -73,6 +75,14 @@ it('keeps both a step edit and an offline photo change', async () => {
 
   const { recipe, steps } = await loadRecipe(phone);
   assert.deepEqual([recipe.imageUrl, steps[0]?.text], [IMAGE_URL, 'Slice']);
+});
+
+it('requeues a pushed photo that the server does not have', async () => {
+  await editRecipe(tablet, draft => (draft.imageUrl = IMAGE_URL));
+
+  await tablet.sync();
+
+  assert.deepEqual(tablet.requeuedImageUrls, [IMAGE_URL]);
 });
 
 it('keeps a recipe tried and pending when an older pull response arrives', async () => {
@@ -156,6 +166,19 @@ it('removes a recipe that was purged while the device was offline for 40 days', 
   await tablet.sync();
 
   assert.equal((await readDeviceRecords(tablet.database)).size, 0);
+});
+
+it('exchanges the edits of a recipe after a device was offline for 40 days', async () => {
+  await editRecipe(tablet, draft => (draft.steps[0]!.text = 'Slice'));
+  phone.getCurrentTime = () => Date.now() + 40 * millisecondsInDay;
+  await editRecipe(phone, draft => (draft.title = 'Dal'));
+  await phone.sync();
+  await phone.api.post('/dev/purge');
+
+  await tablet.sync();
+
+  const { recipe, steps } = await loadRecipe(tablet);
+  assert.deepEqual([recipe.title, steps[0]?.text], ['Dal', 'Slice']);
 });
 
 it('saves a pending edit of a purged recipe whole, under new ids', async () => {

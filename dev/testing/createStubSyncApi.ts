@@ -27,7 +27,7 @@ function createResponseBody({ method, data }: InternalAxiosRequestConfig): objec
       status: 'accepted',
     })),
   );
-  return { results, stored: EMPTY_LISTS };
+  return { results, stored: EMPTY_LISTS, missingImageUrls: [] };
 }
 
 /**

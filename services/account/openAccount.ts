@@ -9,6 +9,7 @@ import {
 import { CookingStore } from '../cooking/CookingStore';
 import { type Database, deleteDatabase, openDatabase } from '../database/database';
 import type { DeviceServices } from '../deviceServices';
+import { createUnsavedEditStore } from '../editor/createUnsavedEditStore';
 import { createGroceryService, type GroceryService } from '../grocery/groceryService';
 import { createImageService, deleteImages, type ImageService } from '../images/imageService';
 import { startSync } from '../sync/startSync';
@@ -47,8 +48,16 @@ export async function openAccount(
   const { signal } = abortController;
   const api = createApiClient({ apiUrl, token, signal, onUnauthorized });
   const database = await openDatabase(device.sqlDriver, userId);
-  const images = createImageService({ userId, apiUrl, token, networkMonitor, fileStore, database });
   const storage = new UserStorage(device.keyValueStore, userId);
+  const images = createImageService({
+    userId,
+    apiUrl,
+    token,
+    networkMonitor,
+    fileStore,
+    database,
+    listDraftImageUrls: createUnsavedEditStore(storage).listImageUrls,
+  });
   const cooking = await CookingStore.open(device, storage);
   const { sync, stopSync } = await startSync(device, { token, api, database, images, storage });
   const flushChanges = () => flushPendingChanges({ sync, images });

@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import type { FileDirectory } from '../fileStore';
-import { createCoalescedTask } from './createCoalescedTask';
+import { createCoalescedTask } from '../device/createCoalescedTask';
 import type { ImageCache } from './ImageCache';
 import { formatFileName, type ImageReference } from './imageFiles';
 import { listReferencedImages } from './listReferencedImages';
@@ -8,10 +8,17 @@ import { listReferencedImages } from './listReferencedImages';
 const CONCURRENT_DOWNLOAD_COUNT = 3;
 /** Per image and launch, so that an expired URL is not requested after every sync. */
 const MAX_ATTEMPT_COUNT = 5;
+/** After those attempts, for an image on our API: another device may still upload it. */
+export const API_RETRY_INTERVAL_MS = 120_000;
+
+interface Failures {
+  count: number;
+  lastTime: number;
+}
 
 /** Downloads the thumbnail of every recipe and cookbook, so that lists have photos offline. */
 export class ThumbnailPrefetcher {
-  private readonly failureCounts = new Map<string, number>();
+  private readonly failuresByImageId = new Map<string, Failures>();
   private isComplete = false;
 
   constructor(
@@ -27,13 +34,18 @@ export class ThumbnailPrefetcher {
     });
   }
 
-  /** Does no work if nothing has changed since a run that downloaded everything. */
+  /** Does no work if nothing has changed since a run that found nothing missing. */
   readonly prefetchThumbnails = createCoalescedTask(async () => {
     if (this.isComplete) {
       return;
     }
     this.isComplete = true;
-    const sharedIterator = (await this.listMissingImages()).values();
+    const missingImages = await this.listMissingImages();
+    const dueImages = missingImages.filter(reference => this.isAttemptDue(reference));
+    if (missingImages.some(({ thirdPartyUrl }) => thirdPartyUrl === null)) {
+      this.isComplete = false;
+    }
+    const sharedIterator = dueImages.values();
     await Promise.all(
       Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, () => this.downloadEach(sharedIterator)),
     );
@@ -43,9 +55,17 @@ export class ThumbnailPrefetcher {
     const fileNames = new Set(await this.directory.listFileNames());
     return (await listReferencedImages(this.database)).filter(
       ({ imageId, thirdPartyUrl }) =>
-        !fileNames.has(formatFileName(imageId, thirdPartyUrl ? 'original' : 'thumbnail')) &&
-        (this.failureCounts.get(imageId) ?? 0) < MAX_ATTEMPT_COUNT,
+        !fileNames.has(formatFileName(imageId, thirdPartyUrl ? 'original' : 'thumbnail')),
     );
+  }
+
+  private isAttemptDue({ imageId, thirdPartyUrl }: ImageReference): boolean {
+    const failures = this.failuresByImageId.get(imageId);
+    if (!failures || failures.count < MAX_ATTEMPT_COUNT) {
+      return true;
+    }
+    const elapsedMs = this.database.getCurrentTime() - failures.lastTime;
+    return thirdPartyUrl === null && elapsedMs >= API_RETRY_INTERVAL_MS;
   }
 
   private async downloadEach(references: Iterable<ImageReference>): Promise<void> {
@@ -56,8 +76,10 @@ export class ThumbnailPrefetcher {
       }
       if (!(await this.cache.downloadImage(reference, 'thumbnail'))) {
         this.isComplete = false;
-        const failureCount = this.failureCounts.get(reference.imageId) ?? 0;
-        this.failureCounts.set(reference.imageId, failureCount + 1);
+        this.failuresByImageId.set(reference.imageId, {
+          count: (this.failuresByImageId.get(reference.imageId)?.count ?? 0) + 1,
+          lastTime: this.database.getCurrentTime(),
+        });
       }
     }
   }

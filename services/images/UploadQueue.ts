@@ -3,10 +3,11 @@ import { v4 as createUuid } from 'uuid';
 import type { Database } from '../database/database';
 import type { QueryExecutor } from '../database/schema';
 import type { FileDirectory } from '../fileStore';
-import { createCoalescedTask } from './createCoalescedTask';
+import { createCoalescedTask } from '../device/createCoalescedTask';
 import type { ImageCache } from './ImageCache';
 import { formatFileName, formatImageUrl, parseImageUrl } from './imageFiles';
 import type { ImageTransport } from './ImageTransport';
+import { listReferencedImages } from './listReferencedImages';
 
 export type UploadError = 'too_large' | 'invalid_image';
 
@@ -16,7 +17,7 @@ const UPLOAD_ERRORS_BY_STATUS: Record<number, UploadError> = {
   415: 'invalid_image',
 };
 
-/** The picked photos that the server has not stored yet. */
+/** The photos that this device has and the server does not. */
 export class UploadQueue {
   constructor(
     private readonly database: Database,
@@ -29,11 +30,27 @@ export class UploadQueue {
   async addPhoto(sourceUri: string): Promise<string> {
     const imageId = createUuid();
     await this.directory.copyFile(sourceUri, formatFileName(imageId, 'original'));
-    const createdAt = new Date(this.database.getCurrentTime()).toISOString();
-    await this.writeQueue(transaction =>
-      transaction.insertInto('imageUploads').values({ imageId, error: null, createdAt }).execute(),
-    );
+    await this.insertUpload(imageId);
     return formatImageUrl(imageId);
+  }
+
+  /** Queues the largest local copy of `imageUrl`, unless it has none or is already in the queue. */
+  async requeueImage(imageUrl: string): Promise<void> {
+    const imageId = parseImageUrl(imageUrl)?.imageId;
+    if (!imageId || (await this.findUpload(imageId))) {
+      return;
+    }
+    const uri =
+      (await this.cache.findUri(imageUrl, 'display')) ??
+      (await this.cache.findUri(imageUrl, 'thumbnail'));
+    if (!uri) {
+      return;
+    }
+    const originalFileName = formatFileName(imageId, 'original');
+    if (!(await this.directory.findUri(originalFileName))) {
+      await this.directory.copyFile(uri, originalFileName);
+    }
+    await this.insertUpload(imageId);
   }
 
   /** Uploads oldest first. Rejects on a network failure, which leaves the rest queued. */
@@ -43,7 +60,24 @@ export class UploadQueue {
     }
   });
 
-  async listQueuedImageIds(): Promise<string[]> {
+  async countPendingPhotos(): Promise<number> {
+    const uploads = await this.database.kysely
+      .selectFrom('imageUploads')
+      .select('imageId')
+      .execute();
+    const uploadIds = new Set(uploads.map(upload => upload.imageId));
+    const references = await listReferencedImages(this.database);
+    return references.filter(({ imageId }) => uploadIds.has(imageId)).length;
+  }
+
+  /** Returns why the server refused `imageUrl`, or null if it has not. */
+  async getUploadError(imageUrl: string): Promise<UploadError | null> {
+    const reference = parseImageUrl(imageUrl);
+    const upload = reference && (await this.findUpload(reference.imageId));
+    return upload?.error ?? null;
+  }
+
+  private async listQueuedImageIds(): Promise<string[]> {
     const rows = await this.database.kysely
       .selectFrom('imageUploads')
       .select('imageId')
@@ -53,15 +87,20 @@ export class UploadQueue {
     return rows.map(row => row.imageId);
   }
 
-  /** Returns why the server refused `imageUrl`, or null if it has not. */
-  async getUploadError(imageUrl: string): Promise<UploadError | null> {
-    const row = await this.database.kysely
+  private findUpload(imageId: string): Promise<{ error: UploadError | null } | undefined> {
+    return this.database.kysely
       .selectFrom('imageUploads')
       .select('error')
-      .where('imageId', '=', parseImageUrl(imageUrl)?.imageId ?? '')
+      .where('imageId', '=', imageId)
       .$narrowType<{ error: UploadError | null }>()
       .executeTakeFirst();
-    return row?.error ?? null;
+  }
+
+  private insertUpload(imageId: string): Promise<void> {
+    const createdAt = new Date(this.database.getCurrentTime()).toISOString();
+    return this.writeQueue(transaction =>
+      transaction.insertInto('imageUploads').values({ imageId, error: null, createdAt }).execute(),
+    );
   }
 
   private async uploadImage(imageId: string): Promise<void> {

@@ -4,6 +4,7 @@ import { createBlobFileStore } from '../../dev/standIns/blobFileStore';
 import type { Database } from '../database/database';
 import type { FileStore } from '../fileStore';
 import { createImageService, deleteImages, type ImageService } from './imageService';
+import { API_RETRY_INTERVAL_MS } from './ThumbnailPrefetcher';
 
 const PHOTO_URI = 'data:image/jpeg,photo';
 const TIMESTAMP = '2027-01-10T12:00:00.000Z';
@@ -14,6 +15,8 @@ let database: Database;
 let fileStore: FileStore;
 let images: ImageService;
 let isOnline: boolean;
+let currentTime: number;
+let draftImageUrls: string[];
 
 function startService(userId = TEST_USER_ID) {
   return createImageService({
@@ -23,6 +26,7 @@ function startService(userId = TEST_USER_ID) {
     networkMonitor: { isOnline: () => isOnline, subscribe: () => () => {} },
     fileStore,
     database,
+    listDraftImageUrls: async () => draftImageUrls,
   });
 }
 
@@ -44,6 +48,12 @@ function saveCookbooks(coverUrls: string[]) {
   return database.write(writer => writer.put('cookbooks', cookbooks));
 }
 
+async function addSavedPhoto() {
+  const imageUrl = await images.addPhoto(PHOTO_URI);
+  await saveCookbooks([imageUrl]);
+  return imageUrl;
+}
+
 async function readFile(uriPromise: Promise<string | null>) {
   const uri = await uriPromise;
   return uri && (await fetch(uri)).text();
@@ -52,7 +62,9 @@ async function readFile(uriPromise: Promise<string | null>) {
 beforeEach(async () => {
   api = await startImageServer();
   thirdParty = await startImageServer();
-  database = await openTestDatabase();
+  currentTime = Date.parse(TIMESTAMP);
+  draftImageUrls = [];
+  database = await openTestDatabase(() => currentTime);
   fileStore = createBlobFileStore();
   isOnline = true;
   images = startService();
@@ -74,13 +86,13 @@ describe('a picked photo', () => {
   });
 
   test('is uploaded under its URL after a restart', async () => {
-    const imageUrl = await images.addPhoto(PHOTO_URI);
+    const imageUrl = await addSavedPhoto();
     images = startService();
 
     await images.uploadQueuedImages();
 
     expect(api.files.get(imageUrl)).toBe('photo');
-    expect(await images.countQueuedUploads()).toBe(0);
+    expect(await images.countPendingPhotos()).toBe(0);
   });
 
   test('is uploaded once by overlapping runs', async () => {
@@ -92,12 +104,12 @@ describe('a picked photo', () => {
   });
 
   test.each([401, 500, 'disconnect'] as const)('stays queued after %s', async failure => {
-    await images.addPhoto(PHOTO_URI);
+    await addSavedPhoto();
     api.failure = failure;
 
     await images.uploadQueuedImages();
 
-    expect(await images.countQueuedUploads()).toBe(1);
+    expect(await images.countPendingPhotos()).toBe(1);
   });
 
   test('keeps its file and the reason when the server refuses it', async () => {
@@ -110,6 +122,21 @@ describe('a picked photo', () => {
     expect(await readFile(images.findUri(imageUrl, 'display'))).toBe('photo');
   });
 
+  test('is still pending after the server refuses it', async () => {
+    await addSavedPhoto();
+    api.failure = 413;
+
+    await images.uploadQueuedImages();
+
+    expect(await images.countPendingPhotos()).toBe(1);
+  });
+
+  test('that no record uses is not pending', async () => {
+    await images.addPhoto(PHOTO_URI);
+
+    expect(await images.countPendingPhotos()).toBe(0);
+  });
+
   test('whose file is missing does not block the queue', async () => {
     await images.addPhoto(PHOTO_URI);
     await deleteImages(fileStore, TEST_USER_ID);
@@ -118,6 +145,38 @@ describe('a picked photo', () => {
     await images.uploadQueuedImages();
 
     expect(api.files.has(imageUrl)).toBe(true);
+  });
+});
+
+describe('requeueImages', () => {
+  test.each(['display', 'thumbnail'] as const)('uploads a cached %s again', async size => {
+    const imageUrl = addServerImage();
+    await images.resolveUri(imageUrl, size);
+    api.files.clear();
+
+    await images.requeueImages([imageUrl]);
+    await images.uploadQueuedImages();
+
+    expect(api.files.get(imageUrl)).toBe(size);
+  });
+
+  test('skips an image that this device does not have', async () => {
+    const imageUrl = addServerImage();
+    await saveCookbooks([imageUrl]);
+
+    await images.requeueImages([imageUrl]);
+
+    expect(await images.countPendingPhotos()).toBe(0);
+  });
+
+  test('leaves a refused photo refused', async () => {
+    const imageUrl = await addSavedPhoto();
+    api.failure = 415;
+    await images.uploadQueuedImages();
+
+    await images.requeueImages([imageUrl]);
+
+    expect(await images.getUploadError(imageUrl)).toBe('invalid_image');
   });
 });
 
@@ -231,6 +290,21 @@ describe('prefetchThumbnails', () => {
 
     expect(api.requests).toHaveLength(5);
   });
+
+  test('downloads a thumbnail that is uploaded after those failures', async () => {
+    const imageUrl = addServerImage();
+    await saveCookbooks([imageUrl]);
+    api.failure = 404;
+    for (let runIndex = 0; runIndex < 8; runIndex++) {
+      await images.prefetchThumbnails();
+    }
+    api.failure = null;
+    currentTime += API_RETRY_INTERVAL_MS;
+
+    await images.prefetchThumbnails();
+
+    expect(await readFile(images.findUri(imageUrl, 'thumbnail'))).toBe('thumbnail');
+  });
 });
 
 test('a restart removes the files of an image that no record refers to', async () => {
@@ -240,4 +314,14 @@ test('a restart removes the files of an image that no record refers to', async (
   await startService().prefetchThumbnails();
 
   expect(await images.findUri(imageUrl, 'display')).toBeNull();
+});
+
+test('a restart keeps the uploaded photo of an unsaved draft', async () => {
+  const imageUrl = await images.addPhoto(PHOTO_URI);
+  await images.uploadQueuedImages();
+  draftImageUrls = [imageUrl];
+
+  await startService().prefetchThumbnails();
+
+  expect(await readFile(images.findUri(imageUrl, 'display'))).toBe('photo');
 });

@@ -12,6 +12,8 @@ interface ImageServiceOptions extends ImageTransportOptions {
   userId: string;
   fileStore: FileStore;
   database: Database;
+  /** Returns the images of unsaved drafts, whose files must survive a restart. */
+  listDraftImageUrls(): Promise<string[]>;
 }
 
 /** One account's images. `imageUrl` is `/images/<id>`, or a third party's absolute URL. */
@@ -27,7 +29,10 @@ export interface ImageService {
   subscribeToDownloads(listener: (imageUrl: string) => void): Unsubscribe;
   /** Never rejects: what fails stays queued for the next call. */
   uploadQueuedImages(): Promise<void>;
-  countQueuedUploads(): Promise<number>;
+  /** Queues the local copies of images that the server does not have. */
+  requeueImages(imageUrls: readonly string[]): Promise<void>;
+  /** Counts the photos of saved records that only this device has, refused ones included. */
+  countPendingPhotos(): Promise<number>;
   getUploadError(imageUrl: string): Promise<UploadError | null>;
   /** Never rejects: what fails is requested again by the next call. */
   prefetchThumbnails(): Promise<void>;
@@ -45,6 +50,7 @@ export function createImageService({
   userId,
   fileStore,
   database,
+  listDraftImageUrls,
   ...transportOptions
 }: ImageServiceOptions): ImageService {
   const directory = getImageDirectory(fileStore, userId);
@@ -54,7 +60,9 @@ export function createImageService({
   const prefetcher = new ThumbnailPrefetcher(database, directory, cache, () =>
     transport.isAvailable(),
   );
-  const cleanup = removeUnusedFiles(database, directory).catch(ignoreError);
+  const cleanup = listDraftImageUrls()
+    .then(draftImageUrls => removeUnusedFiles(database, directory, draftImageUrls))
+    .catch(ignoreError);
 
   return {
     async addPhoto(sourceUri) {
@@ -71,11 +79,18 @@ export function createImageService({
       return response?.status === 200 ? formatImageUrl(reference.imageId) : imageUrl;
     },
 
+    async requeueImages(imageUrls) {
+      await cleanup;
+      for (const imageUrl of imageUrls) {
+        await uploadQueue.requeueImage(imageUrl);
+      }
+    },
+
     findUri: (imageUrl, size) => cache.findUri(imageUrl, size),
     resolveUri: (imageUrl, size) => cache.resolveUri(imageUrl, size),
     subscribeToDownloads: listener => cache.subscribe(listener),
     uploadQueuedImages: () => uploadQueue.uploadQueuedImages().catch(ignoreError),
-    countQueuedUploads: async () => (await uploadQueue.listQueuedImageIds()).length,
+    countPendingPhotos: () => uploadQueue.countPendingPhotos(),
     getUploadError: imageUrl => uploadQueue.getUploadError(imageUrl),
     prefetchThumbnails: () => cleanup.then(prefetcher.prefetchThumbnails).catch(ignoreError),
     close: () => transport.close(),

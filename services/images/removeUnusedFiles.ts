@@ -1,20 +1,23 @@
 import type { Database } from '../database/database';
 import type { FileDirectory } from '../fileStore';
-import { formatFileName, getImageIdOfFile } from './imageFiles';
+import { formatFileName, getImageIdOfFile, parseImageUrl } from './imageFiles';
 import { listReferencedImages } from './listReferencedImages';
 
 /**
- * Removes the files of images that no record or upload refers to, and originals that the server's
- * copy has replaced. Run it before any photo is picked or shown.
+ * Removes the files of images that no record, draft or upload refers to, and originals that the
+ * server's copy has replaced. Run it before any photo is picked or shown.
  */
 export async function removeUnusedFiles(
   database: Database,
   directory: FileDirectory,
+  draftImageUrls: readonly string[],
 ): Promise<void> {
   const fileNames = new Set(await directory.listFileNames());
   const uploads = await database.kysely.selectFrom('imageUploads').select('imageId').execute();
   const uploadIds = new Set(uploads.map(upload => upload.imageId));
-  const referencedIds = new Set((await listReferencedImages(database)).map(image => image.imageId));
+  const draftImages = draftImageUrls.flatMap(imageUrl => parseImageUrl(imageUrl) ?? []);
+  const references = [...(await listReferencedImages(database)), ...draftImages];
+  const referencedIds = new Set(references.map(image => image.imageId));
 
   for (const fileName of fileNames) {
     const imageId = getImageIdOfFile(fileName);

@@ -1,8 +1,7 @@
 import { ApiError } from '../api/ApiError';
+import { createCoalescedTask } from '../device/createCoalescedTask';
 import { createObservableValue } from '../device/createObservableValue';
 import type { Unsubscribe } from '../deviceServices';
-import { createCoalescedTask } from '../images/createCoalescedTask';
-import type { ImageService } from '../images/imageService';
 import { countPendingRows, type PendingCounts } from './pendingRows';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
@@ -16,12 +15,6 @@ export interface SyncStatus extends PendingCounts, Pick<SyncState, 'lastSyncedAt
   isSyncing: boolean;
   /** How the last sync that ended failed, or null if it succeeded. */
   failure: SyncFailure | null;
-}
-
-export type SyncedImages = Pick<ImageService, 'uploadQueuedImages' | 'prefetchThumbnails'>;
-
-interface SyncEngineOptions extends SyncContext {
-  images: SyncedImages;
 }
 
 function isUnreachable(error: unknown): boolean {
@@ -40,15 +33,15 @@ export class SyncEngine {
 
   private readonly refreshCounts = createCoalescedTask(async () => {
     if (!this.isClosed) {
-      this.updateStatus(await countPendingRows(this.options.database.kysely));
+      this.updateStatus(await countPendingRows(this.context.database.kysely));
     }
   });
 
   private constructor(
-    private readonly options: SyncEngineOptions,
+    private readonly context: SyncContext,
     counts: PendingCounts,
   ) {
-    const { lastSyncedAt, firstSync } = options.stateStore.getState();
+    const { lastSyncedAt, firstSync } = context.stateStore.getState();
     this.status = createObservableValue<SyncStatus>({
       ...counts,
       lastSyncedAt,
@@ -56,11 +49,11 @@ export class SyncEngine {
       isSyncing: false,
       failure: null,
     });
-    this.unsubscribeFromDatabase = options.database.subscribe(() => void this.refreshCounts());
+    this.unsubscribeFromDatabase = context.database.subscribe(() => void this.refreshCounts());
   }
 
-  static async open(options: SyncEngineOptions): Promise<SyncEngine> {
-    return new SyncEngine(options, await countPendingRows(options.database.kysely));
+  static async open(context: SyncContext): Promise<SyncEngine> {
+    return new SyncEngine(context, await countPendingRows(context.database.kysely));
   }
 
   readonly getStatus = (): SyncStatus => this.status.getValue();
@@ -86,7 +79,7 @@ export class SyncEngine {
     if (this.isClosed) {
       return;
     }
-    const { database, images, stateStore } = this.options;
+    const { database, images, stateStore } = this.context;
     this.abortController = new AbortController();
     this.updateStatus({ isSyncing: true });
     // Not awaited: a slow upload must not delay the records.
@@ -109,9 +102,9 @@ export class SyncEngine {
   }
 
   private async pushAndPull(signal: AbortSignal): Promise<void> {
-    const pull = () => pullChanges(this.options, signal, () => this.updateStatus({}));
+    const pull = () => pullChanges(this.context, signal, () => this.updateStatus({}));
     try {
-      await pushChanges(this.options, signal);
+      await pushChanges(this.context, signal);
     } catch (error) {
       // A batch that the server keeps failing on must not keep other devices' changes out.
       if (!isUnreachable(error)) {
@@ -124,7 +117,7 @@ export class SyncEngine {
 
   /** Publishes `changes` together with the current SyncState. */
   private updateStatus(changes: Partial<SyncStatus>): void {
-    const { lastSyncedAt, firstSync } = this.options.stateStore.getState();
+    const { lastSyncedAt, firstSync } = this.context.stateStore.getState();
     this.status.setValue({ ...this.getStatus(), lastSyncedAt, firstSync, ...changes });
   }
 }

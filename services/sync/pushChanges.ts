@@ -17,10 +17,15 @@ const MISSING_RESULT = { status: 'refused', error: 'The response holds no result
 
 /** Pushes every pending row, refused ones included, since what refused them may have changed. */
 export async function pushChanges(context: SyncContext, signal: AbortSignal): Promise<void> {
-  const { api, database, stateStore } = context;
+  const { api, database, images, stateStore } = context;
   const { deviceId } = stateStore.getState();
   for (const batch of createPushBatches(await database.read(listPendingRows))) {
     const response = await requestPush(api, { deviceId, ...toRecordLists(batch) }, signal);
+    if (response.missingImageUrls.length > 0) {
+      // Before the rows stop being pending, so that a crash in between repeats the push.
+      await images.requeueImages(response.missingImageUrls);
+      void images.uploadQueuedImages();
+    }
     await database.writeRemote(async writer => {
       const purgedRecipeIds = new Set<string>();
       for (const table of SYNCED_TABLE_NAMES) {

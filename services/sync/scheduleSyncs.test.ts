@@ -17,6 +17,7 @@ async function startScheduler() {
   const database = await openTestDatabase();
   const images = {
     uploadQueuedImages: jest.fn(() => new Promise<void>(() => {})),
+    requeueImages: jest.fn(async () => {}),
     prefetchThumbnails: jest.fn(async () => {}),
   };
   const stateStore = await SyncStateStore.load(

@@ -4,7 +4,8 @@ import type { UserStorage } from '../account/UserStorage';
 import type { Database } from '../database/database';
 import type { DeviceServices } from '../deviceServices';
 import { scheduleSyncs } from './scheduleSyncs';
-import { SyncEngine, type SyncedImages } from './SyncEngine';
+import type { SyncedImages } from './syncContext';
+import { SyncEngine } from './SyncEngine';
 import { SyncStateStore } from './SyncStateStore';
 import { watchServerChanges } from './watchServerChanges';
 

@@ -6,12 +6,13 @@ from fastapi import APIRouter, Depends, Form, Request, UploadFile
 from fastapi.responses import FileResponse
 
 from dogear.auth.dependencies import CurrentUser
-from dogear.database import SessionFactory
+from dogear.database import DatabaseSession, SessionFactory
 from dogear.dependencies import AppSettings
 from dogear.images.processing import MAX_IMAGE_BYTES
 from dogear.images.schemas import StoredImage
 from dogear.images.service import find_image, store_image
 from dogear.rate_limits import RateLimit, enforce_rate_limit
+from dogear.sync.store import signal_devices
 
 router = APIRouter(prefix="/images", tags=["images"])
 
@@ -43,12 +44,16 @@ async def limit_concurrent_uploads(request: Request) -> AsyncIterator[None]:
 def upload_image(
     file: UploadFile,
     user: CurrentUser,
+    session: DatabaseSession,
     settings: AppSettings,
     id: Annotated[UUID | None, Form()] = None,
 ) -> StoredImage:
     """Store a JPEG, PNG, WebP or HEIC file. Repeating a request with the same `id` is harmless."""
     content = file.file.read(MAX_IMAGE_BYTES + 1)
-    return StoredImage(url=store_image(settings.media_directory, user.id, content, id))
+    url = store_image(settings.media_directory, user.id, content, id)
+    # Other devices may already have the record and be waiting for its image.
+    signal_devices(session, user.id)
+    return StoredImage(url=url)
 
 
 @router.get("/{image_id}", response_class=JpegResponse)

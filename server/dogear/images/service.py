@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -5,9 +6,11 @@ from dogear.errors import NotFoundError
 from dogear.images.processing import create_renditions
 from dogear.images.storage import ImageSize, get_image_path, write_renditions
 
+IMAGE_URL_PREFIX = "/images/"
+
 
 def format_image_url(image_id: UUID) -> str:
-    return f"/images/{image_id}"
+    return f"{IMAGE_URL_PREFIX}{image_id}"
 
 
 def store_image(
@@ -30,3 +33,16 @@ def find_image(media_directory: Path, user_id: UUID, image_id: UUID, size: Image
     if not path.exists():
         raise NotFoundError(f"Image {image_id} does not exist.")
     return path
+
+
+def find_missing_images(
+    media_directory: Path, user_id: UUID, image_urls: Iterable[str]
+) -> list[str]:
+    """Return those of `image_urls` that address this API and have no file."""
+    missing_urls = []
+    for image_url in dict.fromkeys(image_urls):
+        if image_url.startswith(IMAGE_URL_PREFIX):
+            image_id = UUID(image_url.removeprefix(IMAGE_URL_PREFIX))
+            if not get_image_path(media_directory, user_id, image_id, "display").exists():
+                missing_urls.append(image_url)
+    return missing_urls

@@ -59,7 +59,7 @@ ImageUrl = Annotated[
     str,
     Field(
         max_length=MAX_URL_LENGTH,
-        pattern=r"^(/images/[0-9a-f-]{36}$|[Hh][Tt][Tt][Pp][Ss]?://)",
+        pattern=r"^(/images/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$|[Hh][Tt][Tt][Pp][Ss]?://)",
     ),
 ]
 LineText = Annotated[str, Field(max_length=1_000)]

@@ -2,11 +2,13 @@
 
 from dataclasses import dataclass, field
 from datetime import datetime
+from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dogear.images.service import find_missing_images
 from dogear.sync.conflicts import create_conflict, resolve_versions
 from dogear.sync.constraints import find_excess_rows, rename_duplicate_cookbooks
 from dogear.sync.models import Tombstone
@@ -49,7 +51,9 @@ class PushPlan:
         )
 
 
-def push_records(session: Session, user_id: UUID, request: PushRequest) -> PushResponse:
+def push_records(
+    session: Session, media_directory: Path, user_id: UUID, request: PushRequest
+) -> PushResponse:
     lock_user(session, user_id)
     plan = PushPlan(results=list(request.get_refusals()))
     records = request.get_records()
@@ -69,7 +73,15 @@ def push_records(session: Session, user_id: UUID, request: PushRequest) -> PushR
     conflicts = create_new_conflicts(session, user_id, plan.losers)
     write_records(session, user_id, [*winners, *conflicts], device_id=request.device_id)
     stored = RecordLists.from_records([*plan.corrections, *renamed_records])
-    return PushResponse(results=plan.results, stored=stored)
+    image_urls = [
+        *(recipe.image_url for recipe in request.recipes if recipe.image_url),
+        *(cookbook.cover_url for cookbook in request.cookbooks if cookbook.cover_url),
+    ]
+    return PushResponse(
+        results=plan.results,
+        stored=stored,
+        missing_image_urls=find_missing_images(media_directory, user_id, image_urls),
+    )
 
 
 def plan_records(

@@ -44,7 +44,7 @@ def push_changes(
     """Store each record that is newer than the stored one. Repeating a push changes nothing."""
     if any(record.status == "queued" for record in body.pending_imports):
         background_tasks.add_task(enqueue_task, settings, PENDING_IMPORTS_TASK)
-    return push_records(session, user.id, body)
+    return push_records(session, settings.media_directory, user.id, body)
 
 
 @router.websocket("/changes")

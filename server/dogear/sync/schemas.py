@@ -77,6 +77,9 @@ class PushResult(RecordReference):
 class PushResponse(Schema):
     results: list[PushResult]
     stored: RecordLists = Field(description="The stored version of each record that differs.")
+    missing_image_urls: list[str] = Field(
+        description="The images that pushed records refer to and the server does not have."
+    )
 
 
 class PushRequest(RecordLists):

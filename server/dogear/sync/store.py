@@ -82,6 +82,11 @@ def write_records(
         upsert_rows(session, user_id, record_class, group, server_updated_at, device_id)
     for record_class, group in group_by_class(purged_records).items():
         replace_with_tombstones(session, user_id, record_class, group, server_updated_at)
+    signal_devices(session, user_id)
+
+
+def signal_devices(session: Session, user_id: UUID) -> None:
+    """Tell the connected devices of `user_id` to sync, once the transaction commits."""
     session.execute(select(func.pg_notify(CHANGE_CHANNEL, str(user_id))))
 
 

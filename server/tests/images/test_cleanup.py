@@ -113,3 +113,21 @@ def test_another_users_reference_does_not_keep_an_image(
     sweep_on_day(31)
 
     assert client.get(image_url).status_code == 404
+
+
+def test_a_push_names_the_removed_image_that_it_refers_to(client, image_url, sweep_on_day):
+    sweep_on_day(31)
+    recipe = build_record(**RECIPE_FIELDS, imageUrl=image_url)
+
+    response = client.post("/sync", json={"recipes": [recipe]})
+
+    assert response.json()["missingImageUrls"] == [image_url]
+
+
+def test_a_push_names_no_stored_or_third_party_image(client, image_url):
+    recipe = build_record(**RECIPE_FIELDS, imageUrl=image_url)
+    cookbook = build_record(name="Weeknights", coverUrl="https://example.com/cover.jpg")
+
+    response = client.post("/sync", json={"recipes": [recipe], "cookbooks": [cookbook]})
+
+    assert response.json()["missingImageUrls"] == []

@@ -1,10 +1,12 @@
 from io import BytesIO
 from uuid import uuid4
 
+import psycopg
 import pytest
 from PIL import Image
 
 from dogear.images.processing import MAX_IMAGE_BYTES
+from dogear.sync.store import CHANGE_CHANNEL
 
 
 def create_png(size=(2000, 1000)):
@@ -98,3 +100,14 @@ def test_upload_past_the_rate_limit_stores_nothing(client, settings):
 
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
     assert client.get(f"/images/{image_id}").status_code == 404
+
+
+def test_an_upload_signals_the_users_devices(client, settings, user):
+    database_url = str(settings.database_url).replace("+psycopg", "")
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        connection.execute(f"LISTEN {CHANGE_CHANNEL}")
+
+        upload_image(client, create_png())
+
+        [notification] = connection.notifies(timeout=20, stop_after=1)
+    assert notification.payload == str(user.id)

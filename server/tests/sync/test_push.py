@@ -152,3 +152,9 @@ def test_two_cookbooks_can_swap_names_in_one_push(build_record, edit_record, pus
     )
 
     assert response["stored"]["cookbooks"] == []
+
+
+def test_a_malformed_image_id_is_refused(build_record, push):
+    [result] = push(recipes=[build_record("recipes", imageUrl="/images/" + "-" * 36)])["results"]
+
+    assert result["status"] == "refused"
