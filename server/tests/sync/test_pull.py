@@ -114,7 +114,5 @@ def test_a_page_is_compressed(build_record, push, client):
     assert client.get("/sync").headers["Content-Encoding"] == "gzip"
 
 
-def test_the_earliest_possible_since_returns_every_record(build_record, push, pull):
-    push(recipes=[build_record("recipes")])
-
-    assert len(pull("0001-01-01T00:00:00+23:59")["recipes"]) == 1
+def test_a_since_before_the_supported_years_is_refused(client):
+    assert client.get("/sync", params={"since": "0001-01-01T00:00:00+23:59"}).status_code == 422
