@@ -38,7 +38,6 @@ async def run_due_imports(
             logger.exception("Pending import %s raised", attempt.record.id)
 
     attempts = await asyncio.to_thread(start_due_attempts, session_factory, now)
-    if attempts:
-        # Loading a parser process does not count against the timeout of an import.
-        await preload_parsers(run_parser)
+    # Parser processes end with each task, and loading them must not count against the timeout.
+    await asyncio.gather(*(preload_parsers(run_parser) for _ in attempts))
     await asyncio.gather(*map(run_attempt, attempts))

@@ -1,21 +1,14 @@
 import asyncio
 from datetime import UTC, datetime
-from functools import cache
 
 from dogear.imports.fetcher import create_public_transport
 from dogear.imports.pending_runner import run_due_imports
 from dogear.worker import celery_app, get_worker_session_factory, get_worker_settings
 
 
-@cache
-def get_event_loop_runner() -> asyncio.Runner:
-    """Parser processes belong to an event loop, so one loop keeps them loaded between tasks."""
-    return asyncio.Runner()
-
-
 @celery_app.task
 def run_pending_imports() -> None:
-    get_event_loop_runner().run(run_batch())
+    asyncio.run(run_batch())
 
 
 async def run_batch() -> None:

@@ -185,3 +185,19 @@ def test_push_of_a_queued_import_wakes_the_worker(
         push_import(status=status)
 
         assert session.scalar(query) == initial_count + message_count
+
+
+def test_a_parser_is_preloaded_before_the_import(
+    push_import, session_factory, http_transport, media_directory
+):
+    parsed_urls = []
+
+    async def run_parser(parser):
+        parsed_urls.append(parser.args[1])
+        return parser()
+
+    push_import()
+    now = datetime.now(UTC)
+    asyncio.run(run_due_imports(session_factory, http_transport, media_directory, now, run_parser))
+
+    assert parsed_urls[1:] == [SOUP_URL]
