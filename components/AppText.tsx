@@ -15,6 +15,15 @@ const VARIANTS = {
   tag: { size: 'text-tag', font: 'font-semibold' },
 };
 
+/** Headings grow less than body text, as the system's own do, so that words stay whole. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  hero: 1.4,
+  screen: 1.4,
+  cooking: 1.6,
+  title: 1.5,
+  section: 1.8,
+};
+
 const WEIGHT_CLASSES = {
   regular: 'font-regular',
   medium: 'font-medium',
@@ -60,6 +69,7 @@ export function AppText({
         COLOR_CLASSES[color],
         className,
       )}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
     />
   );

@@ -41,7 +41,7 @@ export function Chip({
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1',
           isSelected ? 'border-textPrimary bg-textPrimary' : 'border-border bg-surface',
         )}
       >

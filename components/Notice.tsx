@@ -40,7 +40,7 @@ export function Notice({
       )}
     >
       <Icon icon={icon} size={18} color={color} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 py-3">
+      <View className="flex-1 flex-row flex-wrap items-center gap-2.5 py-3">
         <View className="shrink grow" style={{ flexBasis: MIN_MESSAGE_WIDTH * fontScale }}>
           <AppText variant="secondary" weight="semibold" color={color}>
             {message}

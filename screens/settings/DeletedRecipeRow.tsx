@@ -1,7 +1,7 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { RecipeLine } from '../../components/RecipeLine';
 import {
@@ -9,17 +9,21 @@ import {
   type DeletedRecipeSummary,
 } from '../../domain/recipes/types';
 
+/** With less room than this for the recipe, the button moves below it. */
+const MIN_RECIPE_WIDTH = 160;
+
 interface DeletedRecipeRowProps {
   recipe: DeletedRecipeSummary;
   onRestore: () => void;
 }
 
 export function DeletedRecipeRow({ recipe, onRestore }: DeletedRecipeRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const remainingDays =
     DELETED_RECIPE_RETENTION_DAYS - differenceInDays(new Date(), recipe.deletedAt);
   return (
-    <View className="w-full max-w-content flex-row items-center gap-3 self-center px-gutter py-2">
-      <View className="flex-1">
+    <View className="w-full max-w-content flex-row flex-wrap items-center gap-x-3 gap-y-2 self-center px-gutter py-2">
+      <View className="shrink grow" style={{ flexBasis: MIN_RECIPE_WIDTH * fontScale }}>
         <RecipeLine recipe={recipe} caption={`${pluralize('day', remainingDays, true)} left`} />
       </View>
       <Button variant="accent" size="compact" label="Restore" onPress={onRestore} />
