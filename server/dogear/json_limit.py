@@ -30,7 +30,8 @@ def estimate_parsed_bytes(body_bytes: int) -> int:
 
 
 def check_token_count(body: bytes) -> None:
-    if len(body) <= MAX_TOKEN_COUNT:
+    # Each token starts with one of these bytes, and counting them is much faster than the scan.
+    if sum(map(body.count, b'"[{,')) <= MAX_TOKEN_COUNT:
         return
     # `json.loads` would also accept UTF-16 and UTF-32, in which JSON_TOKEN misreads escapes.
     if b"\x00" in body:

@@ -11,6 +11,7 @@ from functools import cache
 from celery import Celery
 from celery.schedules import crontab
 from celery.signals import after_setup_logger
+from kombu.transport.sqlalchemy import Transport as PostgresTransport
 from sqlalchemy.orm import Session, sessionmaker
 
 from dogear.database import create_database_engine, create_session_factory
@@ -19,6 +20,9 @@ from dogear.settings import WorkerSettings, load_settings
 
 # Raised by the models of kombu's PostgreSQL transport in every process that uses it.
 warnings.filterwarnings("ignore", message="The ``noload`` loader strategy is deprecated")
+# A busy worker also sleeps for this interval, so the default of 1 second allows each process one
+# task a second. As a transport option, it would be passed on to `create_engine` and refused.
+PostgresTransport.polling_interval = 0.2
 
 TASK_MODULES = [
     "dogear.account.tasks",
@@ -77,6 +81,8 @@ def create_celery_config(settings: WorkerSettings) -> dict[str, object]:
         # Keeps no state file. Schedules of an hour or more are crontabs, which survive restarts.
         "beat_scheduler": "dogear.beat_scheduler:ReconnectingScheduler",
         "broker_connection_max_retries": None,
+        # Affects no task here, but Celery warns at each reconnection while it is false.
+        "worker_cancel_long_running_tasks_on_connection_loss": True,
         "worker_enable_remote_control": False,
         "worker_prefetch_multiplier": 1,
     }

@@ -1,4 +1,5 @@
 import asyncio
+import json
 
 import pytest
 
@@ -21,7 +22,7 @@ def test_punctuation_in_a_string_is_not_counted(client):
 
 
 def test_large_body_in_utf_16_is_refused(client):
-    content = ("{}" + " " * MAX_TOKEN_COUNT).encode("utf-16")
+    content = json.dumps({"comment": "," * MAX_TOKEN_COUNT}).encode("utf-16")
 
     response = client.post("/sync", content=content, headers={"Content-Type": "application/json"})
 

@@ -1,4 +1,5 @@
 import os
+import socket
 import subprocess
 import sys
 import time
@@ -7,12 +8,14 @@ from importlib import import_module
 
 import pytest
 from celery import Celery
+from pydantic import SecretStr
 from sqlalchemy import select, text
 
 from dev.settings import SERVER_DIRECTORY
 from dogear.account.models import User
+from dogear.enqueue import enqueue_task
 from dogear.media import get_user_directory
-from dogear.worker import BEAT_SCHEDULE, TASK_MODULES
+from dogear.worker import BEAT_SCHEDULE, TASK_MODULES, create_celery_config
 
 TIMEOUT_SECONDS = 120
 
@@ -87,3 +90,33 @@ def test_scheduled_task_exists_in_a_task_module(entry_name):
 
     assert module_name in TASK_MODULES
     assert hasattr(import_module(module_name), task_name)
+
+
+def test_default_broker_is_polled_several_times_a_second(settings, monkeypatch):
+    monkeypatch.delenv("CELERY_BROKER_URL", raising=False)
+
+    with Celery(set_as_current=False, changes=create_celery_config(settings)) as celery:
+        assert celery.connection_for_read().transport.polling_interval < 0.5
+
+
+def test_enqueue_gives_up_without_waiting_while_redis_is_down(settings, monkeypatch, caplog):
+    monkeypatch.setattr("kombu.utils.functional.sleep", lambda _: pytest.fail("enqueue waited"))
+    monkeypatch.delenv("CELERY_BROKER_URL", raising=False)
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        settings.celery_broker_url = SecretStr(f"redis://127.0.0.1:{bound_socket.getsockname()[1]}")
+
+        enqueue_task(settings, "any.task")
+
+    assert "not enqueued" in caplog.text
+
+
+def test_importing_the_ingredient_parser_keeps_deprecation_warnings_off():
+    code = (
+        "import warnings, dogear.nutrition.line_parser;"
+        "warnings.warn_explicit('old', DeprecationWarning, 'library.py', 1)"
+    )
+
+    result = subprocess.run([sys.executable, "-c", code], cwd=SERVER_DIRECTORY, capture_output=True)
+
+    assert result.stderr == b""

@@ -1,15 +1,9 @@
 """Reads an ingredient line with ingredient-parser-nlp, whose models ship inside the package."""
 
 import re
+import warnings
 from fractions import Fraction
 from threading import Lock
-
-from ingredient_parser import parse_ingredient
-from ingredient_parser.dataclasses import (
-    CompositeIngredientAmount,
-    IngredientAmount,
-    ParsedIngredient,
-)
 
 from dogear.nutrition.ingredient_line import Amount, IngredientLine, Measure
 from dogear.nutrition.line_text import normalize_line
@@ -17,6 +11,15 @@ from dogear.nutrition.plain_lines import parse_plain_line
 from dogear.nutrition.units import EACH, LENGTH, normalize_unit
 from dogear.nutrition.vocabulary import DESCRIPTORS
 from dogear.nutrition.words import split_stems, split_words
+
+# Its import would turn on every library's deprecation warnings, overriding our filters.
+with warnings.catch_warnings():
+    from ingredient_parser import parse_ingredient
+    from ingredient_parser.dataclasses import (
+        CompositeIngredientAmount,
+        IngredientAmount,
+        ParsedIngredient,
+    )
 
 # Plural to singular, for units that the parser lacks.
 CUSTOM_UNITS = {"splashes": "splash", "pouches": "pouch"} | {
