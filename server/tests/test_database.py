@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import anyio.to_thread
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import NullPool, create_engine, func, make_url, select, text
+from sqlalchemy import NullPool, create_engine, delete, func, make_url, select, text
 
 from dogear.account.models import User
 from dogear.database import DatabaseSession
@@ -51,6 +51,17 @@ class TestSmallPool:
     @pytest.fixture
     def settings(self, settings):
         return settings.model_copy(update={"database_pool_size": 1})
+
+    def test_connection_that_authenticated_a_request_still_rolls_back(
+        self, client, session_factory
+    ):
+        client.get("/images/unknown")
+
+        with session_factory() as session:
+            session.execute(delete(User))
+            session.rollback()
+
+            assert session.scalar(select(func.count(User.id))) == 1
 
     def test_more_requests_than_threads_and_connections_all_finish(self, client):
         client.portal.call(anyio.to_thread.current_default_thread_limiter).total_tokens = 2

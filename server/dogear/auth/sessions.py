@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session, sessionmaker
 
 from dogear.account.models import AccountDeletion
@@ -13,6 +13,8 @@ from dogear.auth.models import UserSession
 from dogear.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
+# Built once, because every request runs it.
+SELECT_SESSION_ID = select(UserSession.id).where(UserSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -52,7 +54,9 @@ def authenticate_token(
     user = AuthenticatedUser(id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
     with session_factory() as session:
-        if session.get(UserSession, user.session_id):
+        # Saves the round trips of BEGIN and ROLLBACK.
+        connection = session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        if connection.scalar(SELECT_SESSION_ID, {"session_id": user.session_id}):
             return user
         # `account_deleted` makes the device discard its data, so it needs a recorded deletion:
         # a user who is merely missing, as after a database restore, gets `unauthorized`.

@@ -1,6 +1,6 @@
 """Fetches URLs that users supplied, within the address, redirect and size limits."""
 
-from collections.abc import Callable
+from collections.abc import AsyncIterator, Callable
 from dataclasses import dataclass
 
 import httpx
@@ -18,7 +18,8 @@ REQUEST_HEADERS = {
     "Accept-Encoding": "gzip, deflate",
     "Accept-Language": "en,*;q=0.5",
 }
-# httpx inflates a whole network chunk at once. One layer of these expands it at most 1,032 times.
+# httpx inflates a whole chunk at once. One layer of these encodings expands it at most 1,032 times.
+MAX_CHUNK_BYTES = 2_048
 ACCEPTED_CONTENT_ENCODINGS = {"", "identity", "gzip", "deflate"}
 CHALLENGE_HEADERS = ("cf-mitigated", "x-amzn-waf-action")
 
@@ -118,7 +119,22 @@ def check_response(response: httpx.Response) -> None:
         raise ImportFailedError(FailureReason.UNREACHABLE, message)
 
 
+class SmallChunkStream(httpx.AsyncByteStream):
+    def __init__(self, stream: httpx.AsyncByteStream) -> None:
+        self.stream = stream
+
+    async def __aiter__(self) -> AsyncIterator[bytes]:
+        async for chunk in self.stream:
+            for start in range(0, len(chunk), MAX_CHUNK_BYTES):
+                yield chunk[start : start + MAX_CHUNK_BYTES]
+
+    async def aclose(self) -> None:
+        await self.stream.aclose()
+
+
 async def read_body(response: httpx.Response, max_bytes: int) -> bytes:
+    assert isinstance(response.stream, httpx.AsyncByteStream)
+    response.stream = SmallChunkStream(response.stream)
     content = bytearray()
     async for chunk in response.aiter_bytes():
         if len(content) + len(chunk) > max_bytes:

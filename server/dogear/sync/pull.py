@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, union_all
+from sqlalchemy import ColumnElement, and_, bindparam, func, select, union_all
 from sqlalchemy.orm import Session
 
 from dogear.sync.models import Recipe, SyncCursor, SyncedModel, Tombstone
@@ -13,6 +13,10 @@ from dogear.sync.store import read_records
 
 PREVIEW_RECIPE_COUNT = 50
 INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
+# Built once, because it is the only query of an empty pull, the most frequent request.
+SELECT_CURSOR = select(SyncCursor.server_updated_at).where(
+    SyncCursor.user_id == bindparam("user_id")
+)
 
 PulledModel = type[SyncedModel] | type[Tombstone]
 PULLED_MODELS: list[PulledModel] = [*(cls.model for cls in RECORD_CLASSES), Tombstone]
@@ -27,9 +31,7 @@ def pull_page(
     A record that is written again meanwhile moves past that cursor, into a later page.
     """
     start = since or INITIAL_CURSOR
-    cursor = session.scalar(
-        select(SyncCursor.server_updated_at).where(SyncCursor.user_id == user_id)
-    )
+    cursor = session.connection().scalar(SELECT_CURSOR, {"user_id": user_id})
     total_count = None if since else count_records(session, user_id)
     if cursor is None or cursor <= start:
         return PullResponse(

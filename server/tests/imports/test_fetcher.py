@@ -1,6 +1,7 @@
 import asyncio
 import gzip
 import socket
+import tracemalloc
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from threading import Thread
 
@@ -155,6 +156,18 @@ def test_size_limit_applies_after_decompression(import_source, responses):
         "too_large",
         "The response exceeds the limit of 10 MB.",
     )
+
+
+def test_gzip_bomb_is_inflated_only_up_to_the_size_limit(import_source, responses):
+    body = httpx.ByteStream(gzip.compress(bytes(6 * limits.MAX_PAGE_BYTES)))
+    responses[URL] = httpx.Response(200, headers={"content-encoding": "gzip"}, stream=body)
+
+    tracemalloc.start()
+    import_source(url=URL)
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+
+    assert peak_bytes < 3 * limits.MAX_PAGE_BYTES
 
 
 def test_refuses_nested_compression(import_source, responses, render_page):
