@@ -25,7 +25,7 @@ LARGE_DECODE_LOCK = Lock()
 register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
 # glibc keeps freed blocks of up to 32 MB, such as Pillow's default of 16 MB, for each thread.
-Image.core.set_block_size(64 * 1024 * 1024)
+Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
 
 
 @dataclass(frozen=True)

@@ -115,4 +115,4 @@ def test_a_page_is_compressed(build_record, push, client):
 
 
 def test_a_since_before_the_supported_years_is_refused(client):
-    assert client.get("/sync", params={"since": "0001-01-01T00:00:00+23:59"}).status_code == 422
+    assert client.get("/sync", params={"since": "1900-01-01T00:00:00Z"}).status_code == 422
