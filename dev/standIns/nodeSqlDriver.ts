@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
+import { setImmediate } from 'node:timers/promises';
 
 import type { SqlConnection, SqlDriver, SqlResult } from '../../services/database/sqlDriver';
 import { applyAndroidSqlRules } from './androidSqlRules';
@@ -46,7 +47,12 @@ export function createNodeFileSqlDriver(directory: string): SqlDriver {
   return {
     async open(name) {
       const database = new DatabaseSync(join(directory, name));
-      return createConnection(database, () => database.close());
+      const { query, close } = createConnection(database, () => database.close());
+      // A native call returns in a later task, which lets network I/O proceed between statements.
+      return {
+        query: (sql, parameters) => setImmediate().then(() => query(sql, parameters)),
+        close,
+      };
     },
     async delete(name) {
       rmSync(join(directory, name), { force: true });

@@ -17,20 +17,27 @@ export async function pullChanges(
   signal: AbortSignal,
   onPage: () => void,
 ): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const { lastPulledAt, firstSync } = stateStore.getState();
-    const page = await requestPull(api, lastPulledAt, signal);
+  let request: Promise<PullResponse> | null = requestPull(
+    api,
+    stateStore.getState().lastPulledAt,
+    signal,
+  );
+  while (request) {
+    const page: PullResponse = await request;
+    // The next page downloads while this one is stored. If that fails, the next `await` throws.
+    request = page.hasMore ? requestPull(api, page.pulledAt, signal) : null;
+    request?.catch(() => {});
+
     if (countRecords(page) > 0) {
       await database.writeRemote(writer => applyPage(writer, page, database.getCurrentTime()));
     }
+    const { firstSync } = stateStore.getState();
     // The cursor is stored after the commit: a crash in between only repeats the page.
     await stateStore.updateState({
       lastPulledAt: page.pulledAt,
       firstSync: firstSync && page.hasMore ? addToProgress(firstSync, page) : null,
     });
     onPage();
-    hasMore = page.hasMore;
   }
 }
 
