@@ -12,6 +12,8 @@ UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
 def contains_unstorable_text(value: object) -> bool:
     """Check the strings in `value` and in its nested lists and dicts, at any depth."""
+    if isinstance(value, str):
+        return UNSTORABLE_CHARACTER.search(value) is not None
     pending_values = [value]
     while pending_values:
         item = pending_values.pop()
@@ -40,6 +42,7 @@ class Schema(BaseModel):
     @field_validator("*")
     @classmethod
     def reject_unstorable_text(cls, value: Any) -> Any:
-        if contains_unstorable_text(value):
+        # Most fields are null or numeric, and this runs for each field of each synced record.
+        if isinstance(value, (str, list, dict)) and contains_unstorable_text(value):
             raise ValueError("must not contain NUL or a lone surrogate")
         return value
