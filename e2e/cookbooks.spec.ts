@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 import { getField, pressButton } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/navigation';
 
 const TITLES = ['Dal', 'Pasta', 'Tacos'];
 const WEEKNIGHTS = {
   cookbooks: [{ name: 'Weeknights' }],
   recipes: TITLES.map(title => ({ title, cookbookNames: ['Weeknights'] })),
 };
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 async function createCookbook(page: Page, name: string) {
   await openTab(page, 'Cookbooks');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getField, pressButton } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { closeSheet, getButton } from './support/navigation';
 
 const RAGU = {
   title: 'Slow Ragù',
@@ -15,17 +16,8 @@ const RAGU = {
   ],
 };
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
-
 function getTimerRow(page: Page, label: string) {
   return page.getByTestId('timer-row').filter({ hasText: label, visible: true });
-}
-
-async function closeSheet(page: Page) {
-  await getButton(page, 'Close').click({ position: { x: 10, y: 10 } });
-  await expect(getButton(page, 'Close')).toBeHidden();
 }
 
 // Before the app loads, because the database keeps a reference to `Date.now`.

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 import { runOnTemporaryDevice, saveSeed } from '../dev/seedAccount';
 import { storeSession } from './support/accounts';
-import { API_URL } from './support/environment';
+import { API_URL, isSyncUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
-
-const isSyncUrl = (url: URL) => url.origin === API_URL && url.pathname === '/sync';
 
 function openLibrary(page: Page) {
   return page.goto('/phone.html');

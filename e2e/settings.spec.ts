@@ -1,16 +1,12 @@
-import type { Page } from '@playwright/test';
 import { getField, openNewRecipe, pressButton } from './support/editor';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { confirmDialog } from './support/navigation';
 
 const SOUP = { recipes: [{ title: 'Soup', ingredients: ['1 lb carrots'] }] };
 
 function requestApi(method: string, path: string, token: string) {
   return fetch(API_URL + path, { method, headers: { Authorization: `Bearer ${token}` } });
-}
-
-async function confirmDialog(page: Page, name: string) {
-  await page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
 }
 
 test('the units preference converts amounts on another device', async ({

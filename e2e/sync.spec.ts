@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
 import { startTemporaryApi } from '../dev/testing/startTemporaryApi';
 import { getField, pressButton } from './support/editor';
-import { API_URL, SERVER_ENVIRONMENT } from './support/environment';
+import { isSyncUrl, SERVER_ENVIRONMENT } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 const PROPAGATION_TIMEOUT_MS = 2_000;
-
-const isSyncUrl = (url: URL) => url.origin === API_URL && url.pathname === '/sync';
 
 function getCard(page: Page, title: string) {
   return page.getByTestId('recipe-card').filter({ hasText: title });

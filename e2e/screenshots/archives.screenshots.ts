@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { pickFile, pressButton } from '../support/editor';
 import { API_URL } from '../support/environment';
-import { blockRequests, closeSheet, getButton, setOffline } from './actions';
+import { closeSheet, getButton } from '../support/navigation';
+import { blockRequests, setOffline } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed } from './seeds';
 

@@ -1,14 +1,7 @@
 import { createDemoSeed } from '../../dev/demo/createDemoSeed';
 import { getField, pressButton } from '../support/editor';
-import {
-  blockReads,
-  closeSheet,
-  denyPermissions,
-  failReads,
-  getButton,
-  openTab,
-  setSqlFault,
-} from './actions';
+import { closeSheet, getButton, openTab } from '../support/navigation';
+import { blockReads, denyPermissions, failReads, setSqlFault } from './faults';
 import { test } from './fixtures';
 
 test('cookbooks with recipes', async ({ openSeededApp, captureState }) => {
@@ -40,7 +33,7 @@ test('cookbooks with recipes', async ({ openSeededApp, captureState }) => {
   await captureState('delete-dialog', 'Its recipes stay');
 });
 
-test('the first cookbook', async ({ app, captureState }) => {
+test('the first cookbook', async ({ app, openSecondDevice, captureState }) => {
   await app.getByText('No recipes yet').waitFor();
   await blockReads(app);
   await openTab(app, 'Cookbooks');
@@ -63,4 +56,12 @@ test('the first cookbook', async ({ app, captureState }) => {
   await captureState('cookbook-empty', getButton(app, 'Add recipes'));
   await pressButton(app, 'Add recipes');
   await captureState('add-recipes-sheet-empty', 'Select recipes');
+
+  const secondDevice = await openSecondDevice();
+  await openTab(secondDevice, 'Cookbooks');
+  await getButton(secondDevice, /^Baking/).click();
+  await pressButton(secondDevice, 'Cookbook options');
+  await pressButton(secondDevice, 'Delete cookbook');
+  await pressButton(secondDevice, 'Delete');
+  await captureState('cookbook-deleted-elsewhere', 'This cookbook was deleted');
 });

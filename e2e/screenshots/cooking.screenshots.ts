@@ -1,10 +1,13 @@
 import { pressButton } from '../support/editor';
-import { closeSheet, denyPermissions, getButton, openRecipe } from './actions';
+import { closeSheet, getButton, openRecipe } from '../support/navigation';
+import { denyPermissions } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 
 test('cook mode', async ({ context, openSeededApp, captureState }) => {
-  await context.clock.install();
+  // A countdown that renders during a colour scheme change makes Chromium drop the change event.
+  const startTime = Date.now();
+  await context.clock.setFixedTime(startTime);
   const app = await openSeededApp(createRaguSeed());
   await openRecipe(app, RAGU_TITLE);
   await pressButton(app, 'Start cooking');
@@ -20,7 +23,7 @@ test('cook mode', async ({ context, openSeededApp, captureState }) => {
   await app.getByRole('checkbox', { name: /red wine/ }).click();
   await captureState('running-timer', 'Step 3 of 5');
   await pressButton(app, 'Start 2 h');
-  await context.clock.fastForward('08:00');
+  await context.clock.setFixedTime(startTime + 8 * 60_000);
   await captureState('finished-timer', 'Time’s up');
 
   for (const [buttonName, stateName] of [

@@ -1,5 +1,6 @@
 import { getField, pickPhoto, pressButton } from '../support/editor';
-import { closeSheet, denyPermissions, openRecipe } from './actions';
+import { closeSheet, openRecipe } from '../support/navigation';
+import { denyPermissions } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 

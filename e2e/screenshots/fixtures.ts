@@ -4,7 +4,7 @@ import { findAccessibilityViolations } from '../support/accessibility';
 import { test as base, expect } from '../support/fixtures';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const LAYOUT_DELAY_MS = 300;
+const LAYOUT_DELAY_MS = 500;
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };

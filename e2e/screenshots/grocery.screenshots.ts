@@ -1,6 +1,7 @@
 import { pressButton } from '../support/editor';
 import { API_URL } from '../support/environment';
-import { blockRequests, getButton, openRecipe, setOffline } from './actions';
+import { getButton, openRecipe } from '../support/navigation';
+import { blockRequests, setOffline } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 

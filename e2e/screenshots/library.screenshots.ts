@@ -1,6 +1,7 @@
 import { createDemoSeed } from '../../dev/demo/createDemoSeed';
 import { getField, pressButton } from '../support/editor';
-import { closeSheet, failReads, reloadWithSqlFault, setOffline } from './actions';
+import { closeSheet } from '../support/navigation';
+import { failReads, reloadWithSqlFault, setOffline } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed } from './seeds';
 

@@ -1,5 +1,5 @@
 import { getField, pressButton } from '../support/editor';
-import { closeSheet, confirmDialog, getButton, openRecipe, openTab } from './actions';
+import { closeSheet, confirmDialog, getButton, openRecipe, openTab } from '../support/navigation';
 import { test } from './fixtures';
 import { LONG_COOKBOOK_NAME, LONG_SEED } from './seeds';
 

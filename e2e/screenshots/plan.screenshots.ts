@@ -1,6 +1,7 @@
 import { createDemoSeed } from '../../dev/demo/createDemoSeed';
 import { getField, pressButton } from '../support/editor';
-import { blockReads, closeSheet, failReads, getButton, openTab, setOffline } from './actions';
+import { closeSheet, getButton, openTab } from '../support/navigation';
+import { blockReads, failReads, setOffline, setSqlFault } from './faults';
 import { test } from './fixtures';
 
 test('the week plan', async ({ openSeededApp, captureState }) => {
@@ -18,10 +19,19 @@ test('the week plan', async ({ openSeededApp, captureState }) => {
   await captureState('move-sheet', app.getByRole('radiogroup', { name: 'Day' }));
   await closeSheet(app);
 
+  await pressButton(app, 'Options for Mapo Tofu');
+  await pressButton(app, 'Change meal or servings');
+  await captureState('edit-sheet', 'Save for');
+  await closeSheet(app);
+
   await getButton(app, /^Add a recipe to Monday/).click();
   await captureState('picker-filled', 'Choose a recipe');
   await getField(app, 'Search your recipes').fill('rhubarb');
   await captureState('picker-no-matches', 'No matches');
+  await failReads(app);
+  await getField(app, 'Search your recipes').fill('leek');
+  await captureState('picker-error', 'Couldn’t load your recipes');
+  await setSqlFault(app, null);
   await closeSheet(app);
 
   await pressButton(app, 'Next week');

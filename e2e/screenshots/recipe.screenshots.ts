@@ -1,5 +1,6 @@
 import { pressButton } from '../support/editor';
-import { blockReads, closeSheet, confirmDialog, failReads, getButton, openRecipe } from './actions';
+import { closeSheet, confirmDialog, getButton, openRecipe } from '../support/navigation';
+import { blockReads, failReads } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 

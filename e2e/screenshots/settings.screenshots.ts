@@ -1,13 +1,6 @@
 import { pressButton } from '../support/editor';
-import {
-  blockReads,
-  confirmDialog,
-  failReads,
-  getButton,
-  openRecipe,
-  setOffline,
-  setSqlFault,
-} from './actions';
+import { confirmDialog, getButton, openRecipe } from '../support/navigation';
+import { blockReads, failReads, setOffline, setSqlFault } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 

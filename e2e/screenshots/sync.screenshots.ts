@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { storeSession } from '../support/accounts';
 import { getField, pressButton, saveRecipe } from '../support/editor';
-import { API_URL } from '../support/environment';
-import { blockRequests, closeSheet, getButton, openRecipe, setOffline } from './actions';
+import { isSyncUrl } from '../support/environment';
+import { closeSheet, getButton, openRecipe } from '../support/navigation';
+import { blockRequests, setOffline } from './faults';
 import { test } from './fixtures';
-
-const isSyncUrl = (url: URL) => url.origin === API_URL && url.pathname === '/sync';
 
 async function renameOpenRecipe(page: Page, title: string) {
   await pressButton(page, 'Edit');
@@ -23,6 +22,19 @@ test('the first sync', async ({ page, context, session, captureState }) => {
   await captureState('first-sync-error', 'Couldn’t fetch your recipes');
   await setOffline(page, true);
   await captureState('first-sync-offline', 'You’re offline');
+});
+
+test('a first sync of several pages', async ({ page, openSeededApp, captureState }) => {
+  await page.route(isSyncUrl, async route => {
+    // Only the first page is answered.
+    if (!route.request().url().includes('since=')) {
+      const response = await route.fetch();
+      const json = { ...(await response.json()), hasMore: true, totalCount: 4 };
+      await route.fulfill({ response, json });
+    }
+  });
+  await openSeededApp({ recipes: [{ title: 'Lentil Soup' }] });
+  await captureState('first-sync-progress', 'Syncing your recipes');
 });
 
 test('conflicting and refused edits', async ({ openSeededApp, openSecondDevice, captureState }) => {

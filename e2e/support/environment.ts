@@ -11,6 +11,10 @@ const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5183';
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
+export function isSyncUrl(url: URL): boolean {
+  return url.origin === API_URL && url.pathname === '/sync';
+}
+
 /** Returns the address of a database beside the development one. */
 function getTestDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///dogear');
