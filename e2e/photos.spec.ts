@@ -69,6 +69,22 @@ test.describe('picking a photo', () => {
       .toEqual([THUMBNAIL_WIDTH, THUMBNAIL_WIDTH]);
   });
 
+  test('a photo that is uploaded after its recipe synced reaches an open device', async ({
+    app,
+    openSecondDevice,
+  }) => {
+    const uploadRelease = Promise.withResolvers<void>();
+    await app.route('**/images', route => uploadRelease.promise.then(() => route.continue()));
+    await pickPhoto(app, 'Add photo', PICKED_WIDTH);
+    await saveRecipe(app);
+    const secondDevice = await openSecondDevice();
+    await expect(secondDevice.getByTestId('recipe-card')).toBeVisible();
+
+    uploadRelease.resolve();
+
+    await expect.poll(() => readPhotoWidths(secondDevice)).toEqual([THUMBNAIL_WIDTH]);
+  });
+
   test('a photo can be removed', async ({ app }) => {
     await pickPhoto(app, 'Add photo', PICKED_WIDTH);
 
