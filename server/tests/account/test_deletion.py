@@ -105,14 +105,14 @@ def test_failed_erasure_stays_pending_and_blocks_no_other(
     assert list_unfinished_user_ids(session_factory) == [user.id]
 
 
+def cascades_from_users(table):
+    parents = [key.column.table for key in table.foreign_keys if key.ondelete == "CASCADE"]
+    return any(parent is User.__table__ or cascades_from_users(parent) for parent in parents)
+
+
 def test_every_other_table_cascades_from_users():
     tables_without_cascade = {
-        table.name
-        for table in Base.metadata.sorted_tables
-        if not any(
-            key.references(User.__table__) and key.ondelete == "CASCADE"
-            for key in table.foreign_keys
-        )
+        table.name for table in Base.metadata.sorted_tables if not cascades_from_users(table)
     }
 
     assert tables_without_cascade == {

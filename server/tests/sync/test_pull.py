@@ -114,5 +114,7 @@ def test_a_page_is_compressed(build_record, push, client):
     assert client.get("/sync").headers["Content-Encoding"] == "gzip"
 
 
-def test_a_since_before_the_supported_years_is_refused(client):
-    assert client.get("/sync", params={"since": "1900-01-01T00:00:00Z"}).status_code == 422
+def test_the_earliest_valid_since_returns_every_record(build_record, push, pull):
+    push(recipes=[build_record("recipes")])
+
+    assert len(pull("1900-01-01T00:00:00Z")["recipes"]) == 1
