@@ -28,8 +28,10 @@ class Base(DeclarativeBase):
 def create_database_engine(settings: DatabaseSettings) -> Engine:
     return create_engine(
         settings.database_url,
-        pool_size=settings.database_pool_size,
-        max_overflow=settings.database_pool_size,
+        # The second half serves authentication and rate limits. As overflow, its connections would
+        # be closed after each use and opened again.
+        pool_size=2 * settings.database_pool_size,
+        max_overflow=0,
         # Replaces the connections that a PostgreSQL restart closed.
         pool_pre_ping=True,
         # Keeps recipe text and e-mail addresses out of logged exceptions.

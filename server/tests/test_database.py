@@ -63,6 +63,12 @@ class TestSmallPool:
 
             assert session.scalar(select(func.count(User.id))) == 1
 
+    def test_connections_of_a_burst_stay_open(self, app):
+        with app.state.engine.connect(), app.state.engine.connect():
+            pass
+
+        assert app.state.engine.pool.checkedin() == 2
+
     def test_more_requests_than_threads_and_connections_all_finish(self, client):
         client.portal.call(anyio.to_thread.current_default_thread_limiter).total_tokens = 2
 
