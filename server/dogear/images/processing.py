@@ -39,35 +39,44 @@ def create_renditions(content: bytes) -> Renditions:
     if len(content) > MAX_IMAGE_BYTES:
         raise ImageTooLargeError("The photo is larger than 20 MB.")
     with DECODER_SLOTS:
-        image, icc_profile = _decode_image(content)
+        image, icc_profile = _decode_within_limits(content)
     display = _encode_jpeg(image, icc_profile, quality=82)
     image.thumbnail((THUMBNAIL_MAX_SIDE, THUMBNAIL_MAX_SIDE))
     return Renditions(display=display, thumbnail=_encode_jpeg(image, icc_profile, quality=72))
 
 
-def _decode_image(content: bytes) -> tuple[Image.Image, bytes | None]:
-    """Return upright RGB pixels at display size, and the ICC profile that applies to them."""
+def _decode_within_limits(content: bytes) -> tuple[Image.Image, bytes | None]:
     try:
-        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
-            # Only the header has been read so far, so an oversized image allocates no pixels.
-            pixel_count = source.width * source.height
-            if pixel_count > MAX_PIXEL_COUNT:
-                raise Image.DecompressionBombError
-            is_rgb = source.mode in ("RGB", "RGBA")
-            icc_profile = source.info.get("icc_profile") if is_rgb else None
-            with LARGE_DECODE_LOCK if pixel_count > LARGE_PIXEL_COUNT else nullcontext():
-                image = _convert_to_resizable_mode(source)
-                image.thumbnail((DISPLAY_MAX_SIDE, DISPLAY_MAX_SIDE))
-            canvas = _flatten_onto_white(image)
-            # `exif_transpose` parses every tag that it is given and raises on a corrupt one.
-            orientation = source.getexif().get(ExifTags.Base.Orientation)
-            canvas.getexif()[ExifTags.Base.Orientation] = orientation
-            return ImageOps.exif_transpose(canvas), icc_profile
+        pixel_count = _read_pixel_count(content)
+        if pixel_count > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError
+        with LARGE_DECODE_LOCK if pixel_count > LARGE_PIXEL_COUNT else nullcontext():
+            return _decode_image(content)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError("The photo has more than 100 megapixels.") from error
     # Pillow and libheif have no common exception type for corrupt data.
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError) as error:
         raise InvalidImageError("The file is not a JPEG, PNG, WebP or HEIC photo.") from error
+
+
+def _read_pixel_count(content: bytes) -> int:
+    """Read only the header. The image is not kept, since an open WebP reserves its canvases."""
+    with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+        return source.width * source.height
+
+
+def _decode_image(content: bytes) -> tuple[Image.Image, bytes | None]:
+    """Return upright RGB pixels at display size, and the ICC profile that applies to them."""
+    with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+        is_rgb = source.mode in ("RGB", "RGBA")
+        icc_profile = source.info.get("icc_profile") if is_rgb else None
+        image = _convert_to_resizable_mode(source)
+        image.thumbnail((DISPLAY_MAX_SIDE, DISPLAY_MAX_SIDE))
+        canvas = _flatten_onto_white(image)
+        # `exif_transpose` parses every tag that it is given and raises on a corrupt one.
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+        canvas.getexif()[ExifTags.Base.Orientation] = orientation
+        return ImageOps.exif_transpose(canvas), icc_profile
 
 
 def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
