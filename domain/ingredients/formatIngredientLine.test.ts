@@ -293,3 +293,11 @@ describe('properties', () => {
     );
   });
 });
+
+test.each([
+  ['farina g 200', 'farina g 300'],
+  ['gr. 100 di burro', 'gr. 150 di burro'],
+  ['patate kg 1,5', 'patate kg 2,25'],
+])('a unit before its number stays there when "%s" is scaled', (rawText, expected) => {
+  expect(formatLine(rawText, 1.5)).toBe(expected);
+});

@@ -41,7 +41,7 @@ export interface Measure extends Quantity {
   unit: Unit;
 }
 
-/** A quantity with the unit that directly follows it: "2–3 heaped tbsp". */
+/** A quantity with the unit beside it: "2–3 heaped tbsp", "g 200". */
 export interface Term extends Span, Quantity {
   /** Equals `start` for an implied count, as in "400 g tin tomatoes". */
   quantityEnd: number;

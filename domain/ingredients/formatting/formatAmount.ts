@@ -24,6 +24,10 @@ function formatTerm(text: string, term: Term): string {
   if (measure.unit !== unit) {
     return applyDecimalMark(formatMeasure(measure));
   }
+  if (writtenUnit.start === term.start) {
+    const unitText = text.slice(writtenUnit.start, writtenUnit.end);
+    return `${unitText} ${applyDecimalMark(formatRoundedQuantity(term, unit))}`;
+  }
   const infix = text.slice(term.quantityEnd, writtenUnit.start);
   // A hyphenated unit is an adjective, which has no plural: "6-pound chicken".
   const isPlural = isPluralQuantity(term, unit) && infix !== '-';

@@ -6,7 +6,7 @@ import {
   NUMBERED_NAME,
 } from '../vocabulary/numberWords';
 import { ADDITION_WORDS, MULTIPLICATION_SIGNS, SUBTRACTION_WORDS } from '../vocabulary/words';
-import { readTerm, type TermMatch } from './readTerm';
+import { readTerm, readUnitFirstTerm, type TermMatch } from './readTerm';
 import { getKey, isAttached, isNumeral, isWord, type Token } from './tokenize';
 
 // "180 C" is an oven, not 180 cups.
@@ -106,7 +106,9 @@ export function findAmounts(tokens: Token[]): Amount[] {
   const amounts: Amount[] = [];
   let index = 0;
   while (index < tokens.length) {
-    const match = readTerm(tokens, index);
+    // Only the first amount can start with its unit: the "Gr. 2" of "3 Eier Gr. 2" is a size.
+    const match =
+      readTerm(tokens, index) ?? (amounts.length === 0 ? readUnitFirstTerm(tokens, index) : null);
     if (!match) {
       index += 1;
     } else if (

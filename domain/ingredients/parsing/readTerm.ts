@@ -21,6 +21,7 @@ export interface TermMatch {
 const SLASHED_RANGE = /^([2-9])\/(\d)$/;
 const INDIVISIBLE_UNITS = createWordSet('clove leaf sprig slice');
 const FRENCH_PARTITIVES = createWordSet('de d');
+const PREFIX_UNITS = createWordSet('g gr kg ml cl dl');
 const MAX_LARGE_ITEM_COUNT = 10;
 
 /** An article is a quantity in "a pinch", "an onion" and "a 14 oz can", but not in "a little oil". */
@@ -122,6 +123,20 @@ function isCountBeforeSize(
     size?.writtenUnit.unit.system !== undefined &&
     readUnit(tokens, size.endIndex)?.writtenUnit.unit.isContainer === true
   );
+}
+
+/** Reads a metric unit at `index` and the number that follows it, as in the Italian "farina g 200". */
+export function readUnitFirstTerm(tokens: Token[], index: number): TermMatch | null {
+  const unitMatch = PREFIX_UNITS.has(getKey(tokens, index)) ? readUnit(tokens, index) : null;
+  if (!unitMatch || !isNumeral(tokens, unitMatch.endIndex)) {
+    return null;
+  }
+  const match = readTerm(tokens, unitMatch.endIndex);
+  if (!match || match.term.writtenUnit) {
+    return null;
+  }
+  const { writtenUnit } = unitMatch;
+  return { ...match, term: { ...match.term, start: writtenUnit.start, writtenUnit } };
 }
 
 /** Reads the quantity at `index` with the unit that directly follows it. */
