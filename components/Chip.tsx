@@ -9,8 +9,9 @@ import { Icon } from './Icon';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** Makes the chip a checkbox. Without it the chip is a button. */
+  /** Gives the chip the `selectionRole`. Without it the chip is a button. */
   isSelected?: boolean;
+  selectionRole?: 'checkbox' | 'radio';
   icon?: LucideIcon;
   /** The colour of the label and the icon while the chip is not selected. */
   color?: TextColor;
@@ -21,6 +22,7 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  selectionRole = 'checkbox',
   icon,
   color = 'textPrimary',
 }: ChipProps): ReactElement {
@@ -34,7 +36,7 @@ export function Chip({
 
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       onPress={handlePress}
       className="max-w-full py-1 active:opacity-70"

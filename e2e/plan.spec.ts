@@ -85,7 +85,7 @@ test('Recipe Detail plans the recipe at the servings on screen', async ({ openSe
   await pressButton(app, 'Add to plan');
   await pressButton(app, 'Next week');
   await selectDay(app, NEXT_FRIDAY);
-  await app.getByRole('checkbox', { name: 'Lunch' }).click();
+  await app.getByRole('radio', { name: 'Lunch' }).click();
   await submitForm(app, NEXT_FRIDAY);
   await pressButton(app, 'View');
 
@@ -144,7 +144,7 @@ test.describe('with a planned recipe', () => {
 
   test('the meal and the servings of an entry change', async ({ page }) => {
     await selectSoupAction(page, 'Change meal or servings');
-    await page.getByRole('checkbox', { name: 'Lunch' }).click();
+    await page.getByRole('radio', { name: 'Lunch' }).click();
     await pressButton(page, 'Fewer servings');
     await pressButton(page, `Save for ${formatCalendarDate(MONDAY, 'short')}`);
 

@@ -36,11 +36,12 @@ export function PlanEntryForm({
         <DayPicker value={date} onChange={setDate} />
         <View>
           <FieldLabel>Meal</FieldLabel>
-          <View className="flex-row flex-wrap gap-x-1.5">
+          <View role="radiogroup" aria-label="Meal" className="flex-row flex-wrap gap-x-1.5">
             {MEAL_TYPES.map(option => (
               <Chip
                 key={option}
                 label={MEAL_TYPE_LABELS[option]}
+                selectionRole="radio"
                 isSelected={option === mealType}
                 onPress={() => setMealType(option)}
               />
