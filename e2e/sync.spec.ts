@@ -43,7 +43,9 @@ test.beforeEach(async ({ openSeededApp }) => {
   phone = await openSeededApp({ recipes: [{ title: 'Lentil Soup', ingredients: ['1 onion'] }] });
 });
 
-test('an offline edit reaches a second device within 2 s', async ({ openSecondDevice }) => {
+test('acceptance 9: an offline edit reaches a second device within 2 s', async ({
+  openSecondDevice,
+}) => {
   await expectOfflineEditToPropagate(phone, await openSecondDevice());
 });
 
