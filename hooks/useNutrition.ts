@@ -7,6 +7,7 @@ import {
 import { useAccount } from '../contexts/AccountContext';
 import type { RecipeDetails } from '../domain/recipes/types';
 import { type FoodMatch, setFoodMatch } from '../services/database/repositories/foodMatches';
+import { waitForDelay } from '../services/device/waitForDelay';
 import { createNutritionRequest, loadNutrition } from '../services/nutrition/loadNutrition';
 import { type Food, type NutritionEstimate, searchFoods } from '../services/nutrition/nutritionApi';
 import { queryKeys } from './queryKeys';
@@ -14,6 +15,7 @@ import { useDatabaseMutation } from './useDatabase';
 import { useIsOnline } from './useIsOnline';
 
 const MAX_SEARCH_LENGTH = 100;
+const SEARCH_DELAY_MS = 200;
 
 type NutritionStatus = 'none' | 'computing' | 'ready' | 'partial' | 'failed';
 
@@ -62,7 +64,11 @@ export function useMatchingFoodsQuery(text: string): UseQueryResult<Food[]> {
   const searchText = text.trim().slice(0, MAX_SEARCH_LENGTH);
   return useQuery({
     queryKey: queryKeys.foodSearch(searchText),
-    queryFn: () => searchFoods(api, searchText),
+    queryFn: async ({ signal }) => {
+      // A keystroke during the delay changes the key, which aborts this query and drops its result.
+      await waitForDelay(SEARCH_DELAY_MS);
+      return signal.aborted ? [] : searchFoods(api, searchText);
+    },
     enabled: isOnline,
     placeholderData: keepPreviousData,
   });

@@ -5,13 +5,10 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Spinner';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMatchingFoodsQuery } from '../../hooks/useNutrition';
 import type { Food } from '../../services/nutrition/nutritionApi';
 import { FoodRow } from './FoodRow';
-
-const SEARCH_DELAY_MS = 200;
 
 interface FoodResultsProps {
   searchText: string;
@@ -26,7 +23,7 @@ export function FoodResults({
   onSelect,
 }: FoodResultsProps): ReactElement {
   const isOnline = useIsOnline();
-  const searchQuery = useMatchingFoodsQuery(useDebouncedValue(searchText, SEARCH_DELAY_MS));
+  const searchQuery = useMatchingFoodsQuery(searchText);
   const results = searchQuery.data ?? [];
   const foods =
     selectedFood && !results.some(food => food.id === selectedFood.id)

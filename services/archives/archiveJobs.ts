@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import { ApiError } from '../api/ApiError';
 import type { ApiSchemas } from '../api/types';
+import { waitForDelay } from '../device/waitForDelay';
 import { type TaskControls, TaskError } from './ArchiveTask';
 
 export type ArchiveJob = ApiSchemas['ArchiveJobState'];
@@ -44,7 +45,7 @@ export async function waitForJob(
   let job: ArchiveJob | undefined = startedJob;
   while (job?.status === 'running') {
     reportProgress(stage, job.processedCount, job.totalCount);
-    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForDelay(POLL_INTERVAL_MS);
     job = await refreshJob(api, job, signal);
   }
   if (!job) {
