@@ -11,7 +11,7 @@ import { CollapsingPhotoLayout } from './CollapsingPhotoLayout';
 import { GroceriesTile } from './GroceriesTile';
 import { CookbookTile } from './CookbookTile';
 import { describeTriedDate } from './describeTriedDate';
-import { IngredientsSection } from './IngredientsSection';
+import { ScaledIngredientsSection } from './ScaledIngredientsSection';
 import { NotesSection } from './NotesSection';
 import { PlanTile } from './PlanTile';
 import { RecipeMenuButton } from './RecipeMenuButton';
@@ -67,7 +67,7 @@ export function RecipeContent({
           {describeTriedDate(recipe.triedAt)}
         </AppText>
       ) : null}
-      <IngredientsSection
+      <ScaledIngredientsSection
         {...sectionProps}
         onChangeServings={count => setChosenServings(count === recipe.servings ? null : count)}
         onEdit={openEditor}

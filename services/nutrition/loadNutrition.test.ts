@@ -9,7 +9,7 @@ function createResponse(calories: number) {
   return { data: { perRecipe: { calories } } };
 }
 
-async function setUp() {
+async function createFixture() {
   const database = await openTestDatabase();
   const { recipe, ingredients } = await saveTestRecipe(database, {
     ingredients: ['1 leek', '2 eggs'],
@@ -31,7 +31,7 @@ async function setUp() {
 }
 
 test('sends each line with its overrides', async () => {
-  const { post, loadCalories, setGrams } = await setUp();
+  const { post, loadCalories, setGrams } = await createFixture();
   await setGrams(80.5);
 
   await loadCalories();
@@ -45,7 +45,7 @@ test('sends each line with its overrides', async () => {
 });
 
 test('unchanged ingredients are computed once', async () => {
-  const { post, loadCalories } = await setUp();
+  const { post, loadCalories } = await createFixture();
 
   await loadCalories();
   await loadCalories();
@@ -54,14 +54,14 @@ test('unchanged ingredients are computed once', async () => {
 });
 
 test('the cached estimate is available offline', async () => {
-  const { loadCalories } = await setUp();
+  const { loadCalories } = await createFixture();
   await loadCalories();
 
   expect(await loadCalories({ isOnline: false })).toBe(100);
 });
 
 test('the estimate of earlier ingredients is not returned offline', async () => {
-  const { loadCalories, setGrams } = await setUp();
+  const { loadCalories, setGrams } = await createFixture();
   await loadCalories();
   await setGrams(50);
 
@@ -69,7 +69,7 @@ test('the estimate of earlier ingredients is not returned offline', async () => 
 });
 
 test('changed ingredients are computed again', async () => {
-  const { post, loadCalories, setGrams } = await setUp();
+  const { post, loadCalories, setGrams } = await createFixture();
   await loadCalories();
   await setGrams(50);
   post.mockResolvedValue(createResponse(200));
@@ -78,7 +78,7 @@ test('changed ingredients are computed again', async () => {
 });
 
 test('a late response does not overwrite a newer one', async () => {
-  const { post, loadCalories, setGrams } = await setUp();
+  const { post, loadCalories, setGrams } = await createFixture();
   post
     .mockImplementationOnce(async () => {
       await setGrams(50);
@@ -93,7 +93,7 @@ test('a late response does not overwrite a newer one', async () => {
 });
 
 test('a failure is not cached', async () => {
-  const { post, loadCalories } = await setUp();
+  const { post, loadCalories } = await createFixture();
   post.mockRejectedValueOnce(new Error('Service unavailable'));
   await expect(loadCalories()).rejects.toThrow('Service unavailable');
 
@@ -101,7 +101,7 @@ test('a failure is not cached', async () => {
 });
 
 test('caching leaves the recipe unchanged', async () => {
-  const { database, recipe, loadCalories } = await setUp();
+  const { database, recipe, loadCalories } = await createFixture();
 
   await loadCalories();
 

@@ -5,7 +5,7 @@ Lengths are in UTF-16 code units, as the app counts them.
 
 from dataclasses import replace
 
-from dogear.imports.extracted_recipe import Entry, ExtractedRecipe
+from dogear.imports.extracted_recipe import ExtractedRecipe, RecipeLine
 from dogear.imports.text.normalize import CONTROL_CHARACTERS, normalize_characters
 
 MAX_TITLE_LENGTH = 120
@@ -46,7 +46,7 @@ def clean_line(text: str | None) -> str:
     return " ".join(normalize_characters(text or "").split())
 
 
-def split_entries(entries: list[Entry], max_length: int, part_length: int) -> list[Entry]:
+def split_entries(entries: list[RecipeLine], max_length: int, part_length: int) -> list[RecipeLine]:
     result = []
     for entry in entries:
         text = clean_line(entry.text)
@@ -55,7 +55,7 @@ def split_entries(entries: list[Entry], max_length: int, part_length: int) -> li
         offset = 0
         while offset < len(text):
             part = take_prefix(text[offset : offset + length + 1], length)
-            result.append(Entry(part.strip(), section))
+            result.append(RecipeLine(part.strip(), section))
             offset += len(part)
     return [entry for entry in result if entry.text]
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 
 
 @dataclass(frozen=True)
-class Entry:
+class RecipeLine:
     """An ingredient line or a step."""
 
     text: str
@@ -22,8 +22,8 @@ class ExtractedRecipe:
     # The page's categories or the caption's hashtags.
     tags: str = ""
     notes: str | None = None
-    ingredients: list[Entry] = field(default_factory=list)
-    steps: list[Entry] = field(default_factory=list)
+    ingredients: list[RecipeLine] = field(default_factory=list)
+    steps: list[RecipeLine] = field(default_factory=list)
 
     @property
     def is_empty(self) -> bool:

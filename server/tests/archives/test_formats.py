@@ -7,7 +7,7 @@ from dogear.archives.formats.foreign import create_bundle
 from dogear.archives.formats.markup import parse_ingredients
 from dogear.archives.formats.mela import parse_mela_recipe
 from dogear.archives.formats.paprika import parse_paprika_recipe
-from dogear.imports.extracted_recipe import Entry
+from dogear.imports.extracted_recipe import RecipeLine
 
 NOW = datetime(2027, 1, 1, tzinfo=UTC)
 
@@ -50,11 +50,14 @@ def test_heading_becomes_section(heading):
 
 
 def test_heading_without_lines_stays_a_line():
-    assert parse_ingredients("1 egg\nTo serve:") == [Entry("1 egg"), Entry("To serve:")]
+    assert parse_ingredients("1 egg\nTo serve:") == [RecipeLine("1 egg"), RecipeLine("To serve:")]
 
 
 def test_can_size_is_not_a_heading():
-    assert parse_ingredients("#10 can tomatoes\nsalt") == [Entry("#10 can tomatoes"), Entry("salt")]
+    assert parse_ingredients("#10 can tomatoes\nsalt") == [
+        RecipeLine("#10 can tomatoes"),
+        RecipeLine("salt"),
+    ]
 
 
 def test_steps_lose_numbers_and_markup():

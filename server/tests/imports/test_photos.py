@@ -9,13 +9,13 @@ URL = "https://site.example/stew"
 PHOTO_URL = "https://site.example/photo.jpg"
 
 
-async def answer_never(request):
+async def wait_forever(request):
     await asyncio.Event().wait()
 
 
 @pytest.mark.parametrize(
     "response",
-    [httpx.Response(403), httpx.Response(200, html="<p>Not a photo</p>"), answer_never],
+    [httpx.Response(403), httpx.Response(200, html="<p>Not a photo</p>"), wait_forever],
     ids=["refused", "not_an_image", "slow"],
 )
 def test_failed_copy_keeps_the_remote_url(

@@ -17,8 +17,8 @@ let original;
 let draft;
 
 const save = changes => saveRecipe(database, { draft: { ...draft, ...changes }, original });
-const reload = () => getRecipe(database, draft.id);
-const getLines = async () => (await reload()).ingredients.map(row => row.rawText);
+const reloadRecipe = () => getRecipe(database, draft.id);
+const getLines = async () => (await reloadRecipe()).ingredients.map(row => row.rawText);
 const updateRecord = (table, patch) => database.write(writer => writer.update(table, [patch]));
 const createNamedCookbook = name =>
   createCookbook(database, { name, description: null, coverUrl: null });
@@ -55,7 +55,7 @@ describe('a new recipe', () => {
 
   it('is stored once when saved twice', async () => {
     await saveRecipe(database, { draft, original: null });
-    expect(await reload()).toEqual(original);
+    expect(await reloadRecipe()).toEqual(original);
   });
 
   it('writes nothing when the draft is invalid', async () => {
@@ -99,7 +99,7 @@ describe('the rows that an edit writes', () => {
 
   it('are only the removed step', async () => {
     await save({ steps: draft.steps.slice(1) });
-    expect((await reload()).steps).toMatchObject([{ text: 'Simmer.' }]);
+    expect((await reloadRecipe()).steps).toMatchObject([{ text: 'Simmer.' }]);
     expect(await getPendingIds()).toEqual([draft.steps[0].id]);
   });
 });
@@ -108,7 +108,7 @@ describe('a change made while the editor was open', () => {
   it('stays in another field of the recipe', async () => {
     await updateRecord('recipes', { id: draft.id, servings: 8 });
     await save({ title: 'Dal' });
-    expect((await reload()).recipe).toMatchObject({ title: 'Dal', servings: 8 });
+    expect((await reloadRecipe()).recipe).toMatchObject({ title: 'Dal', servings: 8 });
   });
 
   it('stays in a line that the editor only moved', async () => {
@@ -136,13 +136,13 @@ describe('a change made while the editor was open', () => {
     const winterId = await createNamedCookbook('Winter');
     await addRecipesToCookbook(database, { cookbookId: soupsId, recipeIds: [draft.id] });
     await save({ cookbookIds: [winterId] });
-    expect((await reload()).cookbookIds).toEqual([soupsId, winterId]);
+    expect((await reloadRecipe()).cookbookIds).toEqual([soupsId, winterId]);
   });
 
   it('does not lose the edit of a recipe that was deleted', async () => {
     await deleteRecipe(database, draft.id);
     await save({ title: 'Dal' });
-    expect((await reload()).recipe.title).toBe('Dal');
+    expect((await reloadRecipe()).recipe.title).toBe('Dal');
   });
 
   it('does not lose the edit of a recipe that was purged', async () => {
@@ -164,6 +164,6 @@ describe('the food match of an edited line', () => {
     const { id } = draft.ingredients[0];
     await updateRecord('ingredients', { id, foodMatchId: '16069', grams: 400 });
     await editFirstLine(rawText);
-    expect((await reload()).ingredients[0]).toMatchObject({ rawText, foodMatchId, grams });
+    expect((await reloadRecipe()).ingredients[0]).toMatchObject({ rawText, foodMatchId, grams });
   });
 });

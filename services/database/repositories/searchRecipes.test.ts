@@ -11,9 +11,10 @@ import { SEARCH_PAGE_SIZE, searchRecipes } from './searchRecipes';
 
 let database;
 
-const search = (criteria, offset) =>
+const runSearch = (criteria, offset) =>
   searchRecipes(database, { ...DEFAULT_SEARCH_CRITERIA, ...criteria }, offset);
-const findTitles = async criteria => (await search(criteria)).recipes.map(recipe => recipe.title);
+const findTitles = async criteria =>
+  (await runSearch(criteria)).recipes.map(recipe => recipe.title);
 const markTried = ({ recipe }) => setRecipeTried(database, { recipeId: recipe.id, tried: true });
 
 async function saveTitles(titles) {
@@ -100,7 +101,7 @@ describe('search text', () => {
 
   it('names the ingredient that has a word starting with the term', async () => {
     await saveTestRecipe(database, { ingredients: ['1 l veggie stock', '3 eggs'] });
-    const { recipes } = await search({ text: 'egg' });
+    const { recipes } = await runSearch({ text: 'egg' });
     expect(recipes[0].match).toEqual({ field: 'ingredient', name: 'eggs' });
   });
 
@@ -111,7 +112,7 @@ describe('search text', () => {
     await saveTestRecipe(database, { ingredients: ['1 leek', '2 tbsp crème fraîche'] });
     await saveTestRecipe(database, { notes: 'Good with crème anglaise' });
     await saveTestRecipe(database, { cookbookIds });
-    expect((await search({ text: 'creme' })).recipes.map(recipe => recipe.match)).toEqual([
+    expect((await runSearch({ text: 'creme' })).recipes.map(recipe => recipe.match)).toEqual([
       null,
       { field: 'cookbook', name: 'Crème Classics' },
       { field: 'notes' },
@@ -130,7 +131,7 @@ describe('the search index', () => {
 
   it('drops a deleted recipe', async () => {
     await deleteRecipe(database, (await saveTestRecipe(database)).recipe.id);
-    expect(await search({})).toMatchObject({ recipes: [], totalCount: 0 });
+    expect(await runSearch({})).toMatchObject({ recipes: [], totalCount: 0 });
   });
 
   it('follows the renaming and deletion of a cookbook', async () => {
@@ -163,7 +164,7 @@ describe('the search index', () => {
   it('drops a purged recipe', async () => {
     const { recipe } = await saveTestRecipe(database);
     await database.writeRemote(writer => writer.purgeRows('recipes', [recipe.id]));
-    expect((await search({})).totalCount).toBe(0);
+    expect((await runSearch({})).totalCount).toBe(0);
   });
 });
 
@@ -214,7 +215,7 @@ it.each(['newest', 'title', 'recentlyCooked'])(
     database = await openTestDatabase(() => 0);
     const recipeCount = SEARCH_PAGE_SIZE + 2;
     await saveTitles(Array(recipeCount).fill('Soup'));
-    const pages = [await search({ sort }), await search({ sort }, SEARCH_PAGE_SIZE)];
+    const pages = [await runSearch({ sort }), await runSearch({ sort }, SEARCH_PAGE_SIZE)];
     expect(pages.map(page => page.totalCount)).toEqual([recipeCount, recipeCount]);
     expect(new Set(pages.flatMap(page => page.recipes.map(({ id }) => id))).size).toBe(recipeCount);
   },

@@ -17,7 +17,7 @@ from dogear.archives.formats.durations import parse_minutes
 from dogear.archives.formats.markup import remove_markup
 from dogear.archives.limits import MAX_CATEGORIES_PER_RECIPE, MAX_TEXT_FIELD_LENGTH
 from dogear.imports.draft import clean_line, keep_plausible_minutes, shorten
-from dogear.imports.extracted_recipe import Entry, ExtractedRecipe
+from dogear.imports.extracted_recipe import ExtractedRecipe, RecipeLine
 from dogear.imports.links import is_valid_url
 from dogear.imports.result import build_result
 from dogear.imports.text.normalize import normalize_characters
@@ -64,8 +64,8 @@ class ForeignModel(BaseModel):
 @dataclass(frozen=True)
 class ForeignRecipe:
     title: str
-    ingredients: list[Entry]
-    steps: list[Entry]
+    ingredients: list[RecipeLine]
+    steps: list[RecipeLine]
     yield_text: str
     prep_time: str
     cook_time: str

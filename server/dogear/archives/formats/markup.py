@@ -4,7 +4,7 @@ import re
 from itertools import zip_longest
 
 from dogear.imports.draft import MAX_LABEL_LENGTH
-from dogear.imports.extracted_recipe import Entry
+from dogear.imports.extracted_recipe import RecipeLine
 from dogear.imports.pages.structured import STEP_NUMBER
 from dogear.imports.text.normalize import MARKDOWN_SYNTAX
 
@@ -24,16 +24,16 @@ def remove_markup(text: str, link_template: str = r"\1 (\2)") -> str:
     return ITALIC.sub(r"\1", MARKDOWN_SYNTAX.sub("", text))
 
 
-def parse_ingredients(text: str) -> list[Entry]:
+def parse_ingredients(text: str) -> list[RecipeLine]:
     return assign_sections([BULLET.sub("", line.strip()) for line in text.splitlines()], HEADING)
 
 
-def parse_steps(text: str, heading_pattern: re.Pattern[str]) -> list[Entry]:
+def parse_steps(text: str, heading_pattern: re.Pattern[str]) -> list[RecipeLine]:
     lines = (BULLET.sub("", line.strip()) for line in text.splitlines())
     return assign_sections([STEP_NUMBER.sub("", line) for line in lines], heading_pattern)
 
 
-def assign_sections(lines: list[str], heading_pattern: re.Pattern[str]) -> list[Entry]:
+def assign_sections(lines: list[str], heading_pattern: re.Pattern[str]) -> list[RecipeLine]:
     """A heading with no line under it stays a line, so that its text is not lost."""
 
     def is_heading(line: str) -> bool:
@@ -47,5 +47,5 @@ def assign_sections(lines: list[str], heading_pattern: re.Pattern[str]) -> list[
         if is_heading(line) and next_line and not is_heading(next_line):
             section = text
         else:
-            entries.append(Entry(text, section))
+            entries.append(RecipeLine(text, section))
     return entries

@@ -12,8 +12,8 @@ from dogear.imports.text.lines import (
     ITEM_KINDS,
     NUMBER_MARKER,
     STEP_NUMBER,
-    Kind,
     Line,
+    LineKind,
 )
 from dogear.imports.text.patterns import MEASURE, RANGE, UNIT
 from dogear.imports.text.segment import is_run_on, split_run_on_line
@@ -81,18 +81,18 @@ def classify_block(block: Block) -> list[Line]:
 
 def is_narrative(line: Line) -> bool:
     """A paragraph of prose may mention many amounts without being a list."""
-    is_prose = line.kind in (Kind.PROSE, *COOKING_KINDS)
+    is_prose = line.kind in (LineKind.PROSE, *COOKING_KINDS)
     return is_prose and not line.marker and ":" not in line.text[:MAX_LABEL_LENGTH]
 
 
 def apply_layout(line: Line, block: Block) -> Line:
     kind = line.kind
-    if block.is_emphasized and kind not in (Kind.DETAIL, Kind.NOISE):
+    if block.is_emphasized and kind not in (LineKind.DETAIL, LineKind.NOISE):
         heading_kind = match_heading_start(line.folded)
-        if heading_kind and heading_kind is not Kind.RECIPE_HEADING:
+        if heading_kind and heading_kind is not LineKind.RECIPE_HEADING:
             kind = heading_kind
-        elif block.is_heading and kind is Kind.AMOUNT and not line.is_measured:
-            kind = Kind.PROSE
+        elif block.is_heading and kind is LineKind.AMOUNT and not line.is_measured:
+            kind = LineKind.PROSE
     marker = line.marker if line.marker == NUMBER_MARKER else block.marker or line.marker
     return Line(line.text, kind, marker, block.follows_gap, block.is_emphasized)
 
@@ -102,16 +102,16 @@ def mark_list_items(lines: list[Line]) -> list[Line]:
     result: list[Line] = []
     for marker, group in groupby(lines, key=lambda line: line.marker):
         items = list(group)
-        has_heading = bool(result) and result[-1].kind is Kind.INGREDIENT_HEADING
-        amount_share = sum(item.kind is Kind.AMOUNT for item in items) / len(items)
+        has_heading = bool(result) and result[-1].kind is LineKind.INGREDIENT_HEADING
+        amount_share = sum(item.kind is LineKind.AMOUNT for item in items) / len(items)
         is_list = amount_share >= MIN_AMOUNT_SHARE or (has_heading and marker != NUMBER_MARKER)
-        result += map(as_item, items) if marker and is_list else items
+        result += map(convert_to_list_item, items) if marker and is_list else items
     return result
 
 
-def as_item(line: Line) -> Line:
-    is_structure = line.kind in HEADING_KINDS or line.kind in (Kind.LABEL, Kind.DETAIL)
-    return line if is_structure or line.kind in ITEM_KINDS else replace(line, kind=Kind.PHRASE)
+def convert_to_list_item(line: Line) -> Line:
+    is_structure = line.kind in HEADING_KINDS or line.kind in (LineKind.LABEL, LineKind.DETAIL)
+    return line if is_structure or line.kind in ITEM_KINDS else replace(line, kind=LineKind.PHRASE)
 
 
 def join_paragraph_items(lines: list[Line]) -> list[Line]:

@@ -7,7 +7,7 @@ from typing import TypeVar
 from recipe_scrapers import AbstractScraper, scrape_html
 
 from dogear.imports.draft import MAX_INGREDIENTS
-from dogear.imports.extracted_recipe import Entry, ExtractedRecipe
+from dogear.imports.extracted_recipe import ExtractedRecipe, RecipeLine
 
 Value = TypeVar("Value")
 
@@ -60,26 +60,28 @@ def read_yield_text(scraper: AbstractScraper) -> str | None:
     return max(texts, key=len, default=None) or read_text(scraper.yields)
 
 
-def read_ingredients(scraper: AbstractScraper) -> list[Entry]:
+def read_ingredients(scraper: AbstractScraper) -> list[RecipeLine]:
     """A site's own scraper can be out of date while the page's markup is intact."""
     lines = read_field(scraper.ingredients) or read_field(scraper.schema.ingredients) or []
     # Grouping takes cubic time, and on some pages it loses lines.
     groups = read_field(scraper.ingredient_groups) if len(lines) <= MAX_INGREDIENTS else None
-    grouped = [Entry(line, group.purpose) for group in groups or [] for line in group.ingredients]
-    return grouped if len(grouped) >= len(lines) else [Entry(line) for line in lines]
+    grouped = [
+        RecipeLine(line, group.purpose) for group in groups or [] for line in group.ingredients
+    ]
+    return grouped if len(grouped) >= len(lines) else [RecipeLine(line) for line in lines]
 
 
-def read_steps(scraper: AbstractScraper) -> list[Entry]:
+def read_steps(scraper: AbstractScraper) -> list[RecipeLine]:
     groups = read_field(scraper.instruction_groups) or read_field(scraper.schema.instruction_groups)
     return [
-        Entry(STEP_NUMBER.sub("", line.strip()), group["name"])
+        RecipeLine(STEP_NUMBER.sub("", line.strip()), group["name"])
         for group in groups or []
         for step in group["steps"]
         for line in step.splitlines()
     ]
 
 
-def extract_sections(entries: Iterable[Entry]) -> list[Entry]:
+def extract_sections(entries: Iterable[RecipeLine]) -> list[RecipeLine]:
     """Turn entries such as `For the sauce:` into the section of the entries after them."""
     result = []
     heading, heading_group = None, None
@@ -89,5 +91,5 @@ def extract_sections(entries: Iterable[Entry]) -> list[Entry]:
         if SECTION_HEADING.fullmatch(entry.text):
             heading = entry.text
         elif entry.text:
-            result.append(Entry(entry.text, heading or entry.section))
+            result.append(RecipeLine(entry.text, heading or entry.section))
     return result

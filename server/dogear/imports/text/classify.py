@@ -5,7 +5,7 @@ from collections.abc import Iterable
 
 from dogear.imports.text.details import is_detail_line
 from dogear.imports.text.instructions import INGREDIENT_PHRASE, is_cooking_prose, starts_instruction
-from dogear.imports.text.lines import NUMBER_MARKER, Kind, Line, split_marker
+from dogear.imports.text.lines import NUMBER_MARKER, Line, LineKind, split_marker
 from dogear.imports.text.patterns import (
     DURATION_OR_TEMPERATURE,
     EMOJI,
@@ -17,10 +17,10 @@ from dogear.imports.text.patterns import (
 from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
 
 HEADING_KEYS = {
-    Kind.INGREDIENT_HEADING: "ingredient_headings",
-    Kind.STEP_HEADING: "step_headings",
-    Kind.RECIPE_HEADING: "recipe_headings",
-    Kind.NOTE_HEADING: "note_headings",
+    LineKind.INGREDIENT_HEADING: "ingredient_headings",
+    LineKind.STEP_HEADING: "step_headings",
+    LineKind.RECIPE_HEADING: "recipe_headings",
+    LineKind.NOTE_HEADING: "note_headings",
 }
 HEADING_CONTINUATION = build_pattern("section_prefixes", "yield_prefixes", "ingredient_headings")
 # What may follow a heading: "Ingredients for 4", "Macros per serving", "Ingredients / Zutaten".
@@ -74,42 +74,42 @@ def classify_lines(texts: Iterable[str]) -> list[Line]:
     return lines
 
 
-def classify_text(text: str) -> Kind:
+def classify_text(text: str) -> LineKind:
     folded = " ".join(EMOJI.sub(" ", fold_text(text)).split())
     main_clause = PARENTHESES.sub("", folded).strip()
     words = WORD.findall(main_clause)
     has_amount = bool(LEADING_AMOUNT.match(folded)) and is_item_length(main_clause, words)
 
     if is_nutrition_line(folded, words):
-        return Kind.NOISE
+        return LineKind.NOISE
     if heading_kind := match_heading(main_clause):
         # "Method (in the comments)" heads nothing.
-        is_reference = heading_kind is Kind.STEP_HEADING and PROMOTION.search(folded)
-        return Kind.NOISE if is_reference else heading_kind
+        is_reference = heading_kind is LineKind.STEP_HEADING and PROMOTION.search(folded)
+        return LineKind.NOISE if is_reference else heading_kind
     if is_detail_line(folded) and not starts_instruction(folded):
-        return Kind.DETAIL
+        return LineKind.DETAIL
     if has_amount:
-        return Kind.AMOUNT
+        return LineKind.AMOUNT
     if INLINE_NOTE.match(folded) or is_promotion(folded):
-        return Kind.NOISE
+        return LineKind.NOISE
     if is_label(main_clause, words):
-        return Kind.LABEL
+        return LineKind.LABEL
     if starts_instruction(folded):
-        return Kind.INSTRUCTION
+        return LineKind.INSTRUCTION
     if SIGN_OFF.match(folded) and not is_cooking_prose(folded):
-        return Kind.NOISE
+        return LineKind.NOISE
     if TRAILING_AMOUNT.match(folded) and len(words) <= MAX_FOOD_PHRASE_WORDS:
-        return Kind.AMOUNT
+        return LineKind.AMOUNT
     if is_phrase(main_clause, words):
-        return Kind.PHRASE
-    return Kind.COOKING_PROSE if is_cooking_prose(folded) else Kind.PROSE
+        return LineKind.PHRASE
+    return LineKind.COOKING_PROSE if is_cooking_prose(folded) else LineKind.PROSE
 
 
 def is_item_length(main_clause: str, words: list[str]) -> bool:
     return len(words) <= MAX_AMOUNT_WORDS and not main_clause.endswith("?")
 
 
-def match_heading(main_clause: str) -> Kind | None:
+def match_heading(main_clause: str) -> LineKind | None:
     heading = main_clause.strip(" :;.,!*=_~-–—[]【】<>")
     if DURATION_OR_TEMPERATURE.search(heading) or PROMOTION.search(heading):
         return None
@@ -121,14 +121,14 @@ def match_heading(main_clause: str) -> Kind | None:
     match = QUALIFIED_HEADING.fullmatch(heading)
     if match is None or starts_instruction(heading):
         return None
-    if not TERMS["chatter"].isdisjoint(match["qualifier"].split()) and ":" not in main_clause:
+    if not TERMS["prose_words"].isdisjoint(match["qualifier"].split()) and ":" not in main_clause:
         return None
     if match["note"]:
-        return Kind.NOTE_HEADING
-    return Kind.STEP_HEADING if match["step"] else Kind.INGREDIENT_HEADING
+        return LineKind.NOTE_HEADING
+    return LineKind.STEP_HEADING if match["step"] else LineKind.INGREDIENT_HEADING
 
 
-def match_heading_start(folded: str) -> Kind | None:
+def match_heading_start(folded: str) -> LineKind | None:
     """For a line that is known to be a heading, its first word is evidence enough."""
     words = re.findall(r"[^\W\d_]+", folded)
     if not 0 < len(words) <= MAX_LABEL_WORDS:
@@ -180,7 +180,7 @@ def is_phrase(main_clause: str, words: list[str]) -> bool:
     if not words or "?" in main_clause or DURATION_OR_TEMPERATURE.search(main_clause):
         return False
     first_clause_words = WORD.findall(re.split(r",| - ", main_clause)[0])
-    if not TERMS["chatter"].isdisjoint(first_clause_words) and "choice" not in words:
+    if not TERMS["prose_words"].isdisjoint(first_clause_words) and "choice" not in words:
         return False
     if INGREDIENT_PHRASE.search(main_clause):
         return len(words) <= MAX_FOOD_PHRASE_WORDS

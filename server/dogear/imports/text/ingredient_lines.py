@@ -2,7 +2,7 @@
 
 import re
 
-from dogear.imports.text.lines import HEADING_KINDS, ITEM_KINDS, NUMBER_MARKER, Kind, Line
+from dogear.imports.text.lines import HEADING_KINDS, ITEM_KINDS, NUMBER_MARKER, Line, LineKind
 from dogear.imports.text.patterns import MEASURE
 from dogear.imports.text.vocabulary import WORD, build_pattern, is_food
 
@@ -14,7 +14,7 @@ MIN_UNMEASURED_RUN_LENGTH = 3
 
 def select_ingredient_indexes(lines: list[Line]) -> list[int]:
     selected: list[int] = []
-    heading_kind: Kind | None = None
+    heading_kind: LineKind | None = None
     previous_end = 0
     for run in find_runs(lines):
         preceding = lines[previous_end : run.start]
@@ -45,15 +45,15 @@ def find_runs(lines: list[Line]) -> list[range]:
 
 def precedes_amounts(lines: list[Line], run: range) -> bool:
     """Return whether `run` is a short first section: it has an amount, and more follow."""
-    following = [line for line in lines[run.stop : run.stop + 3] if line.kind is not Kind.LABEL]
+    following = [line for line in lines[run.stop : run.stop + 3] if line.kind is not LineKind.LABEL]
     has_amounts_next = len(following) > 1 and all(line.is_measured for line in following[:2])
-    has_label = run.start > 0 and lines[run.start - 1].kind is Kind.LABEL
-    amounts = [lines[index] for index in run if lines[index].kind is Kind.AMOUNT]
+    has_label = run.start > 0 and lines[run.start - 1].kind is LineKind.LABEL
+    amounts = [lines[index] for index in run if lines[index].kind is LineKind.AMOUNT]
     return has_amounts_next and any(has_label or MEASURE.match(line.folded) for line in amounts)
 
 
 def is_ingredient_run(
-    items: list[Line], preceding: list[Line], heading_kind: Kind | None, continues_list: bool
+    items: list[Line], preceding: list[Line], heading_kind: LineKind | None, continues_list: bool
 ) -> bool:
     """`preceding` holds the lines since the last run; `heading_kind` is the last heading's."""
     measured_count = sum(item.is_measured for item in items)
@@ -61,21 +61,23 @@ def is_ingredient_run(
     kinds = {line.kind for line in preceding}
     previous_kind = preceding[-1].kind if preceding else None
 
-    if previous_kind is Kind.NOTE_HEADING or 2 * sum(i.is_equipment for i in items) > len(items):
+    if previous_kind is LineKind.NOTE_HEADING or 2 * sum(i.is_equipment for i in items) > len(
+        items
+    ):
         return False
-    if heading_kind is Kind.STEP_HEADING:
+    if heading_kind is LineKind.STEP_HEADING:
         is_numbered = items[0].marker == NUMBER_MARKER
-        is_labelled_list = previous_kind is Kind.LABEL and food_share == 1 and len(items) > 2
+        is_labelled_list = previous_kind is LineKind.LABEL and food_share == 1 and len(items) > 2
         return not is_numbered and (measured_count >= max(2, len(items) / 2) or is_labelled_list)
-    if Kind.INGREDIENT_HEADING in kinds and heading_kind is Kind.INGREDIENT_HEADING:
-        return previous_kind is not Kind.NOISE or len(items) > 1 or measured_count > 0
-    if continues_list and (previous_kind is Kind.LABEL or kinds <= {Kind.DETAIL}):
-        has_amount = any(item.kind is Kind.AMOUNT for item in items)
-        is_listed = previous_kind is Kind.LABEL or (items[0].marker != "" and len(items) > 1)
+    if LineKind.INGREDIENT_HEADING in kinds and heading_kind is LineKind.INGREDIENT_HEADING:
+        return previous_kind is not LineKind.NOISE or len(items) > 1 or measured_count > 0
+    if continues_list and (previous_kind is LineKind.LABEL or kinds <= {LineKind.DETAIL}):
+        has_amount = any(item.kind is LineKind.AMOUNT for item in items)
+        is_listed = previous_kind is LineKind.LABEL or (items[0].marker != "" and len(items) > 1)
         return has_amount or is_listed or food_share >= MIN_FOOD_SHARE
     if continues_list and not items[0].follows_gap and measured_count > 0:
         return True
-    is_introduced = previous_kind in (Kind.LABEL, Kind.RECIPE_HEADING)
+    is_introduced = previous_kind in (LineKind.LABEL, LineKind.RECIPE_HEADING)
     if measured_count >= (1 if is_introduced else 2):
         return True
     name_share = sum(map(is_food_name, items)) / len(items)
@@ -93,7 +95,7 @@ def is_food_name(line: Line) -> bool:
 def trim_run(lines: list[Line], run: range) -> range:
     """Drop a title before the items, and unmarked remarks after marked items."""
     start, stop = run.start, run.stop
-    if start == 0 and lines[0].kind is Kind.PHRASE and not lines[0].marker:
+    if start == 0 and lines[0].kind is LineKind.PHRASE and not lines[0].marker:
         start = 1
     while stop - start > 2 and lines[start].marker and is_remark(lines[stop - 1]):
         stop -= 1
@@ -101,4 +103,4 @@ def trim_run(lines: list[Line], run: range) -> range:
 
 
 def is_remark(line: Line) -> bool:
-    return line.kind is Kind.PHRASE and not line.marker and not line.has_food
+    return line.kind is LineKind.PHRASE and not line.marker and not line.has_food

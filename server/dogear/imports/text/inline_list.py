@@ -57,7 +57,7 @@ class Token:
 
 
 @dataclass
-class Item:
+class ItemState:
     """What the item being read holds so far."""
 
     has_amount: bool = False
@@ -88,7 +88,7 @@ def tokenize(text: str) -> list[Token]:
 def split_list_item(text: str, is_list_expected: bool) -> list[str]:
     """Split a bulleted item from a method that follows it without a separator."""
     tokens = tokenize(text)
-    item = Item()
+    item = ItemState()
     for previous, token in zip(tokens[:1] + tokens, tokens, strict=False):
         is_item = item.has_name and (item.has_amount or is_list_expected)
         if is_item and previous.word not in CONNECTORS and starts_method(token, item):
@@ -108,7 +108,7 @@ def split_inline_list(text: str, is_list_expected: bool) -> list[str]:
         token.text.endswith(",") for token in amount_predecessors
     )
     starts = [0]
-    item = Item()
+    item = ItemState()
     for previous, token in zip([tokens[0], *tokens], tokens, strict=False):
         is_in_list = is_list_expected or item.has_amount or len(starts) > 1
         is_joined = previous.word in CONNECTORS and previous.text[-1] not in ",:"
@@ -122,7 +122,7 @@ def split_inline_list(text: str, is_list_expected: bool) -> list[str]:
             or (has_comma_separators and len(starts) > 2 and is_last_item(previous, token))
         ):
             starts.append(token.start)
-            item = Item()
+            item = ItemState()
         item.add(token)
     pieces = (text[start:end] for start, end in zip(starts, [*starts[1:], None], strict=True))
     return [TRAILING_SEPARATOR.sub("", piece.strip()) for piece in pieces]
@@ -142,12 +142,12 @@ def is_inline_list(tokens: list[Token], is_list_expected: bool) -> bool:
         unjoined_count = sum(is_food(fold_text(token.text)) for token in predecessors)
         return unjoined_count >= MIN_ITEMS_IN_INSTRUCTION
     if is_list_expected:
-        return bool(amount_indexes) or TERMS["chatter"].isdisjoint(t.word for t in tokens[:6])
+        return bool(amount_indexes) or TERMS["prose_words"].isdisjoint(t.word for t in tokens[:6])
     has_measure = any(MEASURE.match(tokens[index].following) for index in amount_indexes)
     return len(amount_indexes) >= 2 and has_measure
 
 
-def starts_method(token: Token, item: Item) -> bool:
+def starts_method(token: Token, item: ItemState) -> bool:
     words = token.following.split(maxsplit=3)
     if len(words) < 3 or token.word in TERMS["preparations"] | FOOD_HEADS:
         return False
@@ -161,7 +161,7 @@ def starts_method(token: Token, item: Item) -> bool:
     return item.has_food and token.word in TERMS["verbs"] and words[1] in TERMS["verb_objects"]
 
 
-def starts_amount(previous: Token, token: Token, item: Item) -> bool:
+def starts_amount(previous: Token, token: Token, item: ItemState) -> bool:
     if previous.word in CONJUNCTIONS:
         return item.has_amount and item.has_food and MEASURE.match(token.following) is not None
     if previous.word in CONNECTORS and previous.text[-1] not in ",:":
@@ -169,7 +169,7 @@ def starts_amount(previous: Token, token: Token, item: Item) -> bool:
     return token.is_amount or (item.has_food and AMOUNT_PHRASE.match(token.following) is not None)
 
 
-def starts_name(previous: Token, token: Token, item: Item) -> bool:
+def starts_name(previous: Token, token: Token, item: ItemState) -> bool:
     """Return whether an item without an amount starts at `token`."""
     is_remark = token.word in TERMS["preparations"] - {"optional", "freshly"}
     if (is_remark and not token.precedes_food) or previous.text.endswith(","):

@@ -26,7 +26,7 @@ MARKER = re.compile(
 )
 
 
-class Kind(Enum):
+class LineKind(Enum):
     INGREDIENT_HEADING = auto()
     RECIPE_HEADING = auto()  # "Recipe:", which may introduce either list.
     STEP_HEADING = auto()
@@ -41,15 +41,20 @@ class Kind(Enum):
     PROSE = auto()
 
 
-HEADING_KINDS = {Kind.INGREDIENT_HEADING, Kind.RECIPE_HEADING, Kind.STEP_HEADING, Kind.NOTE_HEADING}
-ITEM_KINDS = {Kind.AMOUNT, Kind.PHRASE}
-COOKING_KINDS = {Kind.INSTRUCTION, Kind.COOKING_PROSE}
+HEADING_KINDS = {
+    LineKind.INGREDIENT_HEADING,
+    LineKind.RECIPE_HEADING,
+    LineKind.STEP_HEADING,
+    LineKind.NOTE_HEADING,
+}
+ITEM_KINDS = {LineKind.AMOUNT, LineKind.PHRASE}
+COOKING_KINDS = {LineKind.INSTRUCTION, LineKind.COOKING_PROSE}
 
 
 @dataclass(frozen=True)
 class Line:
     text: str
-    kind: Kind
+    kind: LineKind
     # A bullet character, NUMBER_MARKER, EMOJI_MARKER or "".
     marker: str = ""
     follows_gap: bool = False
@@ -76,7 +81,7 @@ class Line:
     @cached_property
     def is_measured(self) -> bool:
         """Whether this is an amount of a known food or in a known unit."""
-        return self.kind is Kind.AMOUNT and (self.has_food or bool(MEASURE.search(self.folded)))
+        return self.kind is LineKind.AMOUNT and (self.has_food or bool(MEASURE.search(self.folded)))
 
 
 def split_marker(text: str) -> tuple[str, str]:

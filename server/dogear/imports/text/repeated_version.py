@@ -3,7 +3,7 @@
 import re
 from collections import Counter
 
-from dogear.imports.text.lines import ITEM_KINDS, Kind, Line
+from dogear.imports.text.lines import ITEM_KINDS, Line, LineKind
 from dogear.imports.text.vocabulary import TERMS
 
 MIN_VERSION_LENGTH = 3
@@ -22,7 +22,7 @@ def count_first_version_items(lines: list[Line], ingredient_indexes: list[int]) 
         return half_count
     for count in (half_count, half_count + 1):
         separator = lines[ingredient_indexes[count - 1] + 1 : ingredient_indexes[count]]
-        is_new_text = any(line.kind not in (Kind.LABEL, *ITEM_KINDS) for line in separator)
+        is_new_text = any(line.kind not in (LineKind.LABEL, *ITEM_KINDS) for line in separator)
         if is_new_text and has_same_numbers(items[:count], items[count:]):
             return count
     return len(items)

@@ -12,7 +12,7 @@ from dogear.imports.text.lines import (
     EMOJI_MARKER,
     NUMBER_MARKER,
     STEP_NUMBER,
-    Kind,
+    LineKind,
     split_marker,
 )
 from dogear.imports.text.patterns import (
@@ -67,13 +67,13 @@ def is_run_on(line: str) -> bool:
     folded = fold_text(text)
     heading = INLINE_HEADING.match(folded)
     if heading and heading["colon"] and WORD.search(folded, heading.end()):
-        return classify_text(text) not in (Kind.DETAIL, Kind.INGREDIENT_HEADING)
+        return classify_text(text) not in (LineKind.DETAIL, LineKind.INGREDIENT_HEADING)
     if len(find_number_breaks(line)) > 1 or len(INLINE_BULLET.findall(text)) >= MIN_RUN_ON_ITEMS:
         return True
     measure_count = len(MEASURE.findall(PARENTHESES.sub("", folded)))
     if min(measure_count, len(INLINE_DASH.findall(text))) > MIN_RUN_ON_ITEMS:
         return True
-    is_list = classify_text(text) in (Kind.AMOUNT, Kind.PROSE, Kind.PHRASE)
+    is_list = classify_text(text) in (LineKind.AMOUNT, LineKind.PROSE, LineKind.PHRASE)
     is_labelled_list = measure_count > 1 and LABELLED_LIST.match(folded) is not None
     return is_list and not marker and (is_labelled_list or measure_count > MIN_RUN_ON_ITEMS)
 
@@ -100,12 +100,12 @@ def split_run_on_line(line: str) -> list[str]:
 
 def expects_list(text: str, was_list_expected: bool) -> bool:
     """Return whether ingredients are likely to follow `text`."""
-    kind = classify_text(text) if WORD.search(text) else Kind.PHRASE
-    if kind is Kind.LABEL:
+    kind = classify_text(text) if WORD.search(text) else LineKind.PHRASE
+    if kind is LineKind.LABEL:
         return was_list_expected or KNOWN_LABEL.search(fold_text(text[:-1])) is not None
-    if kind in (Kind.PHRASE, Kind.DETAIL):
+    if kind in (LineKind.PHRASE, LineKind.DETAIL):
         return was_list_expected
-    return kind in (Kind.INGREDIENT_HEADING, Kind.AMOUNT)
+    return kind in (LineKind.INGREDIENT_HEADING, LineKind.AMOUNT)
 
 
 def split_fragment(fragment: str, is_list_expected: bool) -> list[str]:

@@ -3,11 +3,11 @@
 import re
 from dataclasses import replace
 
-from dogear.imports.extracted_recipe import Entry, ExtractedRecipe
+from dogear.imports.extracted_recipe import ExtractedRecipe, RecipeLine
 from dogear.imports.text.classify import QUALIFIED_HEADING, classify_lines, is_promotion
 from dogear.imports.text.details import find_minutes, find_yield_text
 from dogear.imports.text.ingredient_lines import select_ingredient_indexes
-from dogear.imports.text.lines import HEADING_KINDS, Kind, Line
+from dogear.imports.text.lines import HEADING_KINDS, Line, LineKind
 from dogear.imports.text.normalize import find_hashtags, normalize_text
 from dogear.imports.text.patterns import EMOJI, MEASURE, SENTENCE_END
 from dogear.imports.text.refine import refine_lines
@@ -52,12 +52,16 @@ def build_recipe(classified_lines: list[Line]) -> ExtractedRecipe:
         prep_min=find_minutes(other_texts, "prep"),
         cook_min=find_minutes(other_texts, "cook"),
         total_min=find_minutes(other_texts, "total"),
-        ingredients=[Entry(clean_item(lines[i].text), sections[i]) for i in ingredient_indexes],
+        ingredients=[
+            RecipeLine(clean_item(lines[i].text), sections[i]) for i in ingredient_indexes
+        ],
         steps=build_steps(lines, step_indexes, sections),
     )
 
 
-def build_steps(lines: list[Line], indexes: list[int], sections: list[str | None]) -> list[Entry]:
+def build_steps(
+    lines: list[Line], indexes: list[int], sections: list[str | None]
+) -> list[RecipeLine]:
     """In a marked list, an unmarked line directly below an item is part of that item."""
     groups: list[list[int]] = []
     for index in indexes:
@@ -68,7 +72,7 @@ def build_steps(lines: list[Line], indexes: list[int], sections: list[str | None
         else:
             groups.append([index])
     return [
-        Entry(" ".join(clean_step(lines[index].text) for index in group), sections[group[0]])
+        RecipeLine(" ".join(clean_step(lines[index].text) for index in group), sections[group[0]])
         for group in groups
     ]
 
@@ -79,14 +83,16 @@ def is_recipe(lines: list[Line], ingredient_indexes: list[int], step_indexes: li
     items = [lines[index] for index in ingredient_indexes]
     steps = [lines[index] for index in step_indexes]
     if len(items) >= 2:
-        is_announced = Kind.INGREDIENT_HEADING in kinds or any(item.is_measured for item in items)
+        is_announced = LineKind.INGREDIENT_HEADING in kinds or any(
+            item.is_measured for item in items
+        )
         has_food = any(item.has_food for item in items)
         return is_announced or (has_food and (bool(steps) or len(items) >= MIN_BARE_LIST_LENGTH))
     food_steps = [step for step in steps if step.has_food]
-    instruction_count = sum(step.kind is Kind.INSTRUCTION for step in food_steps)
+    instruction_count = sum(step.kind is LineKind.INSTRUCTION for step in food_steps)
     has_measure = any(MEASURE.search(step.folded) for step in food_steps)
     is_announced = (
-        bool(items) or Kind.STEP_HEADING in kinds or instruction_count >= MIN_BARE_STEP_COUNT
+        bool(items) or LineKind.STEP_HEADING in kinds or instruction_count >= MIN_BARE_STEP_COUNT
     )
     return bool(food_steps) and (has_measure or is_announced)
 
@@ -102,7 +108,7 @@ def assign_sections(
             section = None
         elif line.kind in HEADING_KINDS:
             section = get_heading_section(line)
-        elif line.kind is Kind.LABEL and index not in step_indexes:
+        elif line.kind is LineKind.LABEL and index not in step_indexes:
             label = clean_item(line.text)
             section = None if title and fold_text(title) in fold_text(label) else label
         elif index not in ingredient_indexes and index not in step_indexes and line.follows_gap:
@@ -117,7 +123,7 @@ def get_heading_section(line: Line) -> str | None:
     match = QUALIFIED_HEADING.fullmatch(fold_text(heading)) or HEADING_SECTION.search(
         fold_text(heading)
     )
-    if match is None or line.kind is not Kind.INGREDIENT_HEADING:
+    if match is None or line.kind is not LineKind.INGREDIENT_HEADING:
         return None
     section = heading[match.start(1) : match.end(1)].strip()
     return section[0].upper() + section[1:]

@@ -8,8 +8,8 @@ from dogear.imports.text.lines import (
     EMOJI_MARKER,
     HEADING_KINDS,
     NUMBER_MARKER,
-    Kind,
     Line,
+    LineKind,
 )
 from dogear.imports.text.patterns import DURATION_OR_TEMPERATURE, MEASURE
 from dogear.imports.text.vocabulary import TERMS, is_food
@@ -21,7 +21,7 @@ MIN_PROSE_WORDS = 4
 class Passage:
     """The lines between two headings or lists of ingredients."""
 
-    heading_kind: Kind | None
+    heading_kind: LineKind | None
     follows_ingredients: bool
     indexes: list[int] = field(default_factory=list)
 
@@ -30,7 +30,7 @@ def select_step_indexes(lines: list[Line], ingredient_indexes: list[int]) -> lis
     selected: list[int] = []
     for passage in split_passages(lines, set(ingredient_indexes)):
         indexes = passage.indexes
-        if passage.heading_kind is Kind.NOTE_HEADING:
+        if passage.heading_kind is LineKind.NOTE_HEADING:
             # Before the method, notes end at the first gap; after it, they run to the end.
             gaps = (n for n, index in enumerate(indexes) if n > 0 and lines[index].follows_gap)
             indexes = [] if selected else indexes[next(gaps, len(indexes)) :]
@@ -53,12 +53,16 @@ def split_passages(lines: list[Line], ingredient_indexes: set[int]) -> list[Pass
 
 
 def is_candidate(line: Line) -> bool:
-    return line.marker == NUMBER_MARKER or line.kind not in (Kind.LABEL, Kind.NOISE, Kind.DETAIL)
+    return line.marker == NUMBER_MARKER or line.kind not in (
+        LineKind.LABEL,
+        LineKind.NOISE,
+        LineKind.DETAIL,
+    )
 
 
 def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage) -> list[int]:
     """Return the span from the first clear step to the last, and what continues the last."""
-    has_heading = passage.heading_kind is Kind.STEP_HEADING
+    has_heading = passage.heading_kind is LineKind.STEP_HEADING
     if has_heading and not any(lines[index].kind in COOKING_KINDS for index in indexes):
         # The vocabulary lacks this language, so the heading is the only evidence.
         marked = [index for index in indexes if lines[index].marker]
@@ -95,7 +99,10 @@ def find_block_start(lines: list[Line], index: int) -> int:
         previous = lines[index - 1]
         if lines[index].follows_gap and not is_impersonal_paragraph(previous):
             break
-        if previous.kind not in (Kind.PROSE, Kind.PHRASE) or previous.marker != lines[index].marker:
+        if (
+            previous.kind not in (LineKind.PROSE, LineKind.PHRASE)
+            or previous.marker != lines[index].marker
+        ):
             break
         index -= 1
     return index
@@ -104,7 +111,7 @@ def find_block_start(lines: list[Line], index: int) -> int:
 def is_impersonal_paragraph(line: Line) -> bool:
     """A sentence about food that addresses nobody is a step whose verb the vocabulary lacks."""
     is_sentence = len(line.words) >= MIN_PROSE_WORDS and line.text.endswith(".")
-    return is_sentence and line.has_food and TERMS["chatter"].isdisjoint(line.words)
+    return is_sentence and line.has_food and TERMS["prose_words"].isdisjoint(line.words)
 
 
 def is_remark_after(last_step: Line, line: Line) -> bool:
@@ -122,27 +129,29 @@ def is_unmarked_paragraph(last_step: Line, line: Line) -> bool:
 
 def starts_expected_method(line: Line, has_heading: bool, has_numbers: bool) -> bool:
     if has_numbers:
-        return line.marker == NUMBER_MARKER or line.kind is Kind.INSTRUCTION
+        return line.marker == NUMBER_MARKER or line.kind is LineKind.INSTRUCTION
     is_timed = DURATION_OR_TEMPERATURE.search(line.folded) is not None
     return has_heading or line.kind in COOKING_KINDS or is_timed
 
 
 def starts_unannounced_method(line: Line) -> bool:
     """Without a heading or ingredients before it, a step must be unmistakable."""
-    if line.kind is not Kind.INSTRUCTION:
-        return line.kind is Kind.COOKING_PROSE and len(MEASURE.findall(line.folded)) >= 2
+    if line.kind is not LineKind.INSTRUCTION:
+        return line.kind is LineKind.COOKING_PROSE and len(MEASURE.findall(line.folded)) >= 2
     is_listed = line.marker not in ("", EMOJI_MARKER)
     has_measure = MEASURE.search(line.folded) is not None
     return is_listed or has_measure or (line.has_food and count_cooking_terms(line.folded) >= 2)
 
 
 def continues_method(last_step: Line, line: Line, is_adjacent: bool) -> bool:
-    if line.marker == NUMBER_MARKER or line.kind is Kind.INSTRUCTION:
+    if line.marker == NUMBER_MARKER or line.kind is LineKind.INSTRUCTION:
         return True
     is_listed = last_step.marker not in ("", EMOJI_MARKER)
     if is_listed and line.marker == last_step.marker:
         return is_adjacent or not line.follows_gap
     is_same_block = is_adjacent and not line.follows_gap
     if is_listed:
-        return is_same_block and line.kind is Kind.COOKING_PROSE
-    return line.kind is Kind.COOKING_PROSE or (is_same_block and line.kind is not Kind.PHRASE)
+        return is_same_block and line.kind is LineKind.COOKING_PROSE
+    return line.kind is LineKind.COOKING_PROSE or (
+        is_same_block and line.kind is not LineKind.PHRASE
+    )

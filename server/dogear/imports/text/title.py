@@ -4,7 +4,7 @@ import re
 from itertools import takewhile
 
 from dogear.imports.text.classify import MENTION, classify_text
-from dogear.imports.text.lines import HEADING_KINDS, Kind, Line
+from dogear.imports.text.lines import HEADING_KINDS, Line, LineKind
 from dogear.imports.text.patterns import EMOJI_RANGES
 from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
 
@@ -33,7 +33,7 @@ MAX_SEARCHED_LINES = 12
 
 def find_title(lines: list[Line]) -> str | None:
     """Prefer a short opening clause, then a dish's name (first in capitals), then any clause."""
-    lines = list(takewhile(lambda line: line.kind is not Kind.INGREDIENT_HEADING, lines))
+    lines = list(takewhile(lambda line: line.kind is not LineKind.INGREDIENT_HEADING, lines))
     lines = lines[:MAX_SEARCHED_LINES]
     clauses = [clause for line in lines for clause in split_clauses(line)]
     if not clauses:
@@ -67,7 +67,7 @@ def split_clauses(line: Line) -> list[str]:
         if len(clause) > 2
         and WORD.search(clause)
         and not SERIES_NUMBER.search(fold_text(clause))
-        and classify_text(clause) not in (*HEADING_KINDS, Kind.NOISE, Kind.DETAIL)
+        and classify_text(clause) not in (*HEADING_KINDS, LineKind.NOISE, LineKind.DETAIL)
     ]
 
 
@@ -79,7 +79,7 @@ def clean_clause(clause: str) -> str:
 
 def is_name(clause: str) -> bool:
     words = WORD.findall(fold_text(clause))
-    return len(words) <= MAX_TITLE_WORDS and {*TERMS["chatter"], "my"}.isdisjoint(words)
+    return len(words) <= MAX_TITLE_WORDS and {*TERMS["prose_words"], "my"}.isdisjoint(words)
 
 
 def find_dish_names(clause: str) -> list[str]:

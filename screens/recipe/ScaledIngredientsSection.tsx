@@ -12,18 +12,18 @@ import { IngredientsHeader } from './IngredientsHeader';
 import { SectionLabel } from './SectionLabel';
 import type { RecipeSectionProps } from './types';
 
-interface IngredientsSectionProps extends RecipeSectionProps {
+interface ScaledIngredientsSectionProps extends RecipeSectionProps {
   onChangeServings: (servings: number) => void;
   onEdit: () => void;
 }
 
-export function IngredientsSection({
+export function ScaledIngredientsSection({
   details: { recipe, ingredients },
   servings,
   unitPref,
   onChangeServings,
   onEdit,
-}: IngredientsSectionProps): ReactElement {
+}: ScaledIngredientsSectionProps): ReactElement {
   const sections = useMemo(
     () =>
       groupBySection(
