@@ -5,7 +5,7 @@ import { after, before, beforeEach, it } from 'node:test';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createDraftFromRecipe, type RecipeDraft } from '../../domain/recipes/recipeDraft';
-import { listConflicts } from '../../services/database/repositories/conflicts';
+import { dismissConflict, listConflicts } from '../../services/database/repositories/conflicts';
 import { createCookbook, listCookbooks } from '../../services/database/repositories/cookbooks';
 import { deleteRecipe } from '../../services/database/repositories/deletedRecipes';
 import { getRecipe, setRecipeTried } from '../../services/database/repositories/recipes';
@@ -110,6 +110,25 @@ it('shows the losing title as a conflict on the other device', async () => {
   assert.deepEqual(conflict?.differences, [
     { label: 'Title', isImage: false, current: 'Stew', other: 'Dal' },
   ]);
+});
+
+it('removes a conflict that is dismissed while its tombstone is in flight', async () => {
+  await editRecipe(phone, draft => (draft.title = 'Dal'));
+  await editRecipe(tablet, draft => (draft.title = 'Stew'));
+  await syncInOrder(phone, tablet, phone);
+  const conflictId = (await listConflicts(phone.database))[0]!.id;
+  await phone.api.post('/dev/purge');
+  phone.network = async send => {
+    const response = await send();
+    await dismissConflict(phone.database, conflictId);
+    phone.network = RELIABLE_NETWORK;
+    return response;
+  };
+
+  await syncInOrder(phone, phone);
+
+  const records = await readDeviceRecords(phone.database);
+  assert.equal(records.has(`recordConflicts/${conflictId}`), false);
 });
 
 it('keeps two cookbooks that were created with one name', async () => {

@@ -84,7 +84,7 @@ async function applyRecords<Table extends SyncedTableName>(
   }
 }
 
-/** Skips pending rows. Their next push creates them on the server again. */
+/** Skips pending rows, which their next push creates again. A device cannot create a conflict. */
 async function applyTombstones(
   writer: RowWriter,
   table: SyncedTableName,
@@ -94,7 +94,7 @@ async function applyTombstones(
     const pendingKeys = await listPendingKeys(writer.transaction, table);
     await writer.purgeRows(
       table,
-      keys.filter(key => !pendingKeys.has(key)),
+      keys.filter(key => table === 'recordConflicts' || !pendingKeys.has(key)),
     );
   }
 }
