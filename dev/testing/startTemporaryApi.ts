@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 import type { Session } from '../../services/account/sessionStorage';
+import { createApiClient } from '../../services/api/createApiClient';
 import { signInWithDevApi } from '../signInWithDevApi';
 
 export interface TemporaryApi {
@@ -34,6 +35,8 @@ export async function startTemporaryApi(
     throw new Error(`dev.temporary_api exited with code ${line} before it was ready.`);
   }
   const { apiUrl, databaseUrl } = JSON.parse(line);
+  // The port accepts connections before the app has loaded, which can outlast a request's timeout.
+  await createApiClient({ apiUrl }).get('/health', { timeout: 0 });
   return {
     apiUrl,
     databaseUrl,
