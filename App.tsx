@@ -6,7 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from './components/ToastHost';
 import { DeviceServicesContext } from './contexts/DeviceServicesContext';
 import { SessionContext } from './contexts/SessionContext';
-import { RootNavigator } from './navigation/RootNavigator';
+import { SessionNavigator } from './navigation/SessionNavigator';
 import { FatalErrorScreen } from './screens/FatalErrorScreen';
 import { getSessionManager } from './services/account/SessionManager';
 import type { DeviceServices } from './services/deviceServices';
@@ -26,7 +26,7 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
           <KeyboardProvider>
             <ErrorBoundary FallbackComponent={FatalErrorScreen}>
               <ToastHost>
-                <RootNavigator />
+                <SessionNavigator />
               </ToastHost>
             </ErrorBoundary>
           </KeyboardProvider>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { StepSegment } from '../domain/steps/formatStepSegments';
-import { AppText, type TextColor } from './AppText';
+import { ThemedText, type TextColor } from './ThemedText';
 
 const SPACE_AFTER_DIGIT = /(?<=\d) /g;
 const NO_BREAK_SPACE = '\u00a0';
@@ -25,16 +25,16 @@ export function AmountText({
   // The display font of `cooking` has one weight.
   const markWeight = variant === 'cooking' ? undefined : 'bold';
   return (
-    <AppText variant={variant} color={color} className={className}>
+    <ThemedText variant={variant} color={color} className={className}>
       {segments.map(({ text, isAmount, duration }, index) =>
         isAmount || duration ? (
-          <AppText key={index} variant={variant} weight={markWeight} color={markColor}>
+          <ThemedText key={index} variant={variant} weight={markWeight} color={markColor}>
             {duration ? text.replace(SPACE_AFTER_DIGIT, NO_BREAK_SPACE) : text}
-          </AppText>
+          </ThemedText>
         ) : (
           text
         ),
       )}
-    </AppText>
+    </ThemedText>
   );
 }

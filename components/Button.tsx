@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 
@@ -58,9 +58,9 @@ export function Button({
     >
       {isLoading && <Spinner color={color} />}
       {icon && !isLoading && <Icon icon={icon} color={color} size={metrics.iconSize} />}
-      <AppText variant={metrics.text} weight="bold" color={color} className="shrink text-center">
+      <ThemedText variant={metrics.text} weight="bold" color={color} className="shrink text-center">
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

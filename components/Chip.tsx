@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useHapticFeedback } from '../hooks/useHapticFeedback';
-import { AppText, type TextColor } from './AppText';
+import { ThemedText, type TextColor } from './ThemedText';
 import { Icon } from './Icon';
 
 interface ChipProps {
@@ -48,7 +48,7 @@ export function Chip({
         )}
       >
         {icon && <Icon icon={icon} size={15} color={contentColor} />}
-        <AppText
+        <ThemedText
           variant="secondary"
           weight="semibold"
           color={contentColor}
@@ -56,7 +56,7 @@ export function Chip({
           className="shrink"
         >
           {label}
-        </AppText>
+        </ThemedText>
       </View>
     </Pressable>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { shadows } from '../theme/shadows';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { Overlay } from './Overlay';
@@ -45,12 +45,12 @@ export function ConfirmDialog({
           className="w-full max-w-[360px] rounded-sheet border border-border bg-background p-6"
           style={shadows.floating}
         >
-          <AppText role="heading" variant="section">
+          <ThemedText role="heading" variant="section">
             {title}
-          </AppText>
-          <AppText color="textSecondary" className="mt-2">
+          </ThemedText>
+          <ThemedText color="textSecondary" className="mt-2">
             {message}
-          </AppText>
+          </ThemedText>
           <FieldError message={errorMessage} />
           <View className="mt-5 gap-2.5">
             <Button

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import { Button } from './Button';
-import { FieldLabel } from './FieldLabel';
+import { ControlLabel } from './ControlLabel';
 import { PhotoProblemNotice } from './PhotoProblemNotice';
 import { RecipeImage } from './RecipeImage';
 import { TextButton } from './TextButton';
@@ -17,7 +17,7 @@ export function CookbookCoverField({ coverUrl, onChange }: CookbookCoverFieldPro
   const { pickPhoto, isPicking, problem } = usePhotoPicker(coverUrl, onChange);
   return (
     <View>
-      <FieldLabel>Cover (optional)</FieldLabel>
+      <ControlLabel>Cover (optional)</ControlLabel>
       <View className="flex-row flex-wrap items-center gap-3">
         {coverUrl !== null && (
           <RecipeImage

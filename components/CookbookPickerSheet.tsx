@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useCookbooksQuery } from '../hooks/useCookbooks';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { CheckboxRow } from './CheckboxRow';
@@ -46,7 +46,7 @@ export function CookbookPickerSheet({
                 isChecked={selectedIds.includes(id)}
                 onChange={isChecked => onToggle(id, isChecked)}
               >
-                <AppText weight="medium">{name}</AppText>
+                <ThemedText weight="medium">{name}</ThemedText>
               </CheckboxRow>
             ))}
             <ListRow

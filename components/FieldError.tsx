@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   useAnnouncement(message);
@@ -8,8 +8,8 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
     return null;
   }
   return (
-    <AppText role="alert" variant="secondary" weight="medium" color="danger" className="mt-1.5">
+    <ThemedText role="alert" variant="secondary" weight="medium" color="danger" className="mt-1.5">
       {message}
-    </AppText>
+    </ThemedText>
   );
 }

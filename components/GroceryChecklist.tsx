@@ -11,7 +11,7 @@ import {
   useShareGroceryListMutation,
 } from '../hooks/useGroceryMutations';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { GroceryRow } from './GroceryRow';
@@ -63,9 +63,9 @@ export function GroceryChecklist({
   return (
     <>
       <View className="-mt-3 flex-row items-center justify-between gap-3 px-gutter">
-        <AppText variant="secondary" weight="semibold" color="textSecondary" className="shrink">
+        <ThemedText variant="secondary" weight="semibold" color="textSecondary" className="shrink">
           {checkedCount} of {items.length} selected
-        </AppText>
+        </ThemedText>
         <TextButton
           variant="secondary"
           label={isAllChecked ? 'Select none' : 'Select all'}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TextSegment } from '../domain/ingredients/types';
 import { AmountText } from './AmountText';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { CheckboxRow } from './CheckboxRow';
 
 interface GroceryRowProps {
@@ -22,9 +22,9 @@ export function GroceryRow({
     <CheckboxRow isChecked={isChecked} onChange={onChange}>
       <AmountText segments={segments} color={color} markColor={color} />
       {recipeTitles && (
-        <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+        <ThemedText variant="secondary" color="textSecondary" numberOfLines={2}>
           {recipeTitles.join(' · ')}
-        </AppText>
+        </ThemedText>
       )}
     </CheckboxRow>
   );

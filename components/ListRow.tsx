@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText, type TextColor } from './AppText';
+import { ThemedText, type TextColor } from './ThemedText';
 import { Icon } from './Icon';
 
 interface ListRowProps {
@@ -36,19 +36,19 @@ export function ListRow({
       {leading}
       {icon && <Icon icon={icon} color={color} />}
       <View className="flex-1">
-        <AppText weight={subtitle ? 'semibold' : 'medium'} color={color}>
+        <ThemedText weight={subtitle ? 'semibold' : 'medium'} color={color}>
           {title}
-        </AppText>
+        </ThemedText>
         {subtitle ? (
-          <AppText variant="secondary" color="textSecondary">
+          <ThemedText variant="secondary" color="textSecondary">
             {subtitle}
-          </AppText>
+          </ThemedText>
         ) : null}
       </View>
       {value ? (
-        <AppText variant="secondary" color="textSecondary" className="max-w-[50%] text-right">
+        <ThemedText variant="secondary" color="textSecondary" className="max-w-[50%] text-right">
           {value}
-        </AppText>
+        </ThemedText>
       ) : null}
       {trailing}
     </>

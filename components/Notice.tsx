@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 import { type Tone, TONES } from './tones';
@@ -42,9 +42,9 @@ export function Notice({
       <Icon icon={icon} size={18} color={color} />
       <View className="flex-1 flex-row flex-wrap items-center gap-2.5 py-3">
         <View className="shrink grow" style={{ flexBasis: MIN_MESSAGE_WIDTH * fontScale }}>
-          <AppText variant="secondary" weight="semibold" color={color}>
+          <ThemedText variant="secondary" weight="semibold" color={color}>
             {message}
-          </AppText>
+          </ThemedText>
         </View>
         {action && <TextButton variant="secondary" color={color} className="-my-2.5" {...action} />}
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 
 interface ProgressBarProps {
   label: string;
@@ -24,12 +24,12 @@ export function ProgressBar({ label, completed, total }: ProgressBarProps): Reac
       className="gap-2"
     >
       <View className="flex-row justify-between gap-3">
-        <AppText variant="secondary" weight="semibold" color="textSecondary" className="shrink">
+        <ThemedText variant="secondary" weight="semibold" color="textSecondary" className="shrink">
           {label}…
-        </AppText>
-        <AppText variant="secondary" color="textSecondary">
+        </ThemedText>
+        <ThemedText variant="secondary" color="textSecondary">
           {percent}%
-        </AppText>
+        </ThemedText>
       </View>
       <View className="h-1.5 overflow-hidden rounded-full bg-primaryMuted">
         <View className="h-full rounded-full bg-primary" style={{ width: `${percent}%` }} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatMinutes } from '../domain/recipes/recipeTimes';
 import type { RecipeSummary } from '../domain/recipes/types';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { RecipeImage } from './RecipeImage';
 
 /** At the default text size. In a narrower window the thumbnail shrinks to leave the title room. */
@@ -31,13 +31,13 @@ export function RecipeLine({
     <View className="flex-row items-center gap-3">
       <RecipeImage recipe={recipe} dishSize="large" className={`rounded-input ${sizeClass}`} />
       <View className="flex-1 gap-0.5">
-        <AppText variant="card" numberOfLines={2}>
+        <ThemedText variant="card" numberOfLines={2}>
           {recipe.title}
-        </AppText>
+        </ThemedText>
         {caption !== '' && (
-          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+          <ThemedText variant="secondary" color="textSecondary" numberOfLines={2}>
             {caption}
-          </AppText>
+          </ThemedText>
         )}
       </View>
     </View>

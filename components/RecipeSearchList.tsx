@@ -6,8 +6,8 @@ import type { RecipeSummary } from '../domain/recipes/types';
 import { DEFAULT_SEARCH_CRITERIA } from '../domain/search/types';
 import { useRecipeSearchQuery } from '../hooks/useRecipeSearchQuery';
 import { DishCards } from './DishCards';
-import { EmptyState } from './EmptyState';
-import { ErrorState } from './ErrorState';
+import { PlaceholderMessage } from './PlaceholderMessage';
+import { RetryMessage } from './RetryMessage';
 import { IconBadge } from './IconBadge';
 import { RecipeListSkeleton } from './RecipeListSkeleton';
 import { SearchField } from './SearchField';
@@ -23,19 +23,19 @@ export function RecipeSearchList({ renderRecipe }: RecipeSearchListProps): React
 
   function renderEmptyList(): ReactElement {
     if (search.isError) {
-      return <ErrorState title="Couldn’t load your recipes" onRetry={search.refetch} />;
+      return <RetryMessage title="Couldn’t load your recipes" onRetry={search.refetch} />;
     }
     if (search.isPending) {
       return <RecipeListSkeleton />;
     }
     return text ? (
-      <EmptyState
+      <PlaceholderMessage
         illustration={<IconBadge icon={SearchX} size="large" />}
         title="No matches"
         message="Try another word, or an ingredient."
       />
     ) : (
-      <EmptyState
+      <PlaceholderMessage
         illustration={<DishCards />}
         title="No recipes yet"
         message="Save one with the + button in your Library, then choose it here."

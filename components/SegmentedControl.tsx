@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useHapticFeedback } from '../hooks/useHapticFeedback';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -55,14 +55,14 @@ export function SegmentedControl<Value extends string>({
                 isSelected ? 'bg-surface' : 'bg-transparent',
               )}
             >
-              <AppText
+              <ThemedText
                 variant="secondary"
                 weight="semibold"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 className="text-center"
               >
                 {option.label}
-              </AppText>
+              </ThemedText>
             </View>
           </Pressable>
         );

@@ -6,7 +6,7 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { formatServings } from '../domain/recipes/formatServings';
 import { RECIPE_LIMITS } from '../domain/recipes/recipeDraft';
 import { useHapticFeedback } from '../hooks/useHapticFeedback';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { IconButton } from './IconButton';
 
 interface ServingsStepperProps {
@@ -30,9 +30,9 @@ export function ServingsStepper({
   }
 
   const count = (
-    <AppText weight="bold" className="text-center">
+    <ThemedText weight="bold" className="text-center">
       {formatServings(servings)}
-    </AppText>
+    </ThemedText>
   );
   return (
     <View className="max-w-full flex-row items-center rounded-full border border-border bg-surface">

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 
 const SLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
 const CLOSE_DRAG_DISTANCE = 80;
@@ -80,18 +80,18 @@ export function SheetPanel({
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} className="px-gutter pb-3 pt-2">
               <View className="mb-4 h-[5px] w-9 self-center rounded-full bg-border" />
-              <AppText role="heading" variant="title" numberOfLines={2}>
+              <ThemedText role="heading" variant="title" numberOfLines={2}>
                 {title}
-              </AppText>
+              </ThemedText>
               {subtitle ? (
-                <AppText
+                <ThemedText
                   variant="secondary"
                   color="textSecondary"
                   numberOfLines={2}
                   className="mt-1"
                 >
                   {subtitle}
-                </AppText>
+                </ThemedText>
               ) : null}
             </View>
           </GestureDetector>

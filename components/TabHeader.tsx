@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { BAR_MAX_FONT_SCALE } from '../theme/layout';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { IconButton } from './IconButton';
 
 interface TabHeaderProps {
@@ -17,14 +17,14 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2 px-gutter py-3.5">
-      <AppText
+      <ThemedText
         role="heading"
         variant="screen"
         className="grow"
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       >
         {title}
-      </AppText>
+      </ThemedText>
       {children && <View className="shrink">{children}</View>}
       <IconButton
         icon={Settings}

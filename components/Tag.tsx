@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon } from './Icon';
 import { type Tone, TONES } from './tones';
 
@@ -19,9 +19,9 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
       className={clsx('shrink flex-row items-center gap-1 rounded-full px-2 py-[3px]', background)}
     >
       {icon && <Icon icon={icon} size={13} color={color} strokeWidth={2.5} />}
-      <AppText variant="tag" color={color} numberOfLines={1} className="shrink">
+      <ThemedText variant="tag" color={color} numberOfLines={1} className="shrink">
         {label}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { AppText, type TextColor } from './AppText';
+import { ThemedText, type TextColor } from './ThemedText';
 
 interface TextButtonProps {
   label: string;
@@ -30,9 +30,9 @@ export function TextButton({
         className,
       )}
     >
-      <AppText variant={variant} weight="bold" color={isDisabled ? 'textSecondary' : color}>
+      <ThemedText variant={variant} weight="bold" color={isDisabled ? 'textSecondary' : color}>
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

@@ -2,12 +2,12 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 import { FieldError } from './FieldError';
-import { FieldLabel } from './FieldLabel';
+import { ControlLabel } from './ControlLabel';
 import { Icon } from './Icon';
 
-type TextFieldProps = AppTextInputProps & {
+type TextFieldProps = ThemedTextInputProps & {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
@@ -39,7 +39,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View className={containerClassName}>
-      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
+      {!isLabelHidden && <ControlLabel>{label}</ControlLabel>}
       <View
         className={clsx(
           'min-h-12 flex-row items-center gap-2.5 rounded-input border bg-surface pl-3.5',
@@ -48,7 +48,7 @@ export function TextField({
         )}
       >
         {icon && <Icon icon={icon} size={18} color="textSecondary" />}
-        <AppTextInput
+        <ThemedTextInput
           aria-label={label}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={clsx('flex-1 self-stretch px-0 py-3', className)}

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { BAR_MAX_FONT_SCALE } from '../theme/layout';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { IconButton } from './IconButton';
 
 interface TitleBarProps {
@@ -23,7 +23,7 @@ export function TitleBar({ title, leading, trailing }: TitleBarProps): ReactElem
       </View>
       <View className="flex-1">
         {title ? (
-          <AppText
+          <ThemedText
             role="heading"
             variant="large"
             weight="bold"
@@ -32,7 +32,7 @@ export function TitleBar({ title, leading, trailing }: TitleBarProps): ReactElem
             className="text-center"
           >
             {title}
-          </AppText>
+          </ThemedText>
         ) : null}
       </View>
       <View className="min-w-touch flex-row justify-end gap-2">{trailing}</View>

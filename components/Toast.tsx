@@ -6,7 +6,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTabBarInset } from '../hooks/useTabBarInset';
 import { GUTTER } from '../theme/layout';
 import { shadows } from '../theme/shadows';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { TextButton } from './TextButton';
 
 const KEYBOARD_GAP = 12;
@@ -31,9 +31,9 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactElement 
         className="min-h-control w-full max-w-form flex-row items-center gap-3 rounded-card bg-textPrimary px-4"
         style={shadows.floating}
       >
-        <AppText weight="medium" color="background" numberOfLines={3} className="my-3 flex-1">
+        <ThemedText weight="medium" color="background" numberOfLines={3} className="my-3 flex-1">
           {message}
-        </AppText>
+        </ThemedText>
         {action && <TextButton label={action.label} color="primaryMuted" onPress={runAction} />}
       </View>
     </KeyboardStickyView>

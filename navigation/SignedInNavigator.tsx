@@ -11,7 +11,7 @@ import { RecentlyDeletedScreen } from '../screens/settings/RecentlyDeletedScreen
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useStatusBarStyle } from '../theme/statusBar';
 import { Stack } from './Stack';
-import { TabNavigator } from './TabNavigator';
+import { BottomTabs } from './BottomTabs';
 
 /** The system's back swipe would compete with the swipe to the previous step. */
 const COOKING_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
@@ -24,7 +24,7 @@ export function SignedInNavigator(): ReactElement {
   return (
     <AddRecipeProvider>
       <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tabs" component={BottomTabs} />
         <Stack.Screen name="Recipe" component={RecipeScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Cooking" component={CookingScreen} options={COOKING_OPTIONS} />

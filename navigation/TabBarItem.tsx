@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { AppText } from '../components/AppText';
+import { ThemedText } from '../components/ThemedText';
 import { Icon } from '../components/Icon';
 
 interface TabBarItemProps {
@@ -27,7 +27,7 @@ export function TabBarItem({ label, icon, isSelected, onPress }: TabBarItemProps
       )}
     >
       <Icon icon={icon} size={21} color={color} />
-      <AppText
+      <ThemedText
         variant="tag"
         color={color}
         numberOfLines={1}
@@ -35,7 +35,7 @@ export function TabBarItem({ label, icon, isSelected, onPress }: TabBarItemProps
         className="min-w-14 text-center"
       >
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { ErrorState } from '../components/ErrorState';
+import { RetryMessage } from '../components/RetryMessage';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
@@ -19,7 +19,7 @@ export function FatalErrorScreen({ resetErrorBoundary }: FatalErrorScreenProps):
   return (
     <Screen>
       <ScreenScrollView>
-        <ErrorState title="Something went wrong" onRetry={resetErrorBoundary} />
+        <RetryMessage title="Something went wrong" onRetry={resetErrorBoundary} />
       </ScreenScrollView>
     </Screen>
   );

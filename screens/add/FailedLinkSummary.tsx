@@ -1,7 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import { getSourceLabel } from '../../domain/links/getSourceLabel';
 
@@ -11,12 +11,12 @@ export function FailedLinkSummary({ url, title }: { url: string; title: string }
     <View className="flex-row items-center gap-2.5 px-3.5 py-1">
       <Icon icon={Link} size={18} color="textSecondary" />
       <View className="flex-1">
-        <AppText weight="semibold" numberOfLines={1}>
+        <ThemedText weight="semibold" numberOfLines={1}>
           {title || getSourceLabel(url)}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary">
+        </ThemedText>
+        <ThemedText variant="secondary" color="textSecondary">
           The link is saved in Library for later
-        </AppText>
+        </ThemedText>
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Button } from '../../components/Button';
 import { SheetScrollView } from '../../components/SheetScrollView';
 import { Spinner } from '../../components/Spinner';
@@ -16,12 +16,12 @@ export function ImportingView({ url, onCancel }: ImportingViewProps): ReactEleme
     <SheetScrollView>
       <View className="items-center py-12">
         <Spinner size="large" label="Importing" />
-        <AppText variant="section" className="mt-5 text-center">
+        <ThemedText variant="section" className="mt-5 text-center">
           Reading the recipe…
-        </AppText>
-        <AppText color="textSecondary" numberOfLines={1} className="mt-1">
+        </ThemedText>
+        <ThemedText color="textSecondary" numberOfLines={1} className="mt-1">
           From {getSourceLabel(url)}
-        </AppText>
+        </ThemedText>
       </View>
       <Button variant="secondary" label="Cancel" onPress={onCancel} />
     </SheetScrollView>

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { TextButton } from '../../components/TextButton';
@@ -70,12 +70,12 @@ export function PendingImportRow({
       >
         <IconBadge icon={icon} tone={tone} />
         <View className="flex-1">
-          <AppText weight="semibold" numberOfLines={1}>
+          <ThemedText weight="semibold" numberOfLines={1}>
             {title}
-          </AppText>
-          <AppText variant="secondary" weight="medium" color={tone}>
+          </ThemedText>
+          <ThemedText variant="secondary" weight="medium" color={tone}>
             {label}
-          </AppText>
+          </ThemedText>
         </View>
       </Pressable>
       {status === 'failed' && (

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
 import { IconBadge } from '../../components/IconBadge';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
@@ -16,7 +16,7 @@ export function OutcomeHeader({ isSuccess, title, message }: OutcomeHeaderProps)
   useAnnouncement(`${title}. ${message}`);
   const icon = isSuccess ? CircleCheck : TriangleAlert;
   return (
-    <EmptyState
+    <PlaceholderMessage
       illustration={<IconBadge size="large" icon={icon} tone={isSuccess ? 'success' : 'warning'} />}
       title={title}
       message={message}

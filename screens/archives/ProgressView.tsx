@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -33,14 +33,14 @@ export function ProgressView({ progress, onCancel }: ProgressViewProps): ReactEl
         {!isOnline && <Notice icon={CloudOff} message="You’re offline. Waiting to reconnect." />}
         <View className="items-center pb-4 pt-8">
           <Spinner size="large" />
-          <AppText variant="section" className="mt-5 text-center">
+          <ThemedText variant="section" className="mt-5 text-center">
             {STAGE_TITLES[stage]}
-          </AppText>
-          <AppText color="textSecondary" className="mt-1 text-center">
+          </ThemedText>
+          <ThemedText color="textSecondary" className="mt-1 text-center">
             {isImporting
               ? 'This carries on if you leave. If you stop it, the recipes added so far stay.'
               : 'Keep Dogear open for this step.'}
-          </AppText>
+          </ThemedText>
         </View>
         <View className="pb-4">
           <ProgressBar label={describeProgress(progress)} completed={completed} total={total} />

@@ -2,7 +2,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Button } from '../../components/Button';
 import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
@@ -24,22 +24,22 @@ export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactEl
   const header = (
     <View className="px-2 pb-1">
       <CookbookCover layout="banner" cookbook={cookbook} recipes={recipes} />
-      <AppText
+      <ThemedText
         role="heading"
         variant={cookbook.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'screen'}
         className="mt-3.5"
       >
         {cookbook.name}
-      </AppText>
+      </ThemedText>
       {cookbook.description ? (
-        <AppText color="textSecondary" className="mt-1">
+        <ThemedText color="textSecondary" className="mt-1">
           {cookbook.description}
-        </AppText>
+        </ThemedText>
       ) : null}
       <View className="mt-2.5 flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="secondary" weight="medium" color="textSecondary">
+        <ThemedText variant="secondary" weight="medium" color="textSecondary">
           {formatRecipeCount(recipes.length)}
-        </AppText>
+        </ThemedText>
         {isRemoving ? (
           <Button size="compact" label="Done" onPress={() => setIsRemoving(false)} />
         ) : (
@@ -55,9 +55,9 @@ export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactEl
       {recipes.length === 0 && (
         <View className="mt-4 items-center gap-3 rounded-card border border-dashed border-border px-6 py-8">
           <IconBadge icon={BookmarkPlus} />
-          <AppText color="textSecondary" className="text-center">
+          <ThemedText color="textSecondary" className="text-center">
             Add recipes from your Library, then drag them into the order you like.
-          </AppText>
+          </ThemedText>
         </View>
       )}
     </View>

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
+import { RetryMessage } from '../../components/RetryMessage';
 import { GridSkeleton } from '../../components/GridSkeleton';
 import { IconBadge } from '../../components/IconBadge';
 import { TabPlaceholder } from '../../components/TabPlaceholder';
@@ -31,20 +31,20 @@ export function CookbookGrid({ onCreate }: { onCreate: () => void }): ReactEleme
   if (cookbooks.isError) {
     return (
       <TabPlaceholder>
-        <ErrorState title="Couldn’t load your cookbooks" onRetry={cookbooks.refetch} />
+        <RetryMessage title="Couldn’t load your cookbooks" onRetry={cookbooks.refetch} />
       </TabPlaceholder>
     );
   }
   if (cookbooks.data.length === 0) {
     return (
       <TabPlaceholder>
-        <EmptyState
+        <PlaceholderMessage
           illustration={<IconBadge icon={LibraryBig} size="large" />}
           title="Create your first cookbook"
           message="Group recipes your way: weeknights, baking, dinner for friends."
         >
           <Button label="New cookbook" icon={Plus} onPress={onCreate} />
-        </EmptyState>
+        </PlaceholderMessage>
       </TabPlaceholder>
     );
   }

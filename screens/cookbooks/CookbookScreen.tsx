@@ -2,8 +2,8 @@ import BookX from 'lucide-react-native/icons/book-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
+import { RetryMessage } from '../../components/RetryMessage';
 import { IconBadge } from '../../components/IconBadge';
 import { RecipeListSkeleton } from '../../components/RecipeListSkeleton';
 import { Screen } from '../../components/Screen';
@@ -31,15 +31,17 @@ export function CookbookScreen({ route, navigation }: ScreenProps<'Cookbook'>): 
           <RecipeListSkeleton />
         </>
       )}
-      {query.isError && <ErrorState title="Couldn’t open this cookbook" onRetry={query.refetch} />}
+      {query.isError && (
+        <RetryMessage title="Couldn’t open this cookbook" onRetry={query.refetch} />
+      )}
       {query.isSuccess && (
-        <EmptyState
+        <PlaceholderMessage
           illustration={<IconBadge icon={BookX} size="large" />}
           title="This cookbook was deleted"
           message="Its recipes are still in your Library."
         >
           <Button variant="secondary" label="Go back" onPress={navigation.goBack} />
-        </EmptyState>
+        </PlaceholderMessage>
       )}
     </Screen>
   );

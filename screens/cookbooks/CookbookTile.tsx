@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import type { CookbookSummary } from '../../domain/cookbooks/types';
 import { CookbookCover } from './CookbookCover';
 import { formatRecipeCount } from './formatRecipeCount';
@@ -15,12 +15,12 @@ export function CookbookTile({ cookbook }: { cookbook: CookbookSummary }): React
       className="active:opacity-70"
     >
       <CookbookCover layout="tile" cookbook={cookbook} recipes={cookbook.coverRecipes} />
-      <AppText variant="card" numberOfLines={2} className="mt-2.5">
+      <ThemedText variant="card" numberOfLines={2} className="mt-2.5">
         {cookbook.name}
-      </AppText>
-      <AppText variant="secondary" color="textSecondary" className="mt-0.5">
+      </ThemedText>
+      <ThemedText variant="secondary" color="textSecondary" className="mt-0.5">
         {formatRecipeCount(cookbook.recipeCount)}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

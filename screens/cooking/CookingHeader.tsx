@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { IconButton } from '../../components/IconButton';
 import { formatServings } from '../../domain/recipes/formatServings';
 import { BAR_MAX_FONT_SCALE } from '../../theme/layout';
@@ -36,14 +36,14 @@ export function CookingHeader({
           onPress={onShowSteps}
           className="min-h-touch flex-1 justify-center active:opacity-60"
         >
-          <AppText
+          <ThemedText
             weight="medium"
             color="textSecondary"
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             className="text-center"
           >
             Step {stepIndex + 1} of {stepCount} · {formatServings(servings)}
-          </AppText>
+          </ThemedText>
         </Pressable>
         <IconButton icon={List} label="All ingredients" onPress={onShowIngredients} />
       </View>

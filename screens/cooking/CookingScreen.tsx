@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
+import { RetryMessage } from '../../components/RetryMessage';
 import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -47,13 +47,13 @@ export function CookingScreen({ route, navigation }: ScreenProps<'Cooking'>): Re
       );
     }
     if (recipeQuery.isError) {
-      return <ErrorState title="Couldn’t open this recipe" onRetry={recipeQuery.refetch} />;
+      return <RetryMessage title="Couldn’t open this recipe" onRetry={recipeQuery.refetch} />;
     }
     if (!details) {
       return <MissingRecipe recipeId={recipeId} />;
     }
     return (
-      <EmptyState
+      <PlaceholderMessage
         illustration={<IconBadge icon={ChefHat} tone="primary" size="large" />}
         title="No steps yet"
         message="Add the method and Dogear will take you through it one step at a time."
@@ -62,7 +62,7 @@ export function CookingScreen({ route, navigation }: ScreenProps<'Cooking'>): Re
           label="Add steps"
           onPress={() => navigation.navigate('Editor', { mode: 'edit', recipeId })}
         />
-      </EmptyState>
+      </PlaceholderMessage>
     );
   }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, type TextColor } from '../../components/AppText';
+import { ThemedText, type TextColor } from '../../components/ThemedText';
 import { type CookingTimer, getRemainingMs } from '../../domain/cooking/cookingTimer';
 import { formatCountdown } from '../../domain/cooking/formatTimerText';
 import { BAR_MAX_FONT_SCALE } from '../../theme/layout';
@@ -15,7 +15,7 @@ interface CountdownTextProps {
 export function CountdownText({ timer, now, color }: CountdownTextProps): ReactElement {
   const remainingMs = getRemainingMs(timer, now);
   return (
-    <AppText
+    <ThemedText
       variant="section"
       weight="bold"
       color={color}
@@ -23,7 +23,7 @@ export function CountdownText({ timer, now, color }: CountdownTextProps): ReactE
       style={styles.digits}
     >
       {remainingMs > 0 ? formatCountdown(remainingMs) : 'Time’s up'}
-    </AppText>
+    </ThemedText>
   );
 }
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
@@ -56,9 +56,9 @@ export function FinishForm({ recipe, initialNote, onSaved }: FinishFormProps): R
       <SheetScrollView>
         <Card>
           <CheckboxRow isChecked={shouldMarkTried} onChange={setShouldMarkTried}>
-            <AppText variant="large" weight="semibold">
+            <ThemedText variant="large" weight="semibold">
               {recipe.tried ? 'Mark as cooked again' : 'Mark tried'}
-            </AppText>
+            </ThemedText>
           </CheckboxRow>
         </Card>
         <TextField

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { SheetScrollView } from '../../components/SheetScrollView';
 import { useAccount } from '../../contexts/AccountContext';
 import { groupBySection } from '../../domain/recipes/groupBySection';
@@ -27,7 +27,7 @@ export function IngredientOverview(sectionProps: CookingSectionProps): ReactElem
         <IngredientChecklist key={startIndex} {...sectionProps} title={title} ingredients={rows} />
       ))}
       {sections.length === 0 && (
-        <AppText color="textSecondary">This recipe doesn’t list any ingredients.</AppText>
+        <ThemedText color="textSecondary">This recipe doesn’t list any ingredients.</ThemedText>
       )}
     </SheetScrollView>
   );

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import { type ComponentRef, type ReactElement, useMemo, useRef } from 'react';
 import { Pressable, type ScrollView, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Card } from '../../components/Card';
 import { SheetScrollView } from '../../components/SheetScrollView';
 import { joinSegments } from '../../domain/ingredients/formatIngredientLine';
@@ -64,12 +64,12 @@ export function StepOverview({
                 index === stepIndex ? 'bg-primaryMuted' : 'bg-surface',
               )}
             >
-              <AppText weight="bold" color="primary" className="min-w-5">
+              <ThemedText weight="bold" color="primary" className="min-w-5">
                 {index + 1}
-              </AppText>
-              <AppText numberOfLines={2} className="flex-1">
+              </ThemedText>
+              <ThemedText numberOfLines={2} className="flex-1">
                 {text}
-              </AppText>
+              </ThemedText>
             </Pressable>
           ))}
         </Card>

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -40,12 +40,12 @@ export function TimerControls({ timer, onNavigate }: TimerControlsProps): ReactE
         className="min-h-touch flex-row items-center gap-2 active:opacity-60"
       >
         <View className="flex-1">
-          <AppText weight="semibold" numberOfLines={2}>
+          <ThemedText weight="semibold" numberOfLines={2}>
             {timer.label}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+          </ThemedText>
+          <ThemedText variant="secondary" color="textSecondary" numberOfLines={1}>
             {timer.recipeTitle}
-          </AppText>
+          </ThemedText>
         </View>
         <Icon icon={ChevronRight} size={18} color="textSecondary" />
       </Pressable>

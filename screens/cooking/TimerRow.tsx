@@ -4,7 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import { type CookingTimer, getTimerStatus } from '../../domain/cooking/cookingTimer';
 import { BAR_MAX_FONT_SCALE } from '../../theme/layout';
@@ -56,18 +56,18 @@ export function TimerRow({
       >
         <Icon icon={icon} size={22} color={color} />
         <View className="flex-1">
-          <AppText
+          <ThemedText
             variant="secondary"
             weight="semibold"
             {...textProps}
             numberOfLines={caption ? 1 : 2}
           >
             {timer.label}
-          </AppText>
+          </ThemedText>
           {caption ? (
-            <AppText variant="tag" {...textProps}>
+            <ThemedText variant="tag" {...textProps}>
               {caption}
-            </AppText>
+            </ThemedText>
           ) : null}
         </View>
         <CountdownText timer={timer} now={now} color={color} />

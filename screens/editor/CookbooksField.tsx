@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { CookbookPickerSheet } from '../../components/CookbookPickerSheet';
-import { FieldLabel } from '../../components/FieldLabel';
+import { ControlLabel } from '../../components/ControlLabel';
 import { useCookbooksQuery } from '../../hooks/useCookbooks';
 import type { EditorControl } from './types';
 
@@ -21,7 +21,7 @@ export function CookbooksField({ control }: { control: EditorControl }): ReactEl
 
   return (
     <View>
-      <FieldLabel>Cookbooks</FieldLabel>
+      <ControlLabel>Cookbooks</ControlLabel>
       <View className="-my-1 flex-row flex-wrap gap-x-2">
         {cookbooks
           .filter(({ id }) => selectedIds.includes(id))

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Tag } from '../../components/Tag';
 import { describeIngredientLine } from '../../domain/ingredients/describeIngredientLine';
 import { parseIngredientLine } from '../../domain/ingredients/parseIngredientLine';
@@ -15,9 +15,9 @@ export const IngredientReading = memo(function IngredientReadingView({
   const labels = describeIngredientLine(parseIngredientLine(rawText));
   if (!labels) {
     return (
-      <AppText variant="secondary" color="textSecondary" className="py-0.5">
+      <ThemedText variant="secondary" color="textSecondary" className="py-0.5">
         Kept as written
-      </AppText>
+      </ThemedText>
     );
   }
   const { quantity, unit, name } = labels;

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { FieldLabel } from '../../components/FieldLabel';
+import { ControlLabel } from '../../components/ControlLabel';
 import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
 import { MEAL_TYPES, type MealType } from '../../domain/records';
 import type { EditorControl } from './types';
@@ -17,7 +17,7 @@ export function MealTypesField({ control }: { control: EditorControl }): ReactEl
 
   return (
     <View>
-      <FieldLabel>Meal</FieldLabel>
+      <ControlLabel>Meal</ControlLabel>
       <View className="-my-1 flex-row flex-wrap gap-x-2">
         {MEAL_TYPES.map(mealType => (
           <Chip

@@ -4,8 +4,8 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { type TextInputKeyPressEvent, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { AppTextInput } from '../../components/AppTextInput';
+import { ThemedText } from '../../components/ThemedText';
+import { ThemedTextInput } from '../../components/ThemedTextInput';
 import { DragHandle } from '../../components/DragHandle';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
@@ -105,13 +105,13 @@ export const RowField = memo(function RowFieldView({
           aria-hidden
           className="mr-2.5 mt-2.5 min-h-7 min-w-7 items-center justify-center self-start rounded-full bg-primaryMuted px-1"
         >
-          <AppText variant="secondary" weight="bold" color="primary">
+          <ThemedText variant="secondary" weight="bold" color="primary">
             {ordinal}
-          </AppText>
+          </ThemedText>
         </View>
       )}
       <View className="flex-1">
-        <AppTextInput
+        <ThemedTextInput
           ref={field.ref}
           aria-label={label}
           value={text}

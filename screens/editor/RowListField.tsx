@@ -5,7 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { TextButton } from '../../components/TextButton';
 import type { RowListName } from '../../domain/editor/editorForm';
 import type { EditorRow } from '../../domain/editor/rowList';
@@ -92,9 +92,9 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-between">
-        <AppText role="heading" variant="section">
+        <ThemedText role="heading" variant="section">
           {labels.title}
-        </AppText>
+        </ThemedText>
         <TextButton variant="secondary" label="Add heading" onPress={() => appendRow(true)} />
       </View>
       <View className="overflow-hidden rounded-card bg-surface" style={shadows.card}>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { ErrorState } from '../../components/ErrorState';
+import { RetryMessage } from '../../components/RetryMessage';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
@@ -33,7 +33,9 @@ export function StoredRecipeEditor({ recipeId }: { recipeId: string }): ReactEle
           <Skeleton className="h-64 rounded-card" />
         </View>
       )}
-      {!isFetching && isError && <ErrorState title="Couldn’t open this recipe" onRetry={refetch} />}
+      {!isFetching && isError && (
+        <RetryMessage title="Couldn’t open this recipe" onRetry={refetch} />
+      )}
       {!isFetching && details === null && <MissingRecipe recipeId={recipeId} />}
     </Screen>
   );

@@ -4,14 +4,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { DishCards } from '../../components/DishCards';
-import { EmptyState } from '../../components/EmptyState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
 import { useAddRecipe } from '../../contexts/AddRecipeContext';
 
 export function EmptyLibrary(): ReactElement {
   const navigation = useNavigation();
   const { openAddSheet } = useAddRecipe();
   return (
-    <EmptyState
+    <PlaceholderMessage
       illustration={<DishCards />}
       title="No recipes yet"
       message="Share a TikTok, an Instagram post or a web page, and it’s ready to cook."
@@ -23,6 +23,6 @@ export function EmptyLibrary(): ReactElement {
         icon={Pencil}
         onPress={() => navigation.navigate('Editor', { mode: 'create' })}
       />
-    </EmptyState>
+    </PlaceholderMessage>
   );
 }

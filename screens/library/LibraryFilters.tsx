@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Chip } from '../../components/Chip';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
@@ -53,7 +53,7 @@ export function LibraryFilters({
         ))}
       </ScrollView>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-gutter">
-        <AppText
+        <ThemedText
           aria-live="polite"
           numberOfLines={2}
           variant="secondary"
@@ -62,7 +62,7 @@ export function LibraryFilters({
           className="min-w-20 flex-1"
         >
           {recipeCount === undefined ? '' : describeResultCount(recipeCount, criteria.sort)}
-        </AppText>
+        </ThemedText>
         <SegmentedControl
           size="compact"
           label="Tried or untried"

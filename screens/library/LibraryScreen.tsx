@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../components/ErrorState';
+import { RetryMessage } from '../../components/RetryMessage';
 import { GridSkeleton } from '../../components/GridSkeleton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -17,7 +17,7 @@ export function LibraryScreen(): ReactElement {
 
   function renderPlaceholder(): ReactElement {
     if (counts.isError) {
-      return <ErrorState title="Couldn’t open your library" onRetry={counts.refetch} />;
+      return <RetryMessage title="Couldn’t open your library" onRetry={counts.refetch} />;
     }
     if (counts.isSuccess && isFirstSyncPending) {
       return <FirstSyncState />;

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
 import { IconBadge } from '../../components/IconBadge';
 import type { SearchCriteria } from '../../domain/search/types';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
@@ -17,13 +17,13 @@ export function NoMatches({ criteria, onClear }: NoMatchesProps): ReactElement {
   const isWindowShort = useIsWindowShort();
   return (
     <View className={isWindowShort ? 'pt-0' : 'pt-12'}>
-      <EmptyState
+      <PlaceholderMessage
         illustration={<IconBadge icon={SearchX} size="large" />}
         title="No matches"
         message={describeNoMatches(criteria)}
       >
         <Button variant="secondary" label="Clear filters" onPress={onClear} />
-      </EmptyState>
+      </PlaceholderMessage>
     </View>
   );
 }

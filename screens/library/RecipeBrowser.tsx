@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { ErrorState } from '../../components/ErrorState';
+import { RetryMessage } from '../../components/RetryMessage';
 import { GridSkeleton } from '../../components/GridSkeleton';
 import { SearchField } from '../../components/SearchField';
 import { DEFAULT_SEARCH_CRITERIA, type SearchCriteria } from '../../domain/search/types';
@@ -29,7 +29,7 @@ export function RecipeBrowser(): ReactElement {
 
   function renderEmptyGrid(): ReactElement {
     if (search.isError) {
-      return <ErrorState title="Couldn’t load your recipes" onRetry={search.refetch} />;
+      return <RetryMessage title="Couldn’t load your recipes" onRetry={search.refetch} />;
     }
     if (search.isPending) {
       return <GridSkeleton label="Loading recipes" />;

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import { RecipeImage } from '../../components/RecipeImage';
 import { Tag } from '../../components/Tag';
@@ -23,24 +23,24 @@ export function RecipeCard({ recipe }: { recipe: RecipeSearchResult }): ReactEle
       className="mx-[7px] mb-[18px] gap-1 active:opacity-70"
     >
       <RecipeImage recipe={recipe} className="mb-1 aspect-[9/8] rounded-card" />
-      <AppText variant="card" numberOfLines={2}>
+      <ThemedText variant="card" numberOfLines={2}>
         {recipe.title}
-      </AppText>
+      </ThemedText>
       <View className="flex-row flex-wrap items-center gap-1">
         {recipe.totalMinutes !== null && (
           <View className="mr-0.5 flex-row items-center gap-1">
             <Icon icon={Clock} size={13} color="textSecondary" />
-            <AppText variant="secondary" color="textSecondary">
+            <ThemedText variant="secondary" color="textSecondary">
               {formatMinutes(recipe.totalMinutes)}
-            </AppText>
+            </ThemedText>
           </View>
         )}
         {mealTypesLabel !== null && <Tag label={mealTypesLabel} />}
       </View>
       {recipe.match && (
-        <AppText variant="secondary" weight="medium" color="primary" numberOfLines={2}>
+        <ThemedText variant="secondary" weight="medium" color="primary" numberOfLines={2}>
           {describeMatch(recipe.match)}
-        </AppText>
+        </ThemedText>
       )}
       {recipe.tried && (
         <View className="absolute left-2 top-2 rounded-full border border-surface">

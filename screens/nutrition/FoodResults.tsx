@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Spinner';
@@ -56,11 +56,11 @@ export function FoodResults({
       )}
       {searchQuery.isLoading && <Spinner label="Searching" />}
       {searchQuery.data?.length === 0 && (
-        <AppText color="textSecondary" className="px-6 py-8 text-center">
+        <ThemedText color="textSecondary" className="px-6 py-8 text-center">
           {searchText.trim() === ''
             ? 'Search for a food, such as “chickpeas”.'
             : 'No foods found. Try one simple word, or something similar.'}
-        </AppText>
+        </ThemedText>
       )}
     </>
   );

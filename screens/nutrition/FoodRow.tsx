@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import type { Food } from '../../services/nutrition/nutritionApi';
 
@@ -20,12 +20,12 @@ export function FoodRow({ food, isSelected, onPress }: FoodRowProps): ReactEleme
       className="flex-row items-center gap-3 px-4 py-2.5 active:bg-surfaceMuted"
     >
       <View className="flex-1">
-        <AppText weight="medium" color={isSelected ? 'primary' : 'textPrimary'}>
+        <ThemedText weight="medium" color={isSelected ? 'primary' : 'textPrimary'}>
           {food.description}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary">
+        </ThemedText>
+        <ThemedText variant="secondary" color="textSecondary">
           {food.caloriesPer100Grams} calories per 100 g
-        </AppText>
+        </ThemedText>
       </View>
       <View className="w-5">
         {isSelected && <Icon icon={Check} color="primary" strokeWidth={2.5} />}

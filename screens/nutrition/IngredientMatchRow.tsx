@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import { formatGrams } from '../../domain/nutrition/nutrients';
 import type { IngredientEstimate } from '../../services/nutrition/nutritionApi';
@@ -30,9 +30,9 @@ export function IngredientMatchRow({ estimate, onPress }: IngredientMatchRowProp
       className="flex-row items-center gap-3 px-4 py-2.5 active:bg-surfaceMuted"
     >
       <View className="flex-1">
-        <AppText weight="semibold">{estimate.rawText}</AppText>
+        <ThemedText weight="semibold">{estimate.rawText}</ThemedText>
         <View className="flex-row">
-          <AppText
+          <ThemedText
             variant="secondary"
             weight={isUnmatched ? 'semibold' : 'regular'}
             color={isUnmatched ? 'primary' : 'textSecondary'}
@@ -40,11 +40,11 @@ export function IngredientMatchRow({ estimate, onPress }: IngredientMatchRowProp
             className="shrink"
           >
             {describeMatch(estimate)}
-          </AppText>
+          </ThemedText>
           {estimate.grams !== null && (
-            <AppText variant="secondary" color="textSecondary" className="shrink-0">
+            <ThemedText variant="secondary" color="textSecondary" className="shrink-0">
               {` · ${formatGrams(estimate.grams)}`}
-            </AppText>
+            </ThemedText>
           )}
         </View>
       </View>

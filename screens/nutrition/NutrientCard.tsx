@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Card } from '../../components/Card';
 import { formatNutrient, getEnergyShare, type Nutrients } from '../../domain/nutrition/nutrients';
 
@@ -43,10 +43,12 @@ export function NutrientCard({
     <Card>
       <View className="gap-1.5 px-4 pb-4 pt-2">
         <View accessible className="flex-row flex-wrap items-baseline gap-x-2.5">
-          <AppText variant="hero">{formatNutrient(nutrients, 'calories', portionCount)}</AppText>
-          <AppText color="textSecondary">
+          <ThemedText variant="hero">
+            {formatNutrient(nutrients, 'calories', portionCount)}
+          </ThemedText>
+          <ThemedText color="textSecondary">
             {isPerServing || servings === 1 ? 'calories' : `calories in ${servings} servings`}
-          </AppText>
+          </ThemedText>
         </View>
         <View className="flex-row flex-wrap gap-3">
           {MACRONUTRIENTS.map(({ nutrient, label, trackClass, barClass }) => (
@@ -58,12 +60,12 @@ export function NutrientCard({
                 minWidth: Math.max(label.length, MIN_COLUMN_LENGTH) * CHARACTER_WIDTH * fontScale,
               }}
             >
-              <AppText variant="large" weight="bold">
+              <ThemedText variant="large" weight="bold">
                 {formatNutrient(nutrients, nutrient, portionCount)}
-              </AppText>
-              <AppText variant="secondary" color="textSecondary">
+              </ThemedText>
+              <ThemedText variant="secondary" color="textSecondary">
                 {label}
-              </AppText>
+              </ThemedText>
               <View className={`mt-1.5 h-1.5 overflow-hidden rounded-full ${trackClass}`}>
                 <View
                   className={`h-full rounded-full ${barClass}`}
@@ -80,8 +82,8 @@ export function NutrientCard({
           accessible
           className="min-h-touch flex-row items-center justify-between gap-3 px-4 py-2"
         >
-          <AppText>{label}</AppText>
-          <AppText weight="bold">{formatNutrient(nutrients, nutrient, portionCount)}</AppText>
+          <ThemedText>{label}</ThemedText>
+          <ThemedText weight="bold">{formatNutrient(nutrients, nutrient, portionCount)}</ThemedText>
         </View>
       ))}
     </Card>

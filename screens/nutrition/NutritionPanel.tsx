@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
@@ -25,9 +25,9 @@ export function NutritionPanel({ details }: { details: RecipeDetails }): ReactEl
     <View testID={`nutrition-${status}`} className="mt-5 gap-3">
       <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="flex-row items-center gap-2">
-          <AppText role="heading" variant="section">
+          <ThemedText role="heading" variant="section">
             Nutrition
-          </AppText>
+          </ThemedText>
           {status === 'computing' && <Spinner label="Working out nutrition" />}
         </View>
         {estimate && (
@@ -65,9 +65,9 @@ export function NutritionPanel({ details }: { details: RecipeDetails }): ReactEl
             />
           )}
           <IngredientMatchList ingredients={details.ingredients} estimates={estimate.ingredients} />
-          <AppText variant="secondary" color="textSecondary">
+          <ThemedText variant="secondary" color="textSecondary">
             Estimated from USDA food data. Tap an ingredient to change its food or weight.
-          </AppText>
+          </ThemedText>
         </>
       )}
     </View>

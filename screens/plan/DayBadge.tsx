@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import type { CalendarDate } from '../../domain/plan/calendarDates';
 import { formatCalendarDate } from '../../domain/plan/formatCalendarDate';
 import { BAR_MAX_FONT_SCALE } from '../../theme/layout';
@@ -23,12 +23,12 @@ export function DayBadge({ date, variant }: DayBadgeProps): ReactElement {
   const textProps = { color, maxFontSizeMultiplier: BAR_MAX_FONT_SCALE };
   return (
     <View className={clsx('w-touch items-center rounded-input py-2', container)}>
-      <AppText variant="secondary" weight="medium" {...textProps}>
+      <ThemedText variant="secondary" weight="medium" {...textProps}>
         {formatCalendarDate(date, 'weekday')}
-      </AppText>
-      <AppText variant="section" {...textProps}>
+      </ThemedText>
+      <ThemedText variant="section" {...textProps}>
         {formatCalendarDate(date, 'dayOfMonth')}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import type { CalendarDate } from '../../domain/plan/calendarDates';
 import { formatCalendarDate } from '../../domain/plan/formatCalendarDate';
@@ -39,9 +39,9 @@ export function PlanDay({ date, isToday, entries, onAdd, onOpenMenu }: PlanDayPr
           className="flex-1 flex-row items-center gap-2 rounded-card border border-dashed border-border px-4 py-2 active:opacity-60"
         >
           <Icon icon={Plus} size={18} color="textSecondary" />
-          <AppText weight="medium" color="textSecondary" className="shrink">
+          <ThemedText weight="medium" color="textSecondary" className="shrink">
             Add a recipe
-          </AppText>
+          </ThemedText>
         </Pressable>
       </View>
     );

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
-import { ErrorState } from '../../components/ErrorState';
+import { RetryMessage } from '../../components/RetryMessage';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { type CalendarDate, listWeekDates } from '../../domain/plan/calendarDates';
 import { getDayEntries } from '../../domain/plan/planEntries';
@@ -65,7 +65,7 @@ export function PlanDayList({
       <View className="gap-2.5 px-gutter" style={{ paddingTop: TOP_PADDING, paddingBottom }}>
         <LibrarySyncNotice />
         {entriesQuery.isError ? (
-          <ErrorState title="Couldn’t load your plan" onRetry={entriesQuery.refetch} />
+          <RetryMessage title="Couldn’t load your plan" onRetry={entriesQuery.refetch} />
         ) : (
           listWeekDates(weekStart).map(renderDay)
         )}

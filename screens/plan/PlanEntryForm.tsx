@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { FieldLabel } from '../../components/FieldLabel';
+import { ControlLabel } from '../../components/ControlLabel';
 import { ServingsStepper } from '../../components/ServingsStepper';
 import { SheetFooter } from '../../components/SheetFooter';
 import { SheetScrollView } from '../../components/SheetScrollView';
@@ -35,7 +35,7 @@ export function PlanEntryForm({
       <SheetScrollView>
         <DayPicker value={date} onChange={setDate} />
         <View>
-          <FieldLabel>Meal</FieldLabel>
+          <ControlLabel>Meal</ControlLabel>
           <View role="radiogroup" aria-label="Meal" className="flex-row flex-wrap gap-x-1.5">
             {MEAL_TYPES.map(option => (
               <Chip
@@ -49,7 +49,7 @@ export function PlanEntryForm({
           </View>
         </View>
         <View className="items-start">
-          <FieldLabel>Servings</FieldLabel>
+          <ControlLabel>Servings</ControlLabel>
           <ServingsStepper servings={servings} onChange={setServings} />
         </View>
       </SheetScrollView>

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { IconButton } from '../../components/IconButton';
 import { addCalendarWeeks, type CalendarDate } from '../../domain/plan/calendarDates';
 import { formatWeekRange } from '../../domain/plan/formatCalendarDate';
@@ -29,9 +29,9 @@ export function WeekSwitcher({ weekStart, today, onChange }: WeekSwitcherProps):
         onPress={() => changeWeek(-1)}
       />
       {/* The minimum width keeps "Next week" under the thumb as the label's length changes. */}
-      <AppText weight="semibold" className="-mx-1.5 min-w-[76px] shrink text-center">
+      <ThemedText weight="semibold" className="-mx-1.5 min-w-[76px] shrink text-center">
         {formatWeekRange(weekStart, today)}
-      </AppText>
+      </ThemedText>
       <IconButton
         variant="plain"
         icon={ChevronRight}

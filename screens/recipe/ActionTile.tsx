@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, useWindowDimensions } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import { shadows } from '../../theme/shadows';
 
@@ -42,9 +42,9 @@ export function ActionTile({
       style={shadows.card}
     >
       <Icon icon={icon} color={color} />
-      <AppText variant="secondary" weight="semibold" color={color} className="text-center">
+      <ThemedText variant="secondary" weight="semibold" color={color} className="text-center">
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

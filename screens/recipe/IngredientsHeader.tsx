@@ -2,7 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { MenuSheet } from '../../components/MenuSheet';
 import { ServingsStepper } from '../../components/ServingsStepper';
 import { TextButton } from '../../components/TextButton';
@@ -41,14 +41,14 @@ export function IngredientsHeader({
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <View className="grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
-        <AppText role="heading" variant="section">
+        <ThemedText role="heading" variant="section">
           Ingredients
-        </AppText>
+        </ThemedText>
         {servings !== recipe.servings ? (
           <View className="flex-row flex-wrap items-center">
-            <AppText variant="secondary" color="textSecondary">
+            <ThemedText variant="secondary" color="textSecondary">
               Scaled from {recipe.servings} ·
-            </AppText>
+            </ThemedText>
             <TextButton
               label="Reset"
               variant="secondary"
@@ -58,9 +58,9 @@ export function IngredientsHeader({
           </View>
         ) : (
           Boolean(recipe.yieldText) && (
-            <AppText variant="secondary" color="textSecondary">
+            <ThemedText variant="secondary" color="textSecondary">
               Yield: {recipe.yieldText}
-            </AppText>
+            </ThemedText>
           )
         )}
       </View>

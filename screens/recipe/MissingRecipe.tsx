@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
 import { IconBadge } from '../../components/IconBadge';
 import { useDeletedRecipesQuery, useRestoreRecipeMutation } from '../../hooks/useRecipes';
 
@@ -12,7 +12,7 @@ export function MissingRecipe({ recipeId }: { recipeId: string }): ReactElement 
   const deletedRecipe = useDeletedRecipesQuery().data?.find(({ id }) => id === recipeId);
   const restoreRecipe = useRestoreRecipeMutation();
   return (
-    <EmptyState
+    <PlaceholderMessage
       illustration={<IconBadge icon={Trash} tone="neutral" size="large" />}
       title="This recipe was deleted"
       message={
@@ -29,6 +29,6 @@ export function MissingRecipe({ recipeId }: { recipeId: string }): ReactElement 
         />
       )}
       <Button variant="secondary" label="Go back" onPress={navigation.goBack} />
-    </EmptyState>
+    </PlaceholderMessage>
   );
 }

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Card } from '../../components/Card';
 
 export function NotesSection({ notes }: { notes: string }): ReactElement {
   return (
     <View className="mt-7 gap-3">
-      <AppText role="heading" variant="section">
+      <ThemedText role="heading" variant="section">
         Notes
-      </AppText>
+      </ThemedText>
       <Card>
-        <AppText selectable className="p-4">
+        <ThemedText selectable className="p-4">
           {notes}
-        </AppText>
+        </ThemedText>
       </Card>
     </View>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import type { RecipeDetails } from '../../domain/recipes/types';
 import type { UnitPref } from '../../domain/records';
 import { NutritionPanel } from '../nutrition/NutritionPanel';
@@ -63,9 +63,9 @@ export function RecipeContent({
         <PlanTile {...sectionProps} />
       </View>
       {recipe.triedAt ? (
-        <AppText variant="secondary" weight="medium" color="success" className="mt-2.5">
+        <ThemedText variant="secondary" weight="medium" color="success" className="mt-2.5">
           {describeTriedDate(recipe.triedAt)}
-        </AppText>
+        </ThemedText>
       ) : null}
       <ScaledIngredientsSection
         {...sectionProps}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ErrorState } from '../../components/ErrorState';
+import { RetryMessage } from '../../components/RetryMessage';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TitleBar } from '../../components/TitleBar';
@@ -61,7 +61,7 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>): Reac
       <TitleBar />
       <ScreenScrollView>
         {recipeQuery.isError ? (
-          <ErrorState title="Couldn’t open this recipe" onRetry={recipeQuery.refetch} />
+          <RetryMessage title="Couldn’t open this recipe" onRetry={recipeQuery.refetch} />
         ) : (
           <MissingRecipe recipeId={recipeId} />
         )}

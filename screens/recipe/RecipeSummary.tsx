@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Tag } from '../../components/Tag';
 import { describeRecipeTimes } from '../../domain/recipes/describeRecipeTimes';
 import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
@@ -14,18 +14,18 @@ const MAX_LARGE_TITLE_LENGTH = 60;
 export function RecipeSummary({ recipe }: { recipe: Recipe }): ReactElement {
   return (
     <View>
-      <AppText
+      <ThemedText
         role="heading"
         variant={recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
       >
         {recipe.title}
-      </AppText>
+      </ThemedText>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5 py-2">
         {recipe.sourceUrl ? <SourceLink url={recipe.sourceUrl} /> : null}
         {describeRecipeTimes(recipe).map(label => (
-          <AppText key={label} variant="secondary" color="textSecondary">
+          <ThemedText key={label} variant="secondary" color="textSecondary">
             {label}
-          </AppText>
+          </ThemedText>
         ))}
         {recipe.mealTypes.map(mealType => (
           <Tag key={mealType} label={MEAL_TYPE_LABELS[mealType]} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 
 /** The heading of a group of ingredients or steps, such as "For the sauce". */
 export function SectionLabel({ title }: { title: string }): ReactElement {
   return (
-    <AppText role="heading" variant="secondary" weight="bold" color="textSecondary">
+    <ThemedText role="heading" variant="secondary" weight="bold" color="textSecondary">
       {title}
-    </AppText>
+    </ThemedText>
   );
 }

@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import { useDeviceServices } from '../../contexts/DeviceServicesContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -26,7 +26,7 @@ export function SourceLink({ url }: { url: string }): ReactElement {
       className="-my-2.5 min-h-touch shrink flex-row items-center gap-1 active:opacity-60"
     >
       <Icon icon={ExternalLink} size={14} color="primary" />
-      <AppText
+      <ThemedText
         variant="secondary"
         weight="semibold"
         color="primary"
@@ -34,7 +34,7 @@ export function SourceLink({ url }: { url: string }): ReactElement {
         className="shrink"
       >
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

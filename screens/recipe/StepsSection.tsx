@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AmountText } from '../../components/AmountText';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { groupBySection } from '../../domain/recipes/groupBySection';
@@ -30,18 +30,18 @@ export function StepsSection({
 
   return (
     <View className="mt-7 gap-3">
-      <AppText role="heading" variant="section">
+      <ThemedText role="heading" variant="section">
         Steps
-      </AppText>
+      </ThemedText>
       {sections.map(({ title, startIndex, rows }) => (
         <View key={startIndex} className="gap-4">
           {title ? <SectionLabel title={title} /> : null}
           {rows.map((step, offset) => (
             <View key={step.id} accessible className="flex-row items-start gap-3">
               <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primaryMuted px-1.5">
-                <AppText variant="secondary" weight="bold" color="primary">
+                <ThemedText variant="secondary" weight="bold" color="primary">
                   {startIndex + offset + 1}
-                </AppText>
+                </ThemedText>
               </View>
               <AmountText
                 variant="large"

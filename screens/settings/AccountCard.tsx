@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useAccount } from '../../contexts/AccountContext';
@@ -19,9 +19,9 @@ export function AccountCard(): ReactElement {
       aria-hidden
       className="my-1 size-control items-center justify-center rounded-full bg-primaryMuted"
     >
-      <AppText variant="section" color="primary" allowFontScaling={false}>
+      <ThemedText variant="section" color="primary" allowFontScaling={false}>
         {email.charAt(0).toUpperCase()}
-      </AppText>
+      </ThemedText>
     </View>
   );
   return (

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
+import { RetryMessage } from '../../components/RetryMessage';
 import { IconBadge } from '../../components/IconBadge';
 import { RecipeListSkeleton } from '../../components/RecipeListSkeleton';
 import { Screen } from '../../components/Screen';
@@ -29,11 +29,13 @@ export function RecentlyDeletedScreen(): ReactElement {
       return <RecipeListSkeleton />;
     }
     if (deletedRecipes.isError) {
-      return <ErrorState title="Couldn’t load deleted recipes" onRetry={deletedRecipes.refetch} />;
+      return (
+        <RetryMessage title="Couldn’t load deleted recipes" onRetry={deletedRecipes.refetch} />
+      );
     }
     if (deletedRecipes.data.length === 0) {
       return (
-        <EmptyState
+        <PlaceholderMessage
           illustration={<IconBadge icon={Trash} size="large" />}
           title="Nothing deleted"
           message={`A recipe you delete waits here for ${DELETED_RECIPE_RETENTION_DAYS} days, in case you want it back.`}

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { FieldLabel } from '../../components/FieldLabel';
+import { ControlLabel } from '../../components/ControlLabel';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -25,15 +25,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <ScreenScrollView className="gap-4 pt-0.5">
         <AccountCard />
         <View>
-          <FieldLabel>Sync</FieldLabel>
+          <ControlLabel>Sync</ControlLabel>
           <SyncCard />
         </View>
         <View>
-          <FieldLabel>Units</FieldLabel>
+          <ControlLabel>Units</ControlLabel>
           <UnitsControl />
         </View>
         <View>
-          <FieldLabel>Your recipes</FieldLabel>
+          <ControlLabel>Your recipes</ControlLabel>
           <Card>
             <ImportRow />
             <ExportRow />

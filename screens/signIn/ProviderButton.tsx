@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Spinner } from '../../components/Spinner';
 import type { IdentityProviderName } from '../../services/deviceServices';
 import { AppleLogo } from './AppleLogo';
@@ -49,9 +49,9 @@ export function ProviderButton({
       )}
     >
       {isLoading ? <Spinner color={color} /> : <Logo />}
-      <AppText variant="large" weight="bold" color={color} className="shrink text-center">
+      <ThemedText variant="large" weight="bold" color={color} className="shrink text-center">
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Notice } from '../../components/Notice';
 import { useDeviceServices } from '../../contexts/DeviceServicesContext';
 import { getSignInErrorMessage, useProviderSignInMutation } from '../../hooks/useSignInMutations';
@@ -21,9 +21,9 @@ export function ProviderButtons(): ReactElement | null {
     <>
       <View className="my-2 flex-row items-center gap-2.5">
         <View className="h-px flex-1 bg-border" />
-        <AppText variant="secondary" color="textSecondary">
+        <ThemedText variant="secondary" color="textSecondary">
           or
-        </AppText>
+        </ThemedText>
         <View className="h-px flex-1 bg-border" />
       </View>
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}

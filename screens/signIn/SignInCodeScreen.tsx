@@ -1,7 +1,7 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Button } from '../../components/Button';
 import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
@@ -38,13 +38,13 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
       <ScreenScrollView>
         <View className="w-full max-w-form gap-2.5 self-center pt-2">
           <IconBadge icon={MailCheck} />
-          <AppText role="heading" variant="screen">
+          <ThemedText role="heading" variant="screen">
             Check your email
-          </AppText>
-          <AppText color="textSecondary" className="mb-3">
-            We sent a six-digit code to <AppText weight="semibold">{email}</AppText>. It works for
-            10 minutes.
-          </AppText>
+          </ThemedText>
+          <ThemedText color="textSecondary" className="mb-3">
+            We sent a six-digit code to <ThemedText weight="semibold">{email}</ThemedText>. It works
+            for 10 minutes.
+          </ThemedText>
           <TextField
             label="Six-digit code"
             autoFocus

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { DishCards } from '../../components/DishCards';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -28,12 +28,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <ScreenScrollView className="justify-center">
         <View className="max-h-[480px] grow items-center justify-center py-6">
           {!isWindowShort && <DishCards />}
-          <AppText role="heading" variant="hero" className="mt-4">
+          <ThemedText role="heading" variant="hero" className="mt-4">
             Dogear
-          </AppText>
-          <AppText variant="large" color="textSecondary" className="text-center">
+          </ThemedText>
+          <ThemedText variant="large" color="textSecondary" className="text-center">
             Every recipe you love, in one place.
-          </AppText>
+          </ThemedText>
         </View>
         <View className="w-full max-w-form gap-2.5 self-center">
           {notice ? <Notice message={notice} /> : null}

@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Sheet } from '../../components/Sheet';
@@ -58,7 +58,7 @@ export function ConflictSheet({
       subtitle={`We kept the later edit. The other is from ${format(conflict.editedAt, 'd MMM, HH:mm')}${remainder}`}
     >
       <SheetScrollView>
-        {recipeId === undefined && <AppText variant="card">{conflict.subject}</AppText>}
+        {recipeId === undefined && <ThemedText variant="card">{conflict.subject}</ThemedText>}
         <Card>
           {conflict.differences.map(difference => (
             <DifferenceRow key={difference.label} difference={difference} />

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ThemedText } from '../../components/ThemedText';
 import { RecipeImage } from '../../components/RecipeImage';
 import { TONES } from '../../components/tones';
 import type { Difference } from '../../domain/sync/findDifferences';
@@ -21,7 +21,7 @@ export function DifferenceRow({ difference }: { difference: Difference }): React
     isImage || [current, other].every(value => (value?.length ?? 0) <= MAX_SIDE_BY_SIDE_LENGTH);
   return (
     <View className="gap-2 p-4">
-      <AppText weight="semibold">{label}</AppText>
+      <ThemedText weight="semibold">{label}</ThemedText>
       <View className={clsx('gap-2', isSideBySide && 'flex-row')}>
         {VERSIONS.map(({ field, heading, tone }) => {
           const value = difference[field];
@@ -31,16 +31,18 @@ export function DifferenceRow({ difference }: { difference: Difference }): React
               accessible
               className={clsx('gap-1 rounded-input p-3', tone.background, isSideBySide && 'flex-1')}
             >
-              <AppText variant="tag" color={tone.color}>
+              <ThemedText variant="tag" color={tone.color}>
                 {heading}
-              </AppText>
+              </ThemedText>
               {isImage && value ? (
                 <RecipeImage
                   recipe={{ title: label, imageUrl: value }}
                   className="aspect-square w-full rounded-input"
                 />
               ) : (
-                <AppText color={value ? 'textPrimary' : 'textSecondary'}>{value ?? 'None'}</AppText>
+                <ThemedText color={value ? 'textPrimary' : 'textSecondary'}>
+                  {value ?? 'None'}
+                </ThemedText>
               )}
             </View>
           );

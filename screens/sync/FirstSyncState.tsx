@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
 import { IconBadge } from '../../components/IconBadge';
 import { Spinner } from '../../components/Spinner';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -17,17 +17,17 @@ export function FirstSyncState(): ReactElement {
 
   if (isOnline && failure === null) {
     return (
-      <EmptyState
+      <PlaceholderMessage
         illustration={<IconBadge icon={CloudDownload} tone="primary" size="large" />}
         title="Fetching your recipes"
         message="They’ll appear here as they arrive."
       >
         <Spinner />
-      </EmptyState>
+      </PlaceholderMessage>
     );
   }
   return (
-    <EmptyState
+    <PlaceholderMessage
       illustration={<IconBadge icon={CloudOff} tone="info" size="large" />}
       title={isOnline ? 'Couldn’t fetch your recipes' : 'You’re offline'}
       message="Your recipes will appear as soon as Dogear can sync. You can add new ones meanwhile."
@@ -38,6 +38,6 @@ export function FirstSyncState(): ReactElement {
         isLoading={syncNow.isPending}
         onPress={() => syncNow.mutate()}
       />
-    </EmptyState>
+    </PlaceholderMessage>
   );
 }

@@ -8,7 +8,7 @@ import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
 /** Switches on the session. Each account gets its own query cache and navigation state. */
-export function RootNavigator(): ReactElement | null {
+export function SessionNavigator(): ReactElement | null {
   const sessionManager = useSessionManager();
   const session = useSessionState();
 

@@ -46,20 +46,20 @@ const COLOR_CLASSES = {
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-interface AppTextProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   variant?: keyof typeof VARIANTS;
   /** Replaces the variant's font with this weight of Plus Jakarta Sans. */
   weight?: keyof typeof WEIGHT_CLASSES;
   color?: TextColor;
 }
 
-export function AppText({
+export function ThemedText({
   variant = 'body',
   weight,
   color = 'textPrimary',
   className,
   ...textProps
-}: AppTextProps): ReactElement {
+}: ThemedTextProps): ReactElement {
   const { size, font } = VARIANTS[variant];
   return (
     <Text

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsWindowShort } from '../hooks/useIsWindowShort';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 
 /** At the default text size, gutters included. */
 const MAX_WIDTH = 350;
 
-interface EmptyStateProps {
+interface PlaceholderMessageProps {
   illustration: ReactNode;
   title: string;
   message: string;
@@ -14,12 +14,12 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({
+export function PlaceholderMessage({
   illustration,
   title,
   message,
   children,
-}: EmptyStateProps): ReactElement {
+}: PlaceholderMessageProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const isWindowShort = useIsWindowShort();
   return (
@@ -28,12 +28,12 @@ export function EmptyState({
       style={{ maxWidth: MAX_WIDTH * fontScale }}
     >
       {!isWindowShort && <View className="mb-5 w-full items-center">{illustration}</View>}
-      <AppText role="heading" variant="title" className="text-center">
+      <ThemedText role="heading" variant="title" className="text-center">
         {title}
-      </AppText>
-      <AppText color="textSecondary" className="mt-2 text-center">
+      </ThemedText>
+      <ThemedText color="textSecondary" className="mt-2 text-center">
         {message}
-      </AppText>
+      </ThemedText>
       {children && <View className="mt-6 gap-2.5 self-stretch">{children}</View>}
     </View>
   );

@@ -14,7 +14,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-export function TabNavigator(): ReactElement {
+export function BottomTabs(): ReactElement {
   useEditRestoration();
 
   return (
