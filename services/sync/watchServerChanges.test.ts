@@ -1,6 +1,6 @@
 import { watchServerChanges } from './watchServerChanges';
 
-let sockets: any[];
+let sockets;
 
 beforeEach(() => {
   jest.useFakeTimers();
