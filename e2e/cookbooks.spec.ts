@@ -97,6 +97,19 @@ test('a dragged recipe keeps its new position after a restart', async ({ openSee
   await expect.poll(() => readTitles(app)).toEqual(['Pasta', 'Tacos', 'Dal']);
 });
 
+test('a drag that starts with a fast movement reorders the recipes', async ({ openSeededApp }) => {
+  const app = await openSeededApp(WEEKNIGHTS);
+  await openWeeknights(app);
+  await app.getByRole('button', { name: 'Reorder Dal' }).hover();
+  const target = (await app.getByRole('button', { name: 'Reorder Tacos' }).boundingBox())!;
+
+  await app.mouse.down();
+  await app.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 12 });
+  await app.mouse.up();
+
+  await expect.poll(() => readTitles(app)).toEqual(['Pasta', 'Tacos', 'Dal']);
+});
+
 test('Undo returns a removed recipe to its position', async ({ openSeededApp }) => {
   const app = await openSeededApp(WEEKNIGHTS);
   await openWeeknights(app);

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { type NativeScrollEvent, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Sortable from 'react-native-sortables';
+import { SortableList } from '../../components/SortableList';
 import { useToast } from '../../contexts/ToastContext';
 import type { RecipeSummary } from '../../domain/recipes/types';
 import {
@@ -10,7 +10,6 @@ import {
   useMoveInCookbookMutation,
   useRemoveFromCookbookMutation,
 } from '../../hooks/useCookbooks';
-import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { GUTTER } from '../../theme/layout';
 import { CookbookRecipeRow } from './CookbookRecipeRow';
 
@@ -36,7 +35,6 @@ export function CookbookRecipeList({
 }: CookbookRecipeListProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const showToast = useToast();
-  const triggerHaptic = useHapticFeedback();
   const addToCookbook = useAddToCookbookMutation();
   const moveInCookbook = useMoveInCookbookMutation();
   const removeFromCookbook = useRemoveFromCookbookMutation();
@@ -76,22 +74,15 @@ export function CookbookRecipeList({
         style={{ paddingBottom: bottom + GUTTER }}
       >
         {header}
-        <Sortable.Grid
+        <SortableList
           data={recipes.slice(0, rowCount)}
           keyExtractor={recipe => recipe.id}
-          customHandle
           overDrag="vertical"
           activeItemScale={1.02}
           activeItemShadowOpacity={0}
           inactiveItemOpacity={1}
-          dragActivationDelay={0}
-          enableActiveItemSnap={false}
           scrollableRef={scrollViewRef}
-          onDragStart={({ key }) => {
-            triggerHaptic('impact');
-            setDraggedId(key);
-          }}
-          onOrderChange={() => triggerHaptic('selection')}
+          onDragStart={({ key }) => setDraggedId(key)}
           onDragEnd={({ key, toIndex }) => {
             setDraggedId(null);
             moveRecipe(key, toIndex);

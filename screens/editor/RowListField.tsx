@@ -3,13 +3,12 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
+import { SortableList } from '../../components/SortableList';
 import { ThemedText } from '../../components/ThemedText';
 import { TextButton } from '../../components/TextButton';
 import type { RowListName } from '../../domain/editor/editorForm';
 import type { EditorRow } from '../../domain/editor/rowList';
-import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { shadows } from '../../theme/shadows';
 import { AddRowButton } from './AddRowButton';
 import { RowField } from './RowField';
@@ -52,7 +51,6 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
   }).field;
   const batchedRows = useBatchedRows(useMemo(() => numberRows(rows), [rows]));
   const actions = useRowListActions(form, listName, setRows);
-  const triggerHaptic = useHapticFeedback();
   const labels = ROW_LIST_LABELS[listName];
 
   // Sortable keeps a new row off screen until it has measured it, which then resizes the list.
@@ -99,22 +97,17 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
       </View>
       <View className="overflow-hidden rounded-card bg-surface" style={shadows.card}>
         <View onLayout={handleListLayout}>
-          <Sortable.Grid
+          <SortableList
             data={batchedRows}
             renderItem={renderRow}
             sortEnabled={batchedRows.length === rows.length}
-            customHandle
-            dragActivationDelay={0}
             overDrag="none"
             activeItemScale={1}
             inactiveItemOpacity={0.6}
-            enableActiveItemSnap={false}
             itemEntering={null}
             itemExiting={null}
             itemsLayoutTransitionMode="reorder"
             scrollableRef={scrollViewRef}
-            onDragStart={() => triggerHaptic('impact')}
-            onOrderChange={() => triggerHaptic('selection')}
             onDragEnd={({ data }) => setRows(data.map(item => item.row))}
           />
         </View>
