@@ -44,6 +44,11 @@ REWRITE_RULES = [
             r"^(\d) ?[-–] ?(\d[\d.]*[ -]?(?:oz|ounce|g|lb|pound)s?\.?) (?=can|tin|jar|pack|box)",
             r"\1 (\2) ",
         ),
+        # A mass straight after a count is of one item: "3 4-oz bars", "2 x 125g balls".
+        (
+            r"^(\d+)(?: ?[x×] ?| )(\d[\d.]*[ -]?(?:oz|ounce|g|gram|kg|lb|pound)s?\.?) ",
+            r"\1 (\2 each) ",
+        ),
         # Amounts in words: "half an onion", "a few leaves", "juice of a lime".
         (r"^half(?: of)?(?: an?)? (?!and half|& half)", "1/2 "),
         (r"^(?:a )?quarter(?: of)?(?: an?)? ", "1/4 "),
@@ -52,7 +57,8 @@ REWRITE_RULES = [
         (r"^(?:a )?(?:sprinkle|sprinkling|dusting|touch) of ", "1 pinch "),
         (r"^an? (?!little|bit)|(?<=^juice of )an? |(?<=^zest of )an? ", "1 "),
         (r"(?<= of )half(?: an?)? ", "1/2 "),
-        # The wording of the aliases: "chicken on the bone".
+        # The wording of the aliases: "chicken on the bone", "precooked rice".
+        (r"\bpre-?cooked\b", "cooked"),
         (r" (?:with|on)(?: the)? bones?\b", ", bone-in"),
     ]
 ]

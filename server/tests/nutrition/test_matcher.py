@@ -49,6 +49,7 @@ def test_regional_name_is_matched(raw_text, expected_prefix):
         ("1 cup rice", "raw"),
         ("1 cup rice, cooked", "raw"),
         ("1 cup cooked rice", "cooked"),
+        ("1 cup pre-cooked rice", "cooked"),
         ("8 oz cooked rigatoni", "cooked"),
         ("1 (15 oz) can chickpeas", "canned"),
         ("1 cup dried chickpeas", "raw"),

@@ -37,6 +37,8 @@ def test_spoons_are_derived_from_the_only_volume_portion():
         ("1 can tomatoes", 400),
         ("4 onions (6 oz each)", 680.4),
         ("4 6-ounce onions", 680.4),
+        ("3 250-g balls onion", 750),
+        ("2 x 250g onions", 500),
         ("4 onions (about 1 lb)", 453.6),
         ("2 sticks (8 oz) butter", 226.8),
     ],
