@@ -4,7 +4,7 @@ import { createEmailAddress } from './support/accounts';
 import { getField, pressButton, readRows } from './support/editor';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { dismissSheet, shareText, submitLink } from './support/imports';
+import { dismissSheet, hasActiveImport, shareText, submitLink } from './support/imports';
 
 const RECIPE_LINK = 'https://kitchen.example/lentil-soup';
 const NO_RECIPE_LINK = 'https://journal.example/market';
@@ -182,6 +182,26 @@ test('closing the sheet during an import finishes it in Library', async ({ app }
   await dismissSheet(app);
 
   await expect(app.getByText('Ready to review')).toBeVisible(IMPORT_TIMEOUT);
+});
+
+test('an import that a restart interrupts finishes in Library', async ({ app }) => {
+  await app.route(`${API_URL}/import`, () => {});
+  await shareText(app, RECIPE_LINK);
+  await expect.poll(() => hasActiveImport(app)).toBe(true);
+
+  await app.reload();
+
+  await expect(app.getByText('Ready to review')).toBeVisible(IMPORT_TIMEOUT);
+});
+
+test('a cancelled import leaves no link to recover', async ({ app }) => {
+  await app.route(`${API_URL}/import`, () => {});
+  await shareText(app, RECIPE_LINK);
+  await expect.poll(() => hasActiveImport(app)).toBe(true);
+
+  await pressButton(app, 'Cancel');
+
+  await expect.poll(() => hasActiveImport(app)).toBe(false);
 });
 
 test('a cancelled import offers to keep the link', async ({ app }) => {

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
 import type { ImportJob } from '../domain/imports/importJob';
@@ -8,6 +9,10 @@ import {
   queueImport,
   removePendingImport,
 } from '../services/database/repositories/pendingImports';
+import {
+  type ActiveImportStore,
+  createActiveImportStore,
+} from '../services/imports/createActiveImportStore';
 import {
   type ImportOutcome,
   importText,
@@ -30,6 +35,11 @@ export function useImportMutation(): UseMutationResult<ImportOutcome, Error, Imp
     mutationFn: ({ job, signal }) =>
       runImport({ api, database, networkMonitor, pageFetcher }, job, signal),
   });
+}
+
+export function useActiveImportStore(): ActiveImportStore {
+  const { storage, database } = useAccount();
+  return useMemo(() => createActiveImportStore(storage, database), [storage, database]);
 }
 
 export function useTextImportMutation(): UseMutationResult<ImportOutcome, Error, TextImport> {

@@ -16,3 +16,12 @@ export function shareText(page: Page, text: string) {
 export function dismissSheet(page: Page) {
   return page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 10 } });
 }
+
+/** Returns whether the device's storage holds the link of a running import. */
+export function hasActiveImport(page: Page) {
+  return page.evaluate(() =>
+    Object.entries(localStorage).some(
+      ([key, value]) => key.endsWith('activeImportUrl') && value !== 'null',
+    ),
+  );
+}

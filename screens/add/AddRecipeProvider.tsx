@@ -3,11 +3,13 @@ import { AddRecipeContext } from '../../contexts/AddRecipeContext';
 import type { PendingImport } from '../../domain/records';
 import { AddSheet } from './AddSheet';
 import { useAddFlow } from './useAddFlow';
+import { useImportRecovery } from './useImportRecovery';
 import { useSharedContent } from './useSharedContent';
 
 /** Hosts the Add sheet above every signed-in screen, and imports what other apps share. */
 export function AddRecipeProvider({ children }: { children: ReactNode }): ReactElement {
   const flow = useAddFlow();
+  useImportRecovery(flow);
   useSharedContent(flow);
 
   const actions = {

@@ -4,7 +4,7 @@ import { openTestDatabase } from '../../dev/testing/openTestDatabase';
 import { saveTestRecipe } from '../../dev/testing/saveTestRecipe';
 import { getSourceKey } from '../../domain/links/getSourceKey';
 import { createEmptyDraft } from '../../domain/recipes/recipeDraft';
-import { listPendingImports } from '../database/repositories/pendingImports';
+import { listPendingImports, queueImport } from '../database/repositories/pendingImports';
 import { importText, runImport } from './runImport';
 
 const LINK = 'https://example.com/stew';
@@ -123,6 +123,18 @@ test('a successful retry refers to the pending import of the failure', async () 
   const outcome = await runImport(dependencies, LINK_JOB);
 
   expect(outcome).toMatchObject({ type: 'imported', pendingImportId });
+});
+
+test('an import refers to a pending import that was queued during its request', async () => {
+  const dependencies = await createDependencies(DONE);
+  dependencies.api.interceptors.response.use(async response => {
+    await queueImport(dependencies.database, LINK);
+    return response;
+  });
+
+  const { pendingImportId } = await runImport(dependencies, LINK_JOB);
+
+  expect(await listPendingImports(dependencies.database)).toMatchObject([{ id: pendingImportId }]);
 });
 
 test('an aborted import stores no pending import', async () => {

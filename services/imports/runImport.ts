@@ -97,14 +97,19 @@ export async function runImport(
 ): Promise<ImportOutcome> {
   const { database } = dependencies;
   const url = getImportUrl(source);
-  const pendingImport =
-    source.type === 'link' ? await findPendingImport(database, url) : source.pendingImport;
+
+  // Read late, because the link can be queued while its request is in flight.
+  async function findPendingImportId(): Promise<string | undefined> {
+    return source.type === 'link'
+      ? (await findPendingImport(database, url))?.id
+      : source.pendingImport.id;
+  }
 
   async function findDuplicate(link: string): Promise<ImportOutcome | null> {
     const recipe = isDuplicateAllowed
       ? null
       : await findRecipeBySourceKey(database, getSourceKey(link));
-    return recipe && { type: 'duplicate', recipe, pendingImportId: pendingImport?.id };
+    return recipe && { type: 'duplicate', recipe, pendingImportId: await findPendingImportId() };
   }
 
   const duplicate = await findDuplicate(url);
@@ -123,7 +128,7 @@ export async function runImport(
   }
   if (result.reason === 'invalid_url' && !result.resolvedUrl) {
     // The API would refuse `url` as the source of pasted text too.
-    return createOutcome(result, createImportDraft(result, null), pendingImport?.id);
+    return createOutcome(result, createImportDraft(result, null), await findPendingImportId());
   }
   const resolvedDuplicate = await findDuplicate(result.resolvedUrl ?? url);
   if (resolvedDuplicate) {
@@ -131,6 +136,6 @@ export async function runImport(
   }
   const pendingImportId = result.reason
     ? await saveFailedImport(database, { url, error: result.reason, draft: result })
-    : pendingImport?.id;
+    : await findPendingImportId();
   return createOutcome(result, createImportDraft(result, url), pendingImportId);
 }
