@@ -5,6 +5,7 @@ import { ThemedText } from './ThemedText';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { Overlay } from './Overlay';
+import { Toast } from './Toast';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -41,6 +42,7 @@ export function ConfirmDialog({
         className="bg-scrim"
         contentContainerClassName="grow items-center justify-center px-7 py-16"
       >
+        <Toast />
         <View
           className="w-full max-w-[360px] rounded-sheet border border-border bg-background p-6"
           style={shadows.floating}

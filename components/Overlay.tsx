@@ -1,7 +1,8 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useId } from 'react';
 import { Keyboard, View } from 'react-native';
 import { OverlayContext } from '../contexts/OverlayContext';
+import { CurrentToastContext } from '../contexts/ToastContext';
 import { useRequiredContext } from '../contexts/useRequiredContext';
 import { useBackButton } from '../hooks/useBackButton';
 
@@ -11,6 +12,7 @@ interface OverlayProps {
   /** False while the content animates out: it then takes no touches. */
   isActive: boolean;
   onClose: () => void;
+  /** Must include a `Toast`: the floating one is hidden while an overlay is open. */
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function Overlay({ role, label, isActive, onClose, children }: OverlayPro
   const overlayId = useId();
   const { topOverlayId, pushOverlay } = useRequiredContext(OverlayContext, 'OverlayContext');
   const isOnTop = topOverlayId === overlayId;
+  const toast = use(CurrentToastContext);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -41,7 +44,9 @@ export function Overlay({ role, label, isActive, onClose, children }: OverlayPro
         onAccessibilityEscape={onClose}
         className={`absolute inset-0 ${isActive ? 'pointer-events-auto' : 'pointer-events-none'}`}
       >
-        {children}
+        <CurrentToastContext value={isOnTop && isActive ? toast : null}>
+          {children}
+        </CurrentToastContext>
       </View>
     </Portal>
   );

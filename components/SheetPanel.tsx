@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ThemedText } from './ThemedText';
+import { Toast } from './Toast';
 
 const SLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
 const CLOSE_DRAG_DISTANCE = 80;
@@ -76,6 +77,9 @@ export function SheetPanel({
         <Pressable role="button" aria-label="Close" onPress={onClose} className="flex-1 bg-scrim" />
       </Animated.View>
       <Animated.View style={[styles.panel, height === 'full' && styles.fullHeight, panelStyle]}>
+        <View className="px-gutter">
+          <Toast />
+        </View>
         <View className="shrink grow rounded-t-sheet border border-b-0 border-background bg-background dark:border-border">
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} className="px-gutter pb-3 pt-2">

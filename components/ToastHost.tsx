@@ -1,12 +1,14 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { type ToastContent, ToastContext } from '../contexts/ToastContext';
-import { Toast } from './Toast';
+import { CurrentToastContext, type ToastContent, ToastContext } from '../contexts/ToastContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
+/** Holds the current toast until it expires. `OverlayHost` or the top overlay renders it. */
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [content, setContent] = useState<ToastContent | null>(null);
+  useAnnouncement(content?.message);
 
   useEffect(() => {
     if (!content) {
@@ -19,8 +21,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ToastContext value={setContent}>
-      {children}
-      {content && <Toast {...content} onDismiss={() => setContent(null)} />}
+      <CurrentToastContext value={content}>{children}</CurrentToastContext>
     </ToastContext>
   );
 }

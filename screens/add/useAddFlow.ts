@@ -54,8 +54,6 @@ export function useAddFlow(): AddFlow {
   const [view, setView] = useState<AddView>({ name: 'link' });
 
   function showView(nextView: AddView): void {
-    // An earlier toast would cover the sheet's buttons.
-    showToast(null);
     setView(nextView);
     setIsOpen(true);
   }
