@@ -116,6 +116,20 @@ test('a denied notification permission is reported once', async ({ page }) => {
   await expect(page.getByRole('alertdialog')).toBeHidden();
 });
 
+test('a timer without exact alarms offers the system setting', async ({ page }) => {
+  const systemEvents = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    window.previewControls.setExactAlarmsDenied(true);
+    window.previewControls.subscribeToSystemEvents(event => texts.push(event.text));
+    return texts;
+  });
+  await pressButton(page, 'Start 8 min');
+
+  await pressButton(page, 'Open settings');
+
+  await expect.poll(() => systemEvents.jsonValue()).toEqual(['Alarms & reminders']);
+});
+
 test('a timer outlives its recipe being deleted on another device', async ({
   page,
   openSecondDevice,

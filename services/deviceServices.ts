@@ -137,6 +137,10 @@ export interface ScheduledNotification {
 export interface Notifier {
   /** Prompts if the user has not decided yet, and resolves to whether notifications are allowed. */
   requestPermission(): Promise<boolean>;
+  /** False if Android may deliver a notification late while the app is in the background. */
+  canScheduleExactly(): Promise<boolean>;
+  /** Opens the system's page on which the user makes `canScheduleExactly` true. */
+  openAlarmSettings(): Promise<void>;
   /** Replaces any notification with the same `id`. A past `timestamp` shows it at once. */
   scheduleNotification(notification: ScheduledNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;

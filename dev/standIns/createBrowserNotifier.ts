@@ -4,7 +4,7 @@ import type { Notifier, ScheduledNotification } from '../../services/deviceServi
 export function createBrowserNotifier(
   isPermissionDenied: () => boolean,
   showNotification: (notification: ScheduledNotification) => void,
-): Notifier {
+): Omit<Notifier, 'canScheduleExactly' | 'openAlarmSettings'> {
   const timeoutIds = new Map<string, number>();
 
   return {

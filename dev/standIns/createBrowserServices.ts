@@ -20,6 +20,8 @@ export interface BrowserControls {
   setOffline(isOffline: boolean): void;
   /** Makes the photo picker and the notifier report a denied permission. */
   setPermissionsDenied(isDenied: boolean): void;
+  /** Makes the notifier report what Android 14 does by default. */
+  setExactAlarmsDenied(isDenied: boolean): void;
   /** Makes database statements block or fail. Null clears the fault. */
   setSqlFault(fault: SqlFault | null): void;
   /** Shares `text` to the app as another app would. */
@@ -45,6 +47,7 @@ export function createBrowserServices({ apiUrl }: { apiUrl: string }): {
 } {
   let isForcedOffline = false;
   let arePermissionsDenied = false;
+  let areExactAlarmsDenied = false;
 
   const keyValueStore = createLocalStorageStore('storage:');
   const sharedTextQueue = createSharedTextQueue(keyValueStore);
@@ -77,11 +80,16 @@ export function createBrowserServices({ apiUrl }: { apiUrl: string }): {
       openSettings: async () => systemEvent.setValue({ type: 'settingsOpened', text: 'Settings' }),
     },
     networkMonitor: { isOnline: isOnline.getValue, subscribe: isOnline.subscribe },
-    notifier: createBrowserNotifier(
-      () => arePermissionsDenied,
-      ({ title, body }) =>
-        systemEvent.setValue({ type: 'notification', text: `${title}: ${body}` }),
-    ),
+    notifier: {
+      ...createBrowserNotifier(
+        () => arePermissionsDenied,
+        ({ title, body }) =>
+          systemEvent.setValue({ type: 'notification', text: `${title}: ${body}` }),
+      ),
+      canScheduleExactly: async () => !areExactAlarmsDenied,
+      openAlarmSettings: async () =>
+        systemEvent.setValue({ type: 'settingsOpened', text: 'Alarms & reminders' }),
+    },
     shareReceiver: sharedTextQueue,
     shareSheet: {
       shareText: async text => systemEvent.setValue({ type: 'textShared', text }),
@@ -100,6 +108,9 @@ export function createBrowserServices({ apiUrl }: { apiUrl: string }): {
     },
     setPermissionsDenied(isDenied) {
       arePermissionsDenied = isDenied;
+    },
+    setExactAlarmsDenied(isDenied) {
+      areExactAlarmsDenied = isDenied;
     },
     setSqlFault,
     shareText: text => sharedTextQueue.enqueueTexts([text]),

@@ -50,6 +50,8 @@ export function createTestServices(overrides: Partial<DeviceServices> = {}): {
     networkMonitor: { isOnline: isOnline.getValue, subscribe: isOnline.subscribe },
     notifier: {
       requestPermission: async () => true,
+      canScheduleExactly: async () => true,
+      async openAlarmSettings() {},
       async scheduleNotification() {},
       async cancelNotification() {},
     },

@@ -4,16 +4,19 @@ import type { CookingTimer } from './cookingTimer';
 /** Long enough for a dish that rests overnight. */
 export const EXPIRY_MS = 36 * 60 * 60 * 1000;
 
+export type TimerPermission = 'notifications' | 'exactAlarms';
+
 export interface CookingState {
   sessions: CookingSession[];
   timers: CookingTimer[];
-  hasReportedDeniedPermission: boolean;
+  /** The missing permissions that the user has been told about. */
+  reportedPermissions: TimerPermission[];
 }
 
 export const EMPTY_COOKING_STATE: CookingState = {
   sessions: [],
   timers: [],
-  hasReportedDeniedPermission: false,
+  reportedPermissions: [],
 };
 
 /**

@@ -5,13 +5,13 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useAccount } from '../../contexts/AccountContext';
 import { useDeviceServices } from '../../contexts/DeviceServicesContext';
 import type { StepTimer } from '../../domain/cooking/findStepTimers';
 import { formatDuration } from '../../domain/cooking/formatTimerText';
 import type { Recipe } from '../../domain/records';
 import { useCookingTimers } from '../../hooks/useCooking';
+import { TimerPermissionDialog } from './TimerPermissionDialog';
 import { TimersSheet } from './TimersSheet';
 
 interface StepTimerButtonsProps {
@@ -22,10 +22,9 @@ interface StepTimerButtonsProps {
 /** A button for each duration of a step. It starts the timer, or shows it once started. */
 export function StepTimerButtons({ recipe, stepTimers }: StepTimerButtonsProps): ReactElement {
   const { cooking } = useAccount();
-  const { haptics, linkOpener } = useDeviceServices();
+  const { haptics } = useDeviceServices();
   const timers = useCookingTimers();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const startTimer = useMutation({
     mutationFn({ id, label, seconds }: StepTimer) {
@@ -33,15 +32,6 @@ export function StepTimerButtons({ recipe, stepTimers }: StepTimerButtonsProps):
       const details = { id, label, recipeId: recipe.id, recipeTitle: recipe.title };
       return cooking.startTimer(details, seconds * 1000);
     },
-    onSuccess({ shouldReportDenial }) {
-      if (shouldReportDenial) {
-        setIsDialogOpen(true);
-      }
-    },
-  });
-  const openSettings = useMutation({
-    mutationFn: () => linkOpener.openSettings(),
-    onSettled: () => setIsDialogOpen(false),
   });
 
   return (
@@ -62,15 +52,9 @@ export function StepTimerButtons({ recipe, stepTimers }: StepTimerButtonsProps):
         );
       })}
       <TimersSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-      <ConfirmDialog
-        isOpen={isDialogOpen}
-        title="Timers can’t ring"
-        message="Your timer is running and you can follow it here. To hear it finish, allow notifications for Dogear."
-        confirmLabel="Open settings"
-        cancelLabel="Not now"
-        onConfirm={() => openSettings.mutate()}
-        onCancel={() => setIsDialogOpen(false)}
-      />
+      {startTimer.data && (
+        <TimerPermissionDialog missingPermission={startTimer.data} onClose={startTimer.reset} />
+      )}
     </View>
   );
 }

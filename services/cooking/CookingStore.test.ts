@@ -27,6 +27,7 @@ beforeEach(async () => {
   ({ services, controls } = createTestServices({
     notifier: {
       requestPermission: jest.fn(async () => true),
+      canScheduleExactly: jest.fn(async () => true),
       scheduleNotification: async notification =>
         void notifications.set(notification.id, notification),
       cancelNotification: async id => void notifications.delete(id),
@@ -114,11 +115,21 @@ describe('permission', () => {
     expect(services.notifier.requestPermission).not.toHaveBeenCalled();
   });
 
-  it('reports a denial once, also across restarts', async () => {
-    services.notifier.requestPermission.mockResolvedValue(false);
-    expect(await store.startTimer(DETAILS, MINUTE)).toEqual({ shouldReportDenial: true });
+  it.each([
+    ['notifications', 'requestPermission'],
+    ['exactAlarms', 'canScheduleExactly'],
+  ])('reports missing %s once, also across restarts', async (expected, methodName) => {
+    services.notifier[methodName].mockResolvedValue(false);
+    expect(await store.startTimer(DETAILS, MINUTE)).toBe(expected);
     await reopenStore();
-    expect(await store.startTimer(DETAILS, MINUTE)).toEqual({ shouldReportDenial: false });
+    expect(await store.startTimer(DETAILS, MINUTE)).toBeNull();
+  });
+
+  it('reports missing exact alarms once notifications are allowed', async () => {
+    services.notifier.canScheduleExactly.mockResolvedValue(false);
+    services.notifier.requestPermission.mockResolvedValueOnce(false);
+    expect(await store.startTimer(DETAILS, MINUTE)).toBe('notifications');
+    expect(await store.startTimer(DETAILS, MINUTE)).toBe('exactAlarms');
   });
 
   it('schedules nothing for a timer removed during the prompt', async () => {

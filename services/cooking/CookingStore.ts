@@ -3,6 +3,7 @@ import {
   type CookingState,
   EMPTY_COOKING_STATE,
   removeExpiredEntries,
+  type TimerPermission,
 } from '../../domain/cooking/cookingState';
 import {
   createTimer,
@@ -33,7 +34,10 @@ export class CookingStore {
     storage: UserStorage,
   ): Promise<CookingStore> {
     const store = new CookingStore(notifier, storage);
-    store.restoreState((await storage.getValue<CookingState>(STORAGE_KEY)) ?? EMPTY_COOKING_STATE);
+    store.restoreState({
+      ...EMPTY_COOKING_STATE,
+      ...(await storage.getValue<CookingState>(STORAGE_KEY)),
+    });
     store.unsubscribeFromAppState = appStateMonitor.subscribe(isForeground => {
       if (isForeground) {
         store.restoreState(store.state.getValue());
@@ -62,22 +66,20 @@ export class CookingStore {
 
   /**
    * Starts the countdown at once, then requests the notification permission.
-   * `shouldReportDenial` is true only the first time that the permission is denied.
+   * Resolves to a missing permission the first time that it is missing, and otherwise to null.
    */
-  async startTimer(
-    details: TimerDetails,
-    durationMs: number,
-  ): Promise<{ shouldReportDenial: boolean }> {
+  async startTimer(details: TimerDetails, durationMs: number): Promise<TimerPermission | null> {
     const otherTimers = this.state.getValue().timers.filter(({ id }) => id !== details.id);
     this.updateState({ timers: [...otherTimers, createTimer(details, durationMs, Date.now())] });
 
-    const isAllowed = await this.notifier.requestPermission();
+    const missingPermission = await this.findMissingPermission();
     await this.updateNotification(details.id);
-    const shouldReportDenial = !isAllowed && !this.state.getValue().hasReportedDeniedPermission;
-    if (shouldReportDenial) {
-      this.updateState({ hasReportedDeniedPermission: true });
+    const { reportedPermissions } = this.state.getValue();
+    if (!missingPermission || reportedPermissions.includes(missingPermission)) {
+      return null;
     }
-    return { shouldReportDenial };
+    this.updateState({ reportedPermissions: [...reportedPermissions, missingPermission] });
+    return missingPermission;
   }
 
   updateTimer(timerId: string, applyTransition: TimerTransition): Promise<void> {
@@ -99,6 +101,13 @@ export class CookingStore {
     this.state.getValue().timers.forEach(({ id }) => void this.removeTimer(id));
     this.isClosed = true;
     await this.runSerially(async () => {});
+  }
+
+  private async findMissingPermission(): Promise<TimerPermission | null> {
+    if (!(await this.notifier.requestPermission())) {
+      return 'notifications';
+    }
+    return (await this.notifier.canScheduleExactly()) ? null : 'exactAlarms';
   }
 
   /**

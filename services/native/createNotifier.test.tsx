@@ -9,6 +9,10 @@ const nativeModule = {
   createChannel: jest.fn(async () => {}),
   createTriggerNotification: jest.fn(async () => {}),
   requestPermission: jest.fn(),
+  getNotificationSettings: jest.fn(async () => ({ android: { alarm: 1 } })),
+  getTriggerNotificationIds: jest.fn(),
+  cancelAllNotificationsWithIds: jest.fn(async () => {}),
+  displayNotification: jest.fn(async () => {}),
 };
 NativeModules.NotifeeApiModule = nativeModule;
 const notifier = require('./createNotifier').createNotifier();
@@ -59,4 +63,39 @@ test.each([
   nativeModule.requestPermission.mockResolvedValue({ authorizationStatus, android: {} });
 
   expect(await notifier.requestPermission()).toBe(expected);
+});
+
+describe('without the exact alarm permission', () => {
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    jest.clearAllMocks();
+    nativeModule.getNotificationSettings.mockResolvedValue({ android: { alarm: 0 } });
+    nativeModule.getTriggerNotificationIds.mockResolvedValue(['timer']);
+    await scheduleNotification({ timestamp: Date.now() + 60_000 });
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  it('reports that it cannot schedule exactly', async () => {
+    expect(await notifier.canScheduleExactly()).toBe(false);
+  });
+
+  it('displays the notification on time in place of the alarm', async () => {
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(nativeModule.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual(['timer']);
+    expect(nativeModule.displayNotification.mock.calls).toMatchObject([[{ id: 'timer' }]]);
+  });
+
+  it.each([
+    ['the alarm fired', () => nativeModule.getTriggerNotificationIds.mockResolvedValue([])],
+    ['it was cancelled', () => notifier.cancelNotification('timer')],
+    ['it was postponed', () => scheduleNotification({ timestamp: Date.now() + 120_000 })],
+  ])('does not display it if %s', async (_, changeNotification) => {
+    await changeNotification();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(nativeModule.displayNotification).not.toHaveBeenCalled();
+  });
 });

@@ -3,6 +3,7 @@ import notifee, {
   AlarmType,
   AndroidCategory,
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   TriggerType,
   type Notification,
@@ -42,7 +43,22 @@ function buildNotification({ id, title, body }: ScheduledNotification): Notifica
   };
 }
 
+async function canScheduleExactly(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+/** Does nothing if the alarm has fired: a timeout can be suspended in the background. */
+async function displayIfPending(notification: ScheduledNotification): Promise<void> {
+  if ((await notifee.getTriggerNotificationIds()).includes(notification.id)) {
+    await notifee.cancelTriggerNotification(notification.id);
+    await notifee.displayNotification(buildNotification(notification));
+  }
+}
+
 export function createNotifier(): Notifier {
+  const timeouts = new Map<string, ReturnType<typeof setTimeout>>();
+
   // The library requires a handler. A press only opens the app, which needs no code.
   notifee.onBackgroundEvent(async () => {});
 
@@ -52,15 +68,30 @@ export function createNotifier(): Notifier {
       return authorizationStatus === AuthorizationStatus.AUTHORIZED;
     },
 
+    canScheduleExactly,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
     async scheduleNotification(notification) {
+      clearTimeout(timeouts.get(notification.id));
       await notifee.createChannel(TIMER_CHANNEL);
       await notifee.createTriggerNotification(buildNotification(notification), {
         type: TriggerType.TIMESTAMP,
         timestamp: Math.max(notification.timestamp, Date.now() + MIN_DELAY_MS),
         alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
       });
+      // The library has then set an inexact alarm, which can be late even in the foreground.
+      if (!(await canScheduleExactly())) {
+        const displayNotification = () => displayIfPending(notification).catch(console.warn);
+        timeouts.set(
+          notification.id,
+          setTimeout(displayNotification, notification.timestamp - Date.now()),
+        );
+      }
     },
 
-    cancelNotification: id => notifee.cancelNotification(id),
+    cancelNotification(id) {
+      clearTimeout(timeouts.get(id));
+      return notifee.cancelNotification(id);
+    },
   };
 }
