@@ -18,6 +18,7 @@ from dogear.schemas import Schema
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
+JSON_DEPTH_MESSAGE = "The request body exceeds the JSON parser's limit of nesting depth."
 
 
 class ErrorResponse(Schema):
@@ -57,7 +58,11 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_: HTTPConnection, error: HTTPException) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
-        return create_error_response(error.status_code, code, error.detail, error.headers)
+        # FastAPI gives every failure of `json.loads` other than a syntax error the same message.
+        message = (
+            JSON_DEPTH_MESSAGE if isinstance(error.__cause__, RecursionError) else error.detail
+        )
+        return create_error_response(error.status_code, code, message, error.headers)
 
     @app.exception_handler(BodyTooLargeError)
     async def handle_body_too_large(_: HTTPConnection, error: BodyTooLargeError) -> JSONResponse:
