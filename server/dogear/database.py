@@ -9,6 +9,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
+from dogear.semaphores import FairSemaphore
 from dogear.settings import DatabaseSettings
 
 
@@ -59,7 +60,8 @@ async def limit_open_sessions(connection: HTTPConnection) -> AsyncIterator[None]
     A request keeps its connection across several thread pool calls. Without this limit, a burst
     fills the thread pool with requests that wait for those connections, and they deadlock.
     """
-    async with connection.app.state.session_semaphore:
+    semaphore: FairSemaphore = connection.app.state.session_semaphore
+    async with semaphore.acquire(connection.headers.get("authorization")):
         yield
 
 

@@ -13,7 +13,7 @@ from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from dogear.body_limit import KB, MB, BodyTooLargeError, get_body_limit
-from dogear.memory_budget import MemoryBudget
+from dogear.semaphores import KeyedSemaphore, MemoryBudget
 
 # A push of 2,000 recipes has about 110,000.
 MAX_TOKEN_COUNT = 500_000
@@ -22,6 +22,8 @@ JSON_TOKEN = re.compile(rb'"(?:[^"\\]++|\\.)*+"?|[\[{,]', re.DOTALL)
 
 SMALL_BODY_BYTES = 64 * KB
 MEMORY_BUDGET_BYTES = 512 * MB
+# Two of the largest bodies leave room in the budget for another client's push.
+MAX_LARGE_BODIES_PER_CLIENT = 2
 
 
 def estimate_parsed_bytes(body_bytes: int) -> int:
@@ -46,6 +48,7 @@ class JsonLimitMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
         self.memory_budget = MemoryBudget(MEMORY_BUDGET_BYTES)
+        self.client_semaphore = KeyedSemaphore(MAX_LARGE_BODIES_PER_CLIENT)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http" or not get_body_limit(scope["path"]).is_json:
@@ -71,6 +74,9 @@ class JsonLimitMiddleware:
             async for chunk in request.stream():
                 file.write(chunk)
             if file.tell() > SMALL_BODY_BYTES:
+                # The user is not known yet, so the token identifies the client.
+                slot = self.client_semaphore.acquire(request.headers.get("authorization"))
+                await reservations.enter_async_context(slot)
                 reservation = self.memory_budget.reserve(estimate_parsed_bytes(file.tell()))
                 await reservations.enter_async_context(reservation)
             file.seek(0)

@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import httpx
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
@@ -15,17 +15,19 @@ from dogear.archives.router import router as archives_router
 from dogear.auth.identity_keys import IdentityKeyCache, IdentityKeySource
 from dogear.auth.router import router as auth_router
 from dogear.body_limit import BodyLimitMiddleware
+from dogear.concurrency_limits import ConcurrencyLimits, limit_concurrent_estimates
 from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
 from dogear.grocery.router import router as grocery_router
 from dogear.grocery.router import static_files as grocery_static_files
-from dogear.images.processing import MAX_CONCURRENT_DECODES
 from dogear.images.router import router as images_router
-from dogear.imports.importer import ParserRunner, preload_parsers, run_in_process
+from dogear.imports.context import ParserRunner
+from dogear.imports.importer import preload_parsers, run_in_process
 from dogear.imports.router import router as imports_router
 from dogear.json_limit import JsonLimitMiddleware
 from dogear.nutrition.router import router as nutrition_router
 from dogear.nutrition.service import preload_nutrition_data
+from dogear.semaphores import FairSemaphore
 from dogear.settings import Settings
 from dogear.sync.change_listener import ChangeListener
 from dogear.sync.router import router as sync_router
@@ -61,7 +63,9 @@ def create_api() -> FastAPI:
     api.include_router(account_router)
     api.include_router(images_router)
     api.include_router(sync_router)
-    api.include_router(nutrition_router)
+    api.include_router(
+        nutrition_router, dependencies=[Depends(limit_concurrent_estimates, scope="function")]
+    )
     api.include_router(imports_router)
     api.include_router(archives_router)
     api.include_router(grocery_router)
@@ -82,8 +86,8 @@ def create_app(
     app.state.http_transport = http_transport
     app.state.run_parser = run_parser
     app.state.identity_key_cache = IdentityKeyCache(identity_key_source)
-    app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
-    app.state.upload_semaphore = asyncio.Semaphore(MAX_CONCURRENT_DECODES)
+    app.state.session_semaphore = FairSemaphore(settings.database_pool_size)
+    app.state.concurrency_limits = ConcurrencyLimits()
     app.state.change_listener = ChangeListener(settings.database_url)
     app.state.engine = create_database_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)

@@ -1,6 +1,7 @@
 """Lets the browser preview, which cannot read other origins, fetch a page as a phone would."""
 
 import asyncio
+from contextlib import closing
 
 from fastapi import APIRouter
 
@@ -22,10 +23,10 @@ class PageUnavailableError(ApiError):
 
 @router.get("/page")
 async def fetch_page(url: str, transport: HttpTransport) -> dict[str, str]:
-    fetcher = Fetcher(transport)
-    fetcher.client.headers["User-Agent"] = PHONE_USER_AGENT
-    try:
-        download = await asyncio.wait_for(fetcher.download(url), IMPORT_TIMEOUT_SECONDS)
-    except (ImportFailedError, TimeoutError) as error:
-        raise PageUnavailableError(f"url could not be fetched: {error!r}") from error
-    return {"url": download.url, "html": download.decode_text()}
+    with closing(Fetcher(transport)) as fetcher:
+        fetcher.client.headers["User-Agent"] = PHONE_USER_AGENT
+        try:
+            download = await asyncio.wait_for(fetcher.download(url), IMPORT_TIMEOUT_SECONDS)
+        except (ImportFailedError, TimeoutError) as error:
+            raise PageUnavailableError(f"url could not be fetched: {error!r}") from error
+        return {"url": download.url, "html": download.decode_text()}

@@ -3,7 +3,7 @@
 from contextlib import nullcontext
 from dataclasses import dataclass
 from io import BytesIO
-from threading import BoundedSemaphore, Lock
+from threading import Lock
 
 from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
@@ -16,8 +16,6 @@ DISPLAY_MAX_SIDE = 1600
 THUMBNAIL_MAX_SIDE = 640
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 
-MAX_CONCURRENT_DECODES = 4
-DECODER_SLOTS = BoundedSemaphore(MAX_CONCURRENT_DECODES)
 # Decoding takes up to 16 bytes a pixel, so larger images are decoded one at a time.
 LARGE_PIXEL_COUNT = 13_000_000
 LARGE_DECODE_LOCK = Lock()
@@ -38,8 +36,7 @@ def create_renditions(content: bytes) -> Renditions:
     """Raise ImageTooLargeError or InvalidImageError if `content` is not an accepted image."""
     if len(content) > MAX_IMAGE_BYTES:
         raise ImageTooLargeError("The photo is larger than 20 MB.")
-    with DECODER_SLOTS:
-        image, icc_profile = _decode_within_limits(content)
+    image, icc_profile = _decode_within_limits(content)
     display = _encode_jpeg(image, icc_profile, quality=82)
     image.thumbnail((THUMBNAIL_MAX_SIDE, THUMBNAIL_MAX_SIDE))
     return Renditions(display=display, thumbnail=_encode_jpeg(image, icc_profile, quality=72))

@@ -1,11 +1,11 @@
-from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Request, UploadFile
+from fastapi import APIRouter, Depends, Form, UploadFile
 from fastapi.responses import FileResponse
 
 from dogear.auth.dependencies import CurrentUser
+from dogear.concurrency_limits import limit_concurrent_decodes
 from dogear.database import DatabaseSession, SessionFactory
 from dogear.dependencies import AppSettings
 from dogear.images.processing import MAX_IMAGE_BYTES
@@ -31,15 +31,9 @@ def limit_upload_rate(
     enforce_rate_limit(session_factory, limit, str(user.id))
 
 
-async def limit_concurrent_uploads(request: Request) -> AsyncIterator[None]:
-    """Queue uploads on the event loop, where they hold neither a thread nor their content."""
-    async with request.app.state.upload_semaphore:
-        yield
-
-
 @router.post(
     "",
-    dependencies=[Depends(limit_upload_rate), Depends(limit_concurrent_uploads, scope="function")],
+    dependencies=[Depends(limit_upload_rate), Depends(limit_concurrent_decodes, scope="function")],
 )
 def upload_image(
     file: UploadFile,

@@ -1,7 +1,10 @@
 """Fetches URLs that users supplied, within the address, redirect and size limits."""
 
 from collections.abc import AsyncIterator, Callable
+from contextlib import ExitStack
 from dataclasses import dataclass
+from tempfile import SpooledTemporaryFile
+from typing import IO
 
 import httpx
 from ssrfguard import Policy, Resolver, SSRFGuardError
@@ -20,6 +23,8 @@ REQUEST_HEADERS = {
 }
 # httpx inflates a whole chunk at once. One layer of these encodings expands it at most 1,032 times.
 MAX_CHUNK_BYTES = 2_048
+# A larger body waits on disk until a parser or a decoder is free.
+MAX_BUFFERED_BYTES = 64 * 1024
 ACCEPTED_CONTENT_ENCODINGS = {"", "identity", "gzip", "deflate"}
 CHALLENGE_HEADERS = ("cf-mitigated", "x-amzn-waf-action")
 
@@ -40,12 +45,17 @@ def create_public_transport(
 @dataclass(frozen=True)
 class Download:
     url: str
-    content: bytes
+    # Open until the fetcher is closed.
+    file: IO[bytes]
     content_type: str
 
+    def read_bytes(self) -> bytes:
+        self.file.seek(0)
+        return self.file.read()
+
     def decode_text(self) -> str:
-        """Decode `content` as a browser would."""
-        _, text = html_to_unicode(self.content_type, self.content, url=self.url)
+        """Decode the body as a browser would."""
+        _, text = html_to_unicode(self.content_type, self.read_bytes(), url=self.url)
         return text
 
 
@@ -57,6 +67,11 @@ class Fetcher:
         self.client = httpx.AsyncClient(
             transport=transport, headers=REQUEST_HEADERS, timeout=None, trust_env=False
         )
+        self.files = ExitStack()
+
+    def close(self) -> None:
+        """Remove the files of all downloads."""
+        self.files.close()
 
     async def download(self, url: str, max_bytes: int = MAX_PAGE_BYTES) -> Download:
         outcome = await self.follow_redirects(url, max_bytes=max_bytes)
@@ -88,8 +103,9 @@ class Fetcher:
                 if response.has_redirect_location:
                     return get_redirect_url(response)
                 check_response(response)
-                content = await read_body(response, max_bytes)
-                return Download(url, content, response.headers.get("content-type", ""))
+                file = self.files.enter_context(SpooledTemporaryFile(MAX_BUFFERED_BYTES))  # noqa: SIM115
+                await copy_body(response, file, max_bytes)
+                return Download(url, file, response.headers.get("content-type", ""))
         except SSRFGuardError as error:
             message = "The host must be a public address, on port 80 or 443."
             raise ImportFailedError(FailureReason.ADDRESS_NOT_PUBLIC, message) from error
@@ -132,13 +148,11 @@ class SmallChunkStream(httpx.AsyncByteStream):
         await self.stream.aclose()
 
 
-async def read_body(response: httpx.Response, max_bytes: int) -> bytes:
+async def copy_body(response: httpx.Response, file: IO[bytes], max_bytes: int) -> None:
     assert isinstance(response.stream, httpx.AsyncByteStream)
     response.stream = SmallChunkStream(response.stream)
-    content = bytearray()
     async for chunk in response.aiter_bytes():
-        if len(content) + len(chunk) > max_bytes:
+        if file.tell() + len(chunk) > max_bytes:
             message = f"The response exceeds the limit of {max_bytes // 2**20} MB."
             raise ImportFailedError(FailureReason.TOO_LARGE, message)
-        content += chunk
-    return bytes(content)
+        file.write(chunk)

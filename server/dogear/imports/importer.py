@@ -2,17 +2,17 @@
 
 import asyncio
 import logging
+import math
 from collections.abc import Callable
-from dataclasses import dataclass, replace
+from contextlib import closing
+from dataclasses import replace
 from functools import partial
-from pathlib import Path
-from typing import Protocol
-from uuid import UUID
 
 import httpx
-from anyio import to_process
+from anyio import CapacityLimiter, to_process
 
 from dogear.imports import limits
+from dogear.imports.context import ImportContext, ParserRunner
 from dogear.imports.errors import FailureReason, ImportFailedError
 from dogear.imports.extracted_recipe import ExtractedRecipe
 from dogear.imports.fetcher import Download, Fetcher
@@ -33,15 +33,10 @@ logger = logging.getLogger(__name__)
 MAX_CAPTION_LINKS = 2
 
 
-class ParserRunner(Protocol):
-    """Runs a parser off the event loop."""
-
-    async def __call__(self, parser: Callable[[], ExtractedRecipe], /) -> ExtractedRecipe: ...
-
-
 async def run_in_process(parser: Callable[[], ExtractedRecipe]) -> ExtractedRecipe:
     """Unlike a thread, a process leaves the GIL to other requests and is killed on timeout."""
-    return await to_process.run_sync(parser, cancellable=True)
+    # ConcurrencyLimits bounds the processes. Under anyio's limit one user could hold them all.
+    return await to_process.run_sync(parser, cancellable=True, limiter=CapacityLimiter(math.inf))
 
 
 async def preload_parsers(run_parser: ParserRunner) -> None:
@@ -49,18 +44,16 @@ async def preload_parsers(run_parser: ParserRunner) -> None:
     await run_parser(partial(parse_page, "<p>1 cup flour</p>", "https://example.com/"))
 
 
-@dataclass(frozen=True)
-class ImportContext:
-    transport: httpx.AsyncBaseTransport
-    run_parser: ParserRunner
-    media_directory: Path
-    user_id: UUID
-
-
 async def run_import(context: ImportContext, request: ImportRequest) -> ImportResult:
+    with closing(Fetcher(context.transport)) as fetcher:
+        return await import_source(context, fetcher, request)
+
+
+async def import_source(
+    context: ImportContext, fetcher: Fetcher, request: ImportRequest
+) -> ImportResult:
     deadline = asyncio.get_running_loop().time() + limits.IMPORT_TIMEOUT_SECONDS
-    fetcher = Fetcher(context.transport)
-    reader = SourceReader(fetcher, context.run_parser)
+    reader = SourceReader(context, fetcher)
     error = None
     try:
         async with asyncio.timeout_at(deadline):
@@ -73,9 +66,7 @@ async def run_import(context: ImportContext, request: ImportRequest) -> ImportRe
 
     recipe = reader.recipe
     if recipe.image_url:
-        image_url = await copy_photo(
-            fetcher, recipe.image_url, context.media_directory, context.user_id, deadline
-        )
+        image_url = await copy_photo(context, fetcher, recipe.image_url, deadline)
         recipe = replace(recipe, image_url=image_url)
     return build_result(recipe, reader.get_source_url(error), error)
 
@@ -83,9 +74,9 @@ async def run_import(context: ImportContext, request: ImportRequest) -> ImportRe
 class SourceReader:
     """Keeps what it has learnt so far, which a failed import still returns."""
 
-    def __init__(self, fetcher: Fetcher, run_parser: ParserRunner) -> None:
+    def __init__(self, context: ImportContext, fetcher: Fetcher) -> None:
+        self.context = context
         self.fetcher = fetcher
-        self.run_parser = run_parser
         self.requested_url: str | None = None
         self.resolved_url: str | None = None
         self.recipe = ExtractedRecipe()
@@ -104,10 +95,10 @@ class SourceReader:
             self.requested_url = self.resolved_url = url
         check_size(request)
 
-        if request.text is not None:
-            self.recipe = await self.run_parser(partial(parse_text, request.text))
-        elif request.html is not None:
-            self.recipe = await self.run_parser(partial(parse_page, request.html, url))
+        if (text := request.text) is not None:
+            self.recipe = await self.run_parser(parse_text, lambda: text)
+        elif (html := request.html) is not None:
+            self.recipe = await self.run_parser(parse_page, lambda: html, url)
         else:
             self.recipe = await self.read_link(url)
 
@@ -136,8 +127,8 @@ class SourceReader:
         errors: list[ImportFailedError] = []
         for fetch_url in list_post_fetch_urls(url):
             try:
-                html = (await self.fetcher.download(fetch_url)).decode_text()
-                return await self.run_parser(partial(parse_page, html, url))
+                download = await self.fetcher.download(fetch_url)
+                return await self.run_parser(parse_page, download.decode_text, url)
             except ImportFailedError as error:
                 if error.reason is FailureReason.PRIVATE_OR_REMOVED and not errors:
                     raise
@@ -162,7 +153,17 @@ class SourceReader:
                 return
 
     async def parse_download(self, download: Download) -> ExtractedRecipe:
-        return await self.run_parser(partial(parse_page, download.decode_text(), download.url))
+        return await self.run_parser(parse_page, download.decode_text, download.url)
+
+    async def run_parser(
+        self,
+        parser: Callable[..., ExtractedRecipe],
+        read_source: Callable[[], str],
+        *arguments: str,
+    ) -> ExtractedRecipe:
+        """Call `read_source` only once a parser is free, so a waiting import holds no page."""
+        async with self.context.concurrency_limits.parsers.acquire(self.context.user_id):
+            return await self.context.run_parser(partial(parser, read_source(), *arguments))
 
 
 def check_size(request: ImportRequest) -> None:

@@ -8,13 +8,9 @@ from pathlib import Path
 import httpx
 from sqlalchemy.orm import Session, sessionmaker
 
-from dogear.imports.importer import (
-    ImportContext,
-    ParserRunner,
-    preload_parsers,
-    run_import,
-    run_in_process,
-)
+from dogear.concurrency_limits import MAX_CONCURRENT_PARSERS, ConcurrencyLimits
+from dogear.imports.context import ImportContext, ParserRunner
+from dogear.imports.importer import preload_parsers, run_import, run_in_process
 from dogear.imports.pending import Attempt, finish_attempt, start_due_attempts
 from dogear.imports.schemas import ImportRequest
 
@@ -28,8 +24,12 @@ async def run_due_imports(
     now: datetime,
     run_parser: ParserRunner = run_in_process,
 ) -> None:
+    concurrency_limits = ConcurrencyLimits()
+
     async def run_attempt(attempt: Attempt) -> None:
-        context = ImportContext(transport, run_parser, media_directory, attempt.user_id)
+        context = ImportContext(
+            transport, run_parser, concurrency_limits, media_directory, attempt.user_id
+        )
         try:
             result = await run_import(context, ImportRequest(url=attempt.record.url))
             await asyncio.to_thread(finish_attempt, session_factory, attempt, result)
@@ -39,5 +39,5 @@ async def run_due_imports(
 
     attempts = await asyncio.to_thread(start_due_attempts, session_factory, now)
     # Parser processes end with each task, and loading them must not count against the timeout.
-    await asyncio.gather(*(preload_parsers(run_parser) for _ in attempts))
+    await asyncio.gather(*(preload_parsers(run_parser) for _ in attempts[:MAX_CONCURRENT_PARSERS]))
     await asyncio.gather(*map(run_attempt, attempts))

@@ -3,9 +3,11 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Request
 
 from dogear.auth.dependencies import CurrentUser
+from dogear.concurrency_limits import AppConcurrencyLimits
 from dogear.database import SessionFactory
 from dogear.dependencies import AppSettings, HttpTransport
-from dogear.imports.importer import ImportContext, ParserRunner, run_import
+from dogear.imports.context import ImportContext, ParserRunner
+from dogear.imports.importer import run_import
 from dogear.imports.schemas import ImportRequest, ImportResult
 from dogear.rate_limits import RateLimit, enforce_rate_limit
 
@@ -31,7 +33,10 @@ async def import_recipe(
     settings: AppSettings,
     transport: HttpTransport,
     run_parser: Annotated[ParserRunner, Depends(get_parser_runner)],
+    concurrency_limits: AppConcurrencyLimits,
 ) -> ImportResult:
     """Read a recipe from a link, a page or pasted text. A failed import has status 200."""
-    context = ImportContext(transport, run_parser, settings.media_directory, user.id)
+    context = ImportContext(
+        transport, run_parser, concurrency_limits, settings.media_directory, user.id
+    )
     return await run_import(context, body)

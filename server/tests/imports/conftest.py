@@ -7,7 +7,9 @@ import pytest
 
 from dev.sample_sites.transport import SampleSitesTransport
 from dev.settings import DevSettings
-from dogear.imports.importer import ImportContext, run_import
+from dogear.concurrency_limits import ConcurrencyLimits
+from dogear.imports.context import ImportContext
+from dogear.imports.importer import run_import
 from dogear.imports.schemas import ImportRequest
 
 
@@ -36,7 +38,9 @@ def import_source(http_transport, media_directory):
     """Runs an import with its parsers in threads, which start faster than processes."""
 
     def run(transport=http_transport, **body):
-        context = ImportContext(transport, asyncio.to_thread, media_directory, uuid4())
+        context = ImportContext(
+            transport, asyncio.to_thread, ConcurrencyLimits(), media_directory, uuid4()
+        )
         return asyncio.run(run_import(context, ImportRequest(**body)))
 
     return run
