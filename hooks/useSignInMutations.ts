@@ -62,7 +62,8 @@ export function useProviderSignInMutation(): UseMutationResult<void, Error, Iden
       if (result.status === 'cancelled') {
         return;
       }
-      const body = { provider, identityToken: result.identityToken };
+      const { identityToken, authorizationCode } = result;
+      const body = { provider, identityToken, authorizationCode };
       const session = await exchangeIdentityToken(createApiClient({ apiUrl }), body);
       await sessionManager.startSession(session);
     },

@@ -113,7 +113,8 @@ export interface PageFetcher {
 export type IdentityProviderName = 'apple' | 'google';
 
 export type IdentityResult =
-  { status: 'signedIn'; identityToken: string } | { status: 'cancelled' };
+  | { status: 'signedIn'; identityToken: string; authorizationCode?: string | null }
+  | { status: 'cancelled' };
 
 export interface IdentityProvider {
   isAvailable: boolean;

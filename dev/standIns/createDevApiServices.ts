@@ -16,11 +16,14 @@ export function createDevApiServices(
     return {
       isAvailable: true,
       async requestIdentityToken() {
-        const { data } = await client.post<{ identityToken: string }>('/dev/identity-token', {
-          provider,
-          email: `${provider}-cook@example.com`,
-        });
-        return { status: 'signedIn', identityToken: data.identityToken };
+        const { data } = await client.post<{ identityToken: string; authorizationCode?: string }>(
+          '/dev/identity-token',
+          {
+            provider,
+            email: `${provider}-cook@example.com`,
+          },
+        );
+        return { status: 'signedIn', ...data };
       },
     };
   }

@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 
+from dev.apple_endpoints import create_authorization_code
 from dev.identity_issuer import IdentityIssuer
 from dev.settings import DevSettings
 from dev.smtp_sink import SmtpSink
@@ -43,6 +44,11 @@ def create_dev_router(settings: DevSettings, identity_issuer: IdentityIssuer) ->
 
     @router.post("/identity-token")
     async def create_identity_token(body: IdentityTokenRequest) -> dict[str, str]:
-        return {"identityToken": identity_issuer.create_token(settings, body.provider, body.email)}
+        result = {
+            "identityToken": identity_issuer.create_token(settings, body.provider, body.email)
+        }
+        if body.provider == IdentityProvider.APPLE:
+            result["authorizationCode"] = create_authorization_code()
+        return result
 
     return router

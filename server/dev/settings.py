@@ -2,13 +2,18 @@
 
 from pathlib import Path
 
+from joserfc.jwk import ECKey
 from pydantic import DirectoryPath, Field, PositiveInt, SecretStr
 from pydantic_settings import SettingsConfigDict
 
-from dogear.settings import CommaSeparatedList, DatabaseUrl, Settings, SmtpSecurity
+from dogear.settings import CommaSeparatedList, DatabaseUrl, Settings, SigningKey, SmtpSecurity
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 RAISED_RATE_LIMIT = 1_000_000
+
+
+def generate_signing_key() -> SecretStr:
+    return SecretStr(ECKey.generate_key("P-256").as_pem(private=True).decode())
 
 
 class DevSettings(Settings):
@@ -30,6 +35,9 @@ class DevSettings(Settings):
     smtp_security: SmtpSecurity = "none"
 
     apple_client_ids: CommaSeparatedList = Field(default=["dogear-dev-apple"])
+    apple_team_id: str = "DEVTEAM000"
+    apple_key_id: str = "DEVKEY0000"
+    apple_private_key: SigningKey = Field(default_factory=generate_signing_key)
     google_client_ids: CommaSeparatedList = Field(default=["dogear-dev-google"])
 
     sign_in_codes_per_hour_per_email: PositiveInt = RAISED_RATE_LIMIT

@@ -16,6 +16,9 @@ def main() -> None:
     # The worker reads only the environment, so the defaults and .env reach it through there.
     os.environ["DATABASE_URL"] = settings.database_url
     os.environ["MEDIA_DIRECTORY"] = str(settings.media_directory)
+    os.environ["APPLE_TEAM_ID"] = settings.apple_team_id
+    os.environ["APPLE_KEY_ID"] = settings.apple_key_id
+    os.environ["APPLE_PRIVATE_KEY"] = settings.apple_private_key.get_secret_value()
     if settings.celery_broker_url:
         os.environ["CELERY_BROKER_URL"] = settings.celery_broker_url.get_secret_value()
 

@@ -80,7 +80,7 @@ def create_app(
     identity_key_source: IdentityKeySource,
     run_parser: ParserRunner = run_in_process,
 ) -> FastAPI:
-    """Return the API. `http_transport` carries every request to a URL that a user supplied."""
+    """Return the API. `http_transport` carries imports and the requests for Apple's tokens."""
     app = create_api()
     app.state.settings = settings
     app.state.http_transport = http_transport

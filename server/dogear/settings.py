@@ -1,9 +1,21 @@
 """Configuration, read from environment variables named after the fields in upper case."""
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr, ValidationError
+from joserfc.errors import JoseError
+from joserfc.jwk import ECKey
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from dogear.email_addresses import EmailAddress
@@ -23,6 +35,15 @@ def split_on_commas(value: str | list[str]) -> list[str]:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
+def check_signing_key(pem: SecretStr) -> SecretStr:
+    with suppress(JoseError, ValueError):
+        key = ECKey.import_key(pem.get_secret_value())
+        if key.is_private and key.curve_name == "P-256":
+            return pem
+    raise ValueError("must be a P-256 private key in PEM, as in Apple's .p8 file")
+
+
+SigningKey = Annotated[SecretStr, AfterValidator(check_signing_key)]
 DatabaseUrl = Annotated[str, AfterValidator(normalize_database_url), Field(repr=False)]
 CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_on_commas)]
 SmtpSecurity = Literal["starttls", "tls", "none"]
@@ -43,6 +64,19 @@ class WorkerSettings(DatabaseSettings):
     media_directory: Path
     celery_broker_url: SecretStr | None = None
 
+    # The accepted audiences of identity tokens. A provider with none refuses every token.
+    apple_client_ids: CommaSeparatedList = []
+    apple_team_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key: SigningKey | None = None
+
+    @field_validator("apple_team_id", "apple_key_id", "apple_private_key")
+    @classmethod
+    def require_for_apple_sign_in(cls, value: object, info: ValidationInfo) -> object:
+        if value is None and info.data.get("apple_client_ids"):
+            raise ValueError("is required with APPLE_CLIENT_IDS, to revoke Apple's tokens")
+        return value
+
 
 class Settings(WorkerSettings):
     """Settings of the API."""
@@ -56,8 +90,6 @@ class Settings(WorkerSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
 
-    # The accepted audiences of identity tokens. A provider with none refuses every token.
-    apple_client_ids: CommaSeparatedList = []
     google_client_ids: CommaSeparatedList = []
 
     sign_in_codes_per_hour_per_email: PositiveInt = 5

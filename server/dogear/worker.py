@@ -8,6 +8,7 @@ import warnings
 from datetime import timedelta
 from functools import cache
 
+import httpx
 from celery import Celery
 from celery.schedules import crontab
 from celery.signals import after_setup_logger
@@ -15,6 +16,7 @@ from kombu.transport.sqlalchemy import Transport as PostgresTransport
 from sqlalchemy.orm import Session, sessionmaker
 
 from dogear.database import create_database_engine, create_session_factory
+from dogear.imports.fetcher import create_public_transport
 from dogear.log_redaction import install_log_redaction
 from dogear.settings import WorkerSettings, load_settings
 
@@ -73,6 +75,13 @@ def get_worker_settings() -> WorkerSettings:
 def get_worker_session_factory() -> sessionmaker[Session]:
     """Create the engine on first use, which is after the worker process has forked."""
     return create_session_factory(create_database_engine(get_worker_settings()))
+
+
+def create_worker_transport() -> httpx.AsyncBaseTransport:
+    """An entry point can replace the transport through the `create_http_transport` setting."""
+    create_transport = celery_app.conf.get("create_http_transport", create_public_transport)
+    transport: httpx.AsyncBaseTransport = create_transport()
+    return transport
 
 
 def create_celery_config(settings: WorkerSettings) -> dict[str, object]:

@@ -1,6 +1,7 @@
 import pytest
+from joserfc.jwk import ECKey, RSAKey
 
-from dogear.settings import Settings, load_settings
+from dogear.settings import Settings, WorkerSettings, load_settings
 
 REQUIRED_VARIABLES = {
     "DATABASE_URL": "postgresql://dogear:password@database.example.com/dogear",
@@ -52,3 +53,30 @@ def test_client_ids_are_comma_separated(monkeypatch):
     monkeypatch.setenv("GOOGLE_CLIENT_IDS", "web, ios")
 
     assert Settings().google_client_ids == ["web", "ios"]
+
+
+@pytest.mark.parametrize("settings_class", [Settings, WorkerSettings])
+def test_apple_sign_in_without_its_key_names_each_missing_variable(monkeypatch, settings_class):
+    monkeypatch.setenv("APPLE_CLIENT_IDS", "app.dogear")
+
+    with pytest.raises(SystemExit, match=r"APPLE_TEAM_ID.*APPLE_KEY_ID.*APPLE_PRIVATE_KEY"):
+        load_settings(settings_class)
+
+
+@pytest.mark.parametrize(
+    "pem",
+    [
+        "hunter2",
+        ECKey.generate_key("P-256").as_pem(private=False).decode(),
+        ECKey.generate_key("P-384").as_pem(private=True).decode(),
+        RSAKey.generate_key(2048).as_pem(private=True).decode(),
+    ],
+    ids=["not_pem", "public_key", "other_curve", "rsa"],
+)
+def test_unusable_apple_key_is_named_but_not_printed(monkeypatch, pem):
+    monkeypatch.setenv("APPLE_PRIVATE_KEY", pem)
+
+    with pytest.raises(SystemExit, match=r"APPLE_PRIVATE_KEY.*P-256") as error:
+        load_settings(Settings)
+
+    assert pem not in str(error.value)

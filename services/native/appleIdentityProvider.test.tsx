@@ -11,12 +11,13 @@ const { appleIdentityProvider } = require('./appleIdentityProvider');
 
 const createNativeError = code => Object.assign(new Error(`Error ${code}`), { code });
 
-test('returns the identity token', async () => {
-  performRequest.mockResolvedValue({ identityToken: 'jwt' });
+test('returns the identity token and the authorization code', async () => {
+  performRequest.mockResolvedValue({ identityToken: 'jwt', authorizationCode: 'code' });
 
   expect(await appleIdentityProvider.requestIdentityToken()).toEqual({
     status: 'signedIn',
     identityToken: 'jwt',
+    authorizationCode: 'code',
   });
 });
 

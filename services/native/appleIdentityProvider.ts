@@ -11,14 +11,14 @@ export const appleIdentityProvider: IdentityProvider = {
 
   async requestIdentityToken() {
     try {
-      const { identityToken } = await appleAuth.performRequest({
+      const { identityToken, authorizationCode } = await appleAuth.performRequest({
         requestedOperation: appleAuth.Operation.LOGIN,
         requestedScopes: [appleAuth.Scope.EMAIL],
       });
       if (!identityToken) {
         throw new Error("Apple's response has no identityToken.");
       }
-      return { status: 'signedIn', identityToken };
+      return { status: 'signedIn', identityToken, authorizationCode };
     } catch (error) {
       if (isCancellation(error)) {
         return { status: 'cancelled' };

@@ -6,6 +6,7 @@ from pathlib import Path
 
 import httpx
 
+from dev.apple_endpoints import APPLE_HOST, AppleEndpoints
 from dev.sample_sites.pictures import draw_picture
 from dev.sample_sites.sites import answer_request
 from dev.settings import DevSettings
@@ -13,14 +14,17 @@ from dogear.imports.fetcher import create_public_transport
 
 
 class SampleSitesTransport(httpx.AsyncBaseTransport):
-    """Answers for the sample sites and for saved pages, and passes the rest to the internet."""
+    """Answers for Apple, the sample sites and saved pages, and passes the rest to the internet."""
 
     def __init__(self, settings: DevSettings) -> None:
         self.public_transport = None if settings.sample_sites_only else create_public_transport()
+        self.apple_endpoints = AppleEndpoints(settings)
         directory = settings.saved_pages_directory
         self.saved_pages = index_saved_pages(directory) if directory else {}
 
     async def handle_async_request(self, request: httpx.Request) -> httpx.Response:
+        if request.url.host == APPLE_HOST:
+            return self.apple_endpoints.answer_request(request)
         if response := await answer_request(request):
             return response
         if self.saved_pages:

@@ -22,6 +22,7 @@ CLOCK_LEEWAY_SECONDS = 60
 @dataclass(frozen=True)
 class VerifiedIdentity:
     provider: IdentityProvider
+    client_id: str
     subject: str
     verified_email: str | None
 
@@ -57,7 +58,7 @@ async def verify_identity_token(
             options={"iss": {"values": ISSUERS[provider]}, "aud": {"values": client_ids}},
         )
         claims.validate(leeway=CLOCK_LEEWAY_SECONDS)
-        return VerifiedIdentity(provider, claims["sub"], get_verified_email(claims))
+        return VerifiedIdentity(provider, claims["aud"], claims["sub"], get_verified_email(claims))
     except (InvalidTokenError, JoseError, ValueError) as error:
         raise InvalidIdentityTokenError(
             f"identityToken is invalid: {type(error).__name__}."

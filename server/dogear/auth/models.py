@@ -36,3 +36,14 @@ class Identity(Base):
     provider: Mapped[str] = mapped_column(primary_key=True)
     subject: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+
+
+class AppleToken(Base):
+    """The latest refresh token of an Apple account. It outlives its user until it is revoked."""
+
+    __tablename__ = "apple_tokens"
+
+    client_id: Mapped[str] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(index=True)
+    refresh_token: Mapped[str]

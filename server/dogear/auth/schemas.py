@@ -18,6 +18,10 @@ class VerifyCodeRequest(Schema):
 class OAuthRequest(Schema):
     provider: IdentityProvider
     identity_token: str
+    authorization_code: str | None = Field(
+        None,
+        description="Apple's, which lets the server revoke the sign-in if the account is deleted.",
+    )
 
 
 class SignInResponse(Schema):

@@ -118,6 +118,7 @@ def test_every_other_table_cascades_from_users():
     assert tables_without_cascade == {
         "users",
         "account_deletions",
+        "apple_tokens",
         "rate_limit_counters",
         "sign_in_codes",
     }
