@@ -18,27 +18,32 @@ class DuplicateFinder:
         """A recipe that originates from one of `archived_ids` matches only that entry."""
         self.user_id = job.user_id
         origin_query = select(RecipeOrigin.origin_id, RecipeOrigin.recipe_id)
-        origins = session.execute(origin_query.filter_by(user_id=job.user_id))
+        origins = session.execute(origin_query.filter_by(user_id=job.user_id)).all()
+        recipe_query = select(Recipe.id, Recipe.title, Recipe.server_updated_at < job.created_at)
+        recipes = session.execute(
+            recipe_query.filter_by(user_id=job.user_id, deleted_at=None)
+        ).all()
+
+        # The ids under which the user's recipes were exported or imported.
+        recipe_ids = {recipe_id for recipe_id, _, _ in recipes}
+        self.origin_ids = recipe_ids | {
+            origin_id for origin_id, recipe_id in origins if recipe_id in recipe_ids
+        }
         matched_ids = archived_ids | {
             recipe_id for origin_id, recipe_id in origins if origin_id in archived_ids
         }
-        # Only recipes from before the job, so that the entries do not match each other.
-        query = select(Recipe.title, Recipe.id).where(
-            Recipe.user_id == job.user_id,
-            Recipe.deleted_at.is_(None),
-            Recipe.server_updated_at < job.created_at,
-        )
         self.ids_by_title: defaultdict[str, list[UUID]] = defaultdict(list)
-        for title, recipe_id in session.execute(query):
-            if recipe_id not in matched_ids:
+        for recipe_id, title, is_before_job in recipes:
+            # Only recipes from before the job, so that the entries do not match each other.
+            if is_before_job and recipe_id not in matched_ids:
                 self.ids_by_title[normalize_name(title)].append(recipe_id)
+
+    def add_origin(self, origin_id: UUID) -> None:
+        self.origin_ids.add(origin_id)
 
     def is_duplicate(self, session: Session, bundle: RecipeBundle) -> bool:
         """A deleted recipe is not a duplicate, so an import adds it again."""
-        origin_id = bundle.recipe.id
-        origin = session.get(RecipeOrigin, (self.user_id, origin_id))
-        recipe = session.get(Recipe, (self.user_id, origin.recipe_id if origin else origin_id))
-        if recipe and recipe.deleted_at is None:
+        if bundle.recipe.id in self.origin_ids:
             return True
         candidate_ids = self.ids_by_title.get(normalize_name(bundle.recipe.title))
         candidates = read_bundles(session, self.user_id, candidate_ids) if candidate_ids else []

@@ -19,6 +19,7 @@ from dogear.archives.leases import Lease
 from dogear.archives.models import ArchiveFailure, RecipeOrigin
 from dogear.archives.photos import PhotoImporter
 from dogear.archives.reader import ArchiveReader, Membership, create_reader, get_display_name
+from dogear.images.storage import ImageBatch
 from dogear.sync.fields import normalize_timestamp
 from dogear.sync.records import SyncedRecord
 from dogear.sync.store import write_records
@@ -50,7 +51,7 @@ def advance_import(lease: Lease, media_directory: Path, time_slice_seconds: floa
     with open_container(get_archive_path(media_directory, job.user_id, job.id)) as container:
         reader = create_reader(container, job.created_at)
         container.expanded_bytes = job.expanded_bytes
-        importer = Importer(lease, reader, PhotoImporter(media_directory, job.user_id))
+        importer = Importer(lease, reader, PhotoImporter(ImageBatch(media_directory, job.user_id)))
         index = job.processed_count
         while True:
             batch = importer.read_batch(index, deadline)
@@ -75,7 +76,7 @@ class Importer:
             self.duplicates = DuplicateFinder(session, job, reader.recipe_ids)
 
     def read_batch(self, start_index: int, deadline: float) -> Batch:
-        """Store the photos and collect the records, without holding the user's row lock."""
+        """Convert the photos and collect the records, without holding the user's row lock."""
         batch = Batch(start_index)
         if start_index == 0:
             batch.memberships += [(None, cookbook) for cookbook in self.reader.empty_cookbooks]
@@ -95,14 +96,14 @@ class Importer:
     def add_recipe(self, session: Session, batch: Batch, index: int) -> None:
         archived = self.reader.read_recipe(index, batch.now)
         original = archived.bundle
-        is_in_batch = original.recipe.id in batch.recipe_ids_by_origin
-        if is_in_batch or self.duplicates.is_duplicate(session, original):
+        if self.duplicates.is_duplicate(session, original):
             batch.duplicate_count += 1
             return
         image_url = self.photos.import_photo(archived.photo_loaders, original.recipe.image_url)
         if archived.photo_loaders and image_url is None:
             self.add_failure(batch, index, original.recipe.title, "invalid_photo")
         bundle = original.copy_with_new_ids(image_url, batch.now)
+        self.duplicates.add_origin(original.recipe.id)
         batch.recipe_ids_by_origin[original.recipe.id] = bundle.recipe.id
         batch.records += bundle.list_records()
         batch.memberships += [(bundle.recipe.id, item) for item in archived.memberships]
@@ -117,6 +118,7 @@ class Importer:
             records = batch.records + create_cookbook_records(
                 session, job, self.photos, batch.memberships, batch.now
             )
+            self.photos.images.commit()
             for offset in range(0, len(records), MAX_RECORDS_PER_WRITE):
                 chunk = records[offset : offset + MAX_RECORDS_PER_WRITE]
                 write_records(session, job.user_id, chunk)

@@ -88,9 +88,12 @@ def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
 
 def _flatten_onto_white(image: Image.Image) -> Image.Image:
     """Copy the pixels to a new image, which leaves all metadata behind."""
-    pixels = image.convert("RGBA")
     canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(pixels, mask=pixels)
+    if image.has_transparency_data:
+        pixels = image.convert("RGBA")
+        canvas.paste(pixels, mask=pixels)
+    else:
+        canvas.paste(image)
     return canvas
 
 

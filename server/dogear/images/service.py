@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from dogear.errors import NotFoundError
 from dogear.images.processing import create_renditions
-from dogear.images.storage import ImageSize, get_image_path, write_renditions
+from dogear.images.storage import ImageBatch, ImageSize, get_image_path
 
 IMAGE_URL_PREFIX = "/images/"
 
@@ -23,7 +23,9 @@ def store_image(
     """
     image_id = image_id or uuid4()
     if not get_image_path(media_directory, user_id, image_id, "display").exists():
-        write_renditions(media_directory, user_id, image_id, create_renditions(content))
+        batch = ImageBatch(media_directory, user_id)
+        batch.add_image(image_id, create_renditions(content))
+        batch.commit()
     return format_image_url(image_id)
 
 

@@ -1,6 +1,7 @@
 """Image files under `<media_directory>/<user id>/`. No database row describes them."""
 
 import os
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from tempfile import NamedTemporaryFile
 from typing import Literal
@@ -13,6 +14,7 @@ ImageSize = Literal["display", "thumbnail"]
 
 IMAGE_GLOB = "????????-????-????-????-????????????.*.jpg"
 PARTIAL_SUFFIX = ".partial"
+MAX_CONCURRENT_FLUSHES = 8
 
 
 def get_image_path(media_directory: Path, user_id: UUID, image_id: UUID, size: ImageSize) -> Path:
@@ -28,30 +30,48 @@ def list_image_files(media_directory: Path, user_id: UUID) -> list[tuple[UUID | 
     ]
 
 
-def write_renditions(
-    media_directory: Path, user_id: UUID, image_id: UUID, renditions: Renditions
-) -> None:
-    """Return once both files are durable. The display file comes last and marks completion."""
-    thumbnail_path = get_image_path(media_directory, user_id, image_id, "thumbnail")
-    display_path = get_image_path(media_directory, user_id, image_id, "display")
-    user_directory = display_path.parent
-    user_directory.mkdir(parents=True, exist_ok=True)
-    _sync_directory(media_directory)
-    _write_atomically(thumbnail_path, renditions.thumbnail)
-    _write_atomically(display_path, renditions.display)
+class ImageBatch:
+    """Images that become durable together, which takes far fewer disk flushes than one by one."""
+
+    def __init__(self, media_directory: Path, user_id: UUID) -> None:
+        self.media_directory = media_directory
+        self.user_id = user_id
+        self.user_directory = get_user_directory(media_directory, user_id)
+        self.partial_paths: dict[tuple[UUID, ImageSize], Path] = {}
+
+    def add_image(self, image_id: UUID, renditions: Renditions) -> None:
+        """Write the files under temporary names. The image exists only after `commit`."""
+        self.user_directory.mkdir(parents=True, exist_ok=True)
+        self.partial_paths[image_id, "thumbnail"] = self._write_partial_file(renditions.thumbnail)
+        self.partial_paths[image_id, "display"] = self._write_partial_file(renditions.display)
+
+    def commit(self) -> None:
+        """Return once all files are durable. A display file comes last and marks completion."""
+        if not self.partial_paths:
+            return
+        # The file system merges concurrent flushes.
+        with ThreadPoolExecutor(MAX_CONCURRENT_FLUSHES) as executor:
+            list(executor.map(_flush_path, [self.media_directory, *self.partial_paths.values()]))
+        self._rename_files("thumbnail")
+        self._rename_files("display")
+        self.partial_paths.clear()
+
+    def _write_partial_file(self, content: bytes) -> Path:
+        with NamedTemporaryFile(
+            dir=self.user_directory, suffix=PARTIAL_SUFFIX, delete=False
+        ) as file:
+            file.write(content)
+        return Path(file.name)
+
+    def _rename_files(self, size: ImageSize) -> None:
+        for (image_id, rendition_size), path in self.partial_paths.items():
+            if rendition_size == size:
+                path.replace(get_image_path(self.media_directory, self.user_id, image_id, size))
+        _flush_path(self.user_directory)
 
 
-def _write_atomically(path: Path, content: bytes) -> None:
-    with NamedTemporaryFile(dir=path.parent, suffix=PARTIAL_SUFFIX, delete=False) as temporary_file:
-        temporary_file.write(content)
-        temporary_file.flush()
-        os.fsync(temporary_file.fileno())
-    os.replace(temporary_file.name, path)
-    _sync_directory(path.parent)
-
-
-def _sync_directory(directory: Path) -> None:
-    descriptor = os.open(directory, os.O_RDONLY)
+def _flush_path(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
     try:
         os.fsync(descriptor)
     finally:
