@@ -71,6 +71,8 @@ class Container:
             if content.startswith(GZIP_SIGNATURE):
                 self.expanded_bytes = initial_bytes
                 content = self.read_stream(gzip.GzipFile(fileobj=io.BytesIO(content)))
+            if sum(map(content.count, b"[{,")) > limits.MAX_JSON_DELIMITER_COUNT:
+                raise EntryFailedError("entry_too_large")
             document = json.loads(content, strict=False)
         if not isinstance(document, dict):
             raise EntryFailedError("no_recipe")
@@ -108,6 +110,9 @@ def open_zip_file(file: BoundedReader) -> ZipFile:
     except DECODING_ERRORS as error:
         raise JobFailedError("corrupt_archive") from error
     entries = zip_file.infolist()
+    for entry in entries:
+        # Windows PowerShell and older .NET separate directories with backslashes.
+        entry.filename = entry.filename.replace("\\", "/")
     if len(entries) > limits.MAX_ENTRY_COUNT:
         raise JobFailedError("too_many_entries")
     if sum(entry.file_size for entry in entries) > limits.MAX_EXPANDED_BYTES:

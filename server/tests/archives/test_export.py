@@ -232,6 +232,15 @@ def test_export_zipped_again_in_a_directory_is_imported(
     assert describe_collection(other_user.headers) == describe_collection()
 
 
+def test_export_zipped_again_with_backslashes_is_imported(
+    collection, export_archive, import_archive, build_zip, describe_collection, other_user
+):
+    entries = read_entries(export_archive())
+    windows_entries = {name.replace("/", "\\"): content for name, content in entries.items()}
+    import_archive(build_zip(windows_entries), other_user.headers)
+    assert describe_collection(other_user.headers) == describe_collection()
+
+
 def test_recipe_file_is_read_by_a_schema_org_parser(collection, export_archive):
     entries = read_entries(export_archive())
     document = next(entries[name] for name in entries if name.startswith("recipes/lemon-loaf"))

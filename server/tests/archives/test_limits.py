@@ -50,6 +50,11 @@ def test_gzipped_content_counts_as_expanded(import_archive, build_paprika_archiv
     assert import_archive(archive)["error"] == "expanded_too_large"
 
 
+def test_entry_with_too_many_json_values_fails(import_archive, build_paprika_archive):
+    archive = build_paprika_archive("Dal", padding=[[]] * limits.MAX_JSON_DELIMITER_COUNT)
+    assert import_archive(archive)["failures"] == [{"name": "Dal", "reason": "entry_too_large"}]
+
+
 def test_oversized_entry_fails_alone(import_archive, build_zip, build_paprika_entry, monkeypatch):
     monkeypatch.setattr(limits, "MAX_ENTRY_BYTES", 10_000)
     archive = build_zip(
