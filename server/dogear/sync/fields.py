@@ -1,6 +1,7 @@
 """The field types and limits of synced records."""
 
 from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Annotated, Literal
 
 from pydantic import (
@@ -28,11 +29,14 @@ def check_timestamp_range(value: datetime) -> datetime:
     return value
 
 
+# Cached, like `format_timestamp`, because the rows of a recipe share their timestamps.
+@lru_cache
 def normalize_timestamp(value: datetime) -> datetime:
     """Return `value` in UTC, truncated to the milliseconds that a device stores."""
     return value.replace(microsecond=value.microsecond // 1000 * 1000).astimezone(UTC)
 
 
+@lru_cache
 def format_timestamp(value: datetime) -> str:
     """Format like JavaScript's `toISOString`, since devices compare timestamps as text."""
     return value.isoformat(timespec="milliseconds").replace("+00:00", "Z")

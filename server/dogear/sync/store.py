@@ -40,9 +40,10 @@ def read_records(
     query = select(*record_class.get_columns()).where(
         record_class.model.user_id == user_id, *conditions
     )
-    result = session.execute(query)
+    # The ORM would copy every row and keep it alive, which triggers full garbage collections.
+    result = session.connection().execute(query)
     names = list(result.keys())
-    return [record_class.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+    return [record_class.model_validate(dict(zip(names, row, strict=True))) for row in result]
 
 
 def find_record(
