@@ -12,7 +12,7 @@ const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 5);
 let api: TemporaryApi;
 
 before(async () => {
-  api = await startTemporaryApi({ SYNC_PAGE_SIZE: '15' });
+  api = await startTemporaryApi({ SYNC_PAGE_SIZE: '5' });
 });
 after(() => api.stop());
 

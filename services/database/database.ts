@@ -94,6 +94,8 @@ export async function openDatabase(
   const kysely = new Kysely<Schema>({ dialect: createDialect(connection) });
   try {
     await sql`pragma cache_size = ${sql.lit(-PAGE_CACHE_KIB)}`.execute(kysely);
+    // A multi-row insert otherwise writes its statement journal to a temporary file.
+    await sql`pragma temp_store = memory`.execute(kysely);
     await migrateDatabase(kysely, MIGRATIONS);
   } catch (error) {
     await kysely.destroy();

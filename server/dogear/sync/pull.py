@@ -12,6 +12,9 @@ from dogear.sync.schemas import PullResponse, RecordReference
 from dogear.sync.store import read_records
 
 PREVIEW_RECIPE_COUNT = 50
+# A small first page shows cards early. Later pages are larger, because a device commits each page
+# and a commit rewrites most of its id indexes.
+LATER_PAGE_SIZE_FACTOR = 3
 INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
 # Built once, because it is the only query of an empty pull, the most frequent request.
 SELECT_CURSOR = select(SyncCursor.server_updated_at).where(
@@ -23,7 +26,7 @@ PULLED_MODELS: list[PulledModel] = [*(cls.model for cls in RECORD_CLASSES), Tomb
 
 
 def pull_page(
-    session: Session, user_id: UUID, since: datetime | None, page_size: int
+    session: Session, user_id: UUID, since: datetime | None, first_page_size: int
 ) -> PullResponse:
     """Return the next page after `since`.
 
@@ -41,6 +44,7 @@ def pull_page(
             total_count=total_count,
         )
 
+    page_size = first_page_size * LATER_PAGE_SIZE_FACTOR if since else first_page_size
     end = find_page_end(session, user_id, start, cursor, page_size)
     records: list[SyncedRecord] = []
     for record_class in RECORD_CLASSES:

@@ -74,6 +74,14 @@ def test_a_page_ends_between_writes(build_record, push, pull_pages):
 
 
 @pytest.mark.usefixtures("small_pages")
+def test_later_pages_are_larger_than_the_first(build_record, push, pull_pages):
+    for _ in range(13):
+        push(recipes=[build_record("recipes")])
+
+    assert [len(page["recipes"]) for page in pull_pages()] == [3, 9, 1]
+
+
+@pytest.mark.usefixtures("small_pages")
 def test_the_first_page_counts_the_records_of_all_pages(build_record, push, pull_pages):
     for _ in range(4):
         push(recipes=[build_record("recipes")])
