@@ -4,14 +4,13 @@ import { after, before, beforeEach, it } from 'node:test';
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { createDraftFromRecipe, type RecipeDraft } from '../../domain/recipes/recipeDraft';
 import { dismissConflict, listConflicts } from '../../services/database/repositories/conflicts';
 import { createCookbook, listCookbooks } from '../../services/database/repositories/cookbooks';
 import { deleteRecipe } from '../../services/database/repositories/deletedRecipes';
-import { getRecipe, setRecipeTried } from '../../services/database/repositories/recipes';
-import { saveRecipe } from '../../services/database/repositories/saveRecipe';
+import { setRecipeTried } from '../../services/database/repositories/recipes';
 import { saveTestRecipe } from '../testing/saveTestRecipe';
 import { startTemporaryApi, type TemporaryApi } from '../testing/startTemporaryApi';
+import { editRecipe, loadRecipe, syncInOrder } from './deviceActions';
 import { readDeviceRecords } from './readRecords';
 import { createNetworkError, RELIABLE_NETWORK, SimulatedDevice } from './SimulatedDevice';
 
@@ -35,23 +34,6 @@ beforeEach(async () => {
   await syncInOrder(phone, tablet);
 });
 
-async function syncInOrder(...devices: SimulatedDevice[]): Promise<void> {
-  for (const device of devices) {
-    await device.sync();
-  }
-}
-
-async function loadRecipe({ database }: SimulatedDevice, id = recipeId) {
-  return (await getRecipe(database, id))!;
-}
-
-async function editRecipe(device: SimulatedDevice, changeDraft: (draft: RecipeDraft) => unknown) {
-  const original = await loadRecipe(device);
-  const draft = createDraftFromRecipe(original);
-  changeDraft(draft);
-  await saveRecipe(device.database, { draft, original });
-}
-
 async function deleteAndPurgeRecipe(): Promise<void> {
   await deleteRecipe(phone.database, recipeId);
   await phone.sync();
@@ -60,7 +42,7 @@ async function deleteAndPurgeRecipe(): Promise<void> {
 
 it('counts an offline title edit as one pending change', async () => {
   phone.network = () => Promise.reject(createNetworkError());
-  await editRecipe(phone, draft => (draft.title = 'Dal'));
+  await editRecipe(phone, recipeId, draft => (draft.title = 'Dal'));
 
   const { failure, pendingChanges } = await phone.sync();
 
@@ -68,17 +50,17 @@ it('counts an offline title edit as one pending change', async () => {
 });
 
 it('keeps both a step edit and an offline photo change', async () => {
-  await editRecipe(phone, draft => (draft.steps[0]!.text = 'Slice'));
-  await editRecipe(tablet, draft => (draft.imageUrl = IMAGE_URL));
+  await editRecipe(phone, recipeId, draft => (draft.steps[0]!.text = 'Slice'));
+  await editRecipe(tablet, recipeId, draft => (draft.imageUrl = IMAGE_URL));
 
   await syncInOrder(phone, tablet, phone);
 
-  const { recipe, steps } = await loadRecipe(phone);
+  const { recipe, steps } = await loadRecipe(phone, recipeId);
   assert.deepEqual([recipe.imageUrl, steps[0]?.text], [IMAGE_URL, 'Slice']);
 });
 
 it('requeues a pushed photo that the server does not have', async () => {
-  await editRecipe(tablet, draft => (draft.imageUrl = IMAGE_URL));
+  await editRecipe(tablet, recipeId, draft => (draft.imageUrl = IMAGE_URL));
 
   await tablet.sync();
 
@@ -86,7 +68,7 @@ it('requeues a pushed photo that the server does not have', async () => {
 });
 
 it('keeps a recipe tried and pending when an older pull response arrives', async () => {
-  await editRecipe(tablet, draft => (draft.title = 'Dal'));
+  await editRecipe(tablet, recipeId, draft => (draft.title = 'Dal'));
   await tablet.sync();
   phone.network = async send => {
     const response = await send();
@@ -96,13 +78,13 @@ it('keeps a recipe tried and pending when an older pull response arrives', async
 
   const { pendingChanges } = await phone.sync();
 
-  assert.deepEqual([(await loadRecipe(phone)).recipe.tried, pendingChanges], [true, 1]);
+  assert.deepEqual([(await loadRecipe(phone, recipeId)).recipe.tried, pendingChanges], [true, 1]);
 });
 
 it('shows the losing title as a conflict on the other device', async () => {
-  await editRecipe(phone, draft => (draft.title = 'Dal'));
+  await editRecipe(phone, recipeId, draft => (draft.title = 'Dal'));
   tablet.getCurrentTime = () => Date.now() + 1_000;
-  await editRecipe(tablet, draft => (draft.title = 'Stew'));
+  await editRecipe(tablet, recipeId, draft => (draft.title = 'Stew'));
 
   await syncInOrder(phone, tablet, phone);
 
@@ -113,8 +95,8 @@ it('shows the losing title as a conflict on the other device', async () => {
 });
 
 it('removes a conflict that is dismissed while its tombstone is in flight', async () => {
-  await editRecipe(phone, draft => (draft.title = 'Dal'));
-  await editRecipe(tablet, draft => (draft.title = 'Stew'));
+  await editRecipe(phone, recipeId, draft => (draft.title = 'Dal'));
+  await editRecipe(tablet, recipeId, draft => (draft.title = 'Stew'));
   await syncInOrder(phone, tablet, phone);
   const conflictId = (await listConflicts(phone.database))[0]!.id;
   await phone.api.post('/dev/purge');
@@ -160,14 +142,14 @@ it('resumes a dropped first sync from its last page, with progress', async () =>
 
 it('pushes a change that was pending at a 401 after the next sign-in', async () => {
   await phone.api.post('/auth/sign-out');
-  await editRecipe(phone, draft => (draft.title = 'Dal'));
+  await editRecipe(phone, recipeId, draft => (draft.title = 'Dal'));
   assert.equal((await phone.sync()).pendingChanges, 1);
 
   phone.session = await api.signIn(phone.session.user.email);
   await phone.restart();
   await syncInOrder(phone, tablet);
 
-  assert.equal((await loadRecipe(tablet)).recipe.title, 'Dal');
+  assert.equal((await loadRecipe(tablet, recipeId)).recipe.title, 'Dal');
 });
 
 it('keeps a refused record pending and pushes the others', async () => {
@@ -188,21 +170,21 @@ it('removes a recipe that was purged while the device was offline for 40 days', 
 });
 
 it('exchanges the edits of a recipe after a device was offline for 40 days', async () => {
-  await editRecipe(tablet, draft => (draft.steps[0]!.text = 'Slice'));
+  await editRecipe(tablet, recipeId, draft => (draft.steps[0]!.text = 'Slice'));
   phone.getCurrentTime = () => Date.now() + 40 * millisecondsInDay;
-  await editRecipe(phone, draft => (draft.title = 'Dal'));
+  await editRecipe(phone, recipeId, draft => (draft.title = 'Dal'));
   await phone.sync();
   await phone.api.post('/dev/purge');
 
   await tablet.sync();
 
-  const { recipe, steps } = await loadRecipe(tablet);
+  const { recipe, steps } = await loadRecipe(tablet, recipeId);
   assert.deepEqual([recipe.title, steps[0]?.text], ['Dal', 'Slice']);
 });
 
 it('saves a pending edit of a purged recipe whole, under new ids', async () => {
   await deleteAndPurgeRecipe();
-  await editRecipe(tablet, draft => (draft.steps[0]!.text = 'Slice'));
+  await editRecipe(tablet, recipeId, draft => (draft.steps[0]!.text = 'Slice'));
 
   await syncInOrder(tablet, tablet, phone);
 
@@ -220,12 +202,12 @@ it('queues edits while a request hangs, and pushes them after cancellation', asy
   phone.network = send => hangingRequest.promise.then(send);
   const hangingSync = phone.sync();
 
-  await editRecipe(phone, draft => (draft.title = 'Dal'));
+  await editRecipe(phone, recipeId, draft => (draft.title = 'Dal'));
   phone.engine.cancelSync();
   hangingRequest.resolve();
   await hangingSync;
   phone.network = RELIABLE_NETWORK;
   await syncInOrder(phone, tablet);
 
-  assert.equal((await loadRecipe(tablet)).recipe.title, 'Dal');
+  assert.equal((await loadRecipe(tablet, recipeId)).recipe.title, 'Dal');
 });

@@ -1,5 +1,6 @@
 import type { SyncedTableName } from '../../domain/records';
 import { SYNCED_TABLE_NAMES } from '../database/rowMapping';
+import type { RowWriter } from '../database/RowWriter';
 import type { QueryExecutor, SyncedRow } from '../database/schema';
 
 export interface PendingRow {
@@ -46,6 +47,14 @@ export async function countPendingRows(executor: QueryExecutor): Promise<Pending
       fn.count<number>('syncError').as('refusedCount'),
     ])
     .executeTakeFirstOrThrow();
+}
+
+/** Makes every row pending with its version unchanged, except conflicts, which a push cannot create. */
+export async function markAllRowsPending(writer: RowWriter): Promise<void> {
+  for (const table of SYNCED_TABLE_NAMES.filter(name => name !== 'recordConflicts')) {
+    await writer.transaction.updateTable(table).set({ isPending: 1 }).execute();
+    writer.markChanged(table);
+  }
 }
 
 /** Returns the id of the recipe that the row is, or belongs to. */

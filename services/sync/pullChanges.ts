@@ -2,7 +2,7 @@ import { getRecordKey, type SyncedTableName } from '../../domain/records';
 import type { ApiSchemas } from '../api/types';
 import { SYNCED_TABLE_NAMES } from '../database/rowMapping';
 import type { RowWriter } from '../database/RowWriter';
-import { listPendingKeys } from './pendingRows';
+import { listPendingKeys, markAllRowsPending } from './pendingRows';
 import { purgeRecipes } from './purgeRecipes';
 import { storeServerRecords } from './storeServerRecords';
 import type { SyncContext } from './syncContext';
@@ -24,6 +24,12 @@ export async function pullChanges(
   );
   while (request) {
     const page: PullResponse = await request;
+    if (page.isSinceUnknown) {
+      // The server lost writes. The pending rows trigger a sync that pushes and pulls everything.
+      await database.writeRemote(markAllRowsPending);
+      await stateStore.updateState({ lastPulledAt: null });
+      return;
+    }
     // The next page downloads while this one is stored. If that fails, the next `await` throws.
     request = page.hasMore ? requestPull(api, page.pulledAt, signal) : null;
     request?.catch(() => {});

@@ -40,9 +40,10 @@ def resolve_versions(
 
 
 def has_same_content(first: SyncedRecord, second: SyncedRecord) -> bool:
-    timestamps = {"updated_at", "deleted_at"}
+    # A device derives a missing `source_key` without making a new version.
+    ignored_fields = {"updated_at", "deleted_at", "source_key"}
     return (first.deleted_at is None) == (second.deleted_at is None) and (
-        first.model_dump(exclude=timestamps) == second.model_dump(exclude=timestamps)
+        first.model_dump(exclude=ignored_fields) == second.model_dump(exclude=ignored_fields)
     )
 
 

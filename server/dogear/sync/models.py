@@ -24,11 +24,11 @@ class UserOwnedModel(Base):
 
 
 class SyncCursor(UserOwnedModel):
-    """The `server_updated_at` of a user's latest write."""
+    """The `server_updated_at` of one write. The rows of a user are all of the valid cursors."""
 
     __tablename__ = "sync_cursors"
 
-    server_updated_at: Mapped[datetime]
+    server_updated_at: Mapped[datetime] = mapped_column(primary_key=True)
 
 
 class Tombstone(UserOwnedModel):

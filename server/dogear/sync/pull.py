@@ -17,7 +17,7 @@ PREVIEW_RECIPE_COUNT = 50
 LATER_PAGE_SIZE_FACTOR = 3
 INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
 # Built once, because it is the only query of an empty pull, the most frequent request.
-SELECT_CURSOR = select(SyncCursor.server_updated_at).where(
+SELECT_CURSOR = select(func.max(SyncCursor.server_updated_at)).where(
     SyncCursor.user_id == bindparam("user_id")
 )
 
@@ -36,12 +36,16 @@ def pull_page(
     start = since or INITIAL_CURSOR
     cursor = session.connection().scalar(SELECT_CURSOR, {"user_id": user_id})
     total_count = None if since else count_records(session, user_id)
+    is_since_unknown = start not in (INITIAL_CURSOR, cursor) and not has_write(
+        session, user_id, start
+    )
     if cursor is None or cursor <= start:
         return PullResponse(
             tombstones=[],
             pulled_at=cursor or INITIAL_CURSOR,
             has_more=False,
             total_count=total_count,
+            is_since_unknown=is_since_unknown,
         )
 
     page_size = first_page_size * LATER_PAGE_SIZE_FACTOR if since else first_page_size
@@ -63,7 +67,12 @@ def pull_page(
         pulled_at=end,
         has_more=end < cursor,
         total_count=total_count,
+        is_since_unknown=is_since_unknown,
     )
+
+
+def has_write(session: Session, user_id: UUID, server_updated_at: datetime) -> bool:
+    return session.get(SyncCursor, (user_id, server_updated_at)) is not None
 
 
 def match_writes(

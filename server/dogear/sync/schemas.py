@@ -62,6 +62,9 @@ class PullResponse(RecordLists):
     total_count: int | None = Field(
         description="The number of records in all pages. Null unless `since` is absent."
     )
+    is_since_unknown: bool = Field(
+        description="`since` names no stored write, as after a restore from an older backup."
+    )
 
 
 class PushResult(RecordReference):

@@ -93,15 +93,13 @@ def signal_devices(session: Session, user_id: UUID) -> None:
 
 def advance_cursor(session: Session, user_id: UUID) -> datetime:
     """Return a timestamp later than that of every earlier write, even if the clock went back."""
-    now = func.clock_timestamp()
-    successor = SyncCursor.server_updated_at + timedelta(microseconds=1)
+    successor = func.max(SyncCursor.server_updated_at) + timedelta(microseconds=1)
+    next_cursor = select(func.greatest(func.clock_timestamp(), successor)).where(
+        SyncCursor.user_id == user_id
+    )
     statement = (
         insert(SyncCursor)
-        .values(user_id=user_id, server_updated_at=now)
-        .on_conflict_do_update(
-            index_elements=[SyncCursor.user_id],
-            set_={"server_updated_at": func.greatest(now, successor)},
-        )
+        .values(user_id=user_id, server_updated_at=next_cursor.scalar_subquery())
         .returning(SyncCursor.server_updated_at)
     )
     return session.execute(statement).scalar_one()

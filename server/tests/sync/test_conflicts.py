@@ -54,6 +54,12 @@ def test_identical_concurrent_edits_make_no_conflict(recipe, edit_record, push, 
     assert get_titles(pull()) == ("Same", [])
 
 
+def test_a_derived_source_key_makes_no_conflict(recipe, push, pull):
+    push(deviceId=TABLET_ID, recipes=[{**recipe, "sourceKey": "example.com/soup"}])
+
+    assert get_titles(pull()) == ("Lentil Soup", [])
+
+
 def test_an_edit_that_loses_to_a_deletion_is_kept(recipe, edit_record, push, pull):
     push(deviceId=PHONE_ID, recipes=[edit_record(recipe, day=3, deletedAt=recipe["updatedAt"])])
     push(deviceId=TABLET_ID, recipes=[edit_record(recipe, day=2, title="Tablet")])

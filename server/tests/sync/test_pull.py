@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
 from dogear.sync.models import SyncCursor
 
@@ -114,6 +114,29 @@ def test_pulls_during_concurrent_pushes_miss_no_record(build_record, push, pull)
 
     pulled_ids = [recipe["id"] for page in pages for recipe in page["recipes"]]
     assert sorted(pulled_ids) == sorted(recipe["id"] for recipe in recipes)
+
+
+def test_every_issued_cursor_stays_known(build_record, push, pull):
+    cursors = [pull()["pulledAt"]]
+    for _ in range(2):
+        push(recipes=[build_record("recipes")])
+        cursors.append(pull()["pulledAt"])
+
+    assert [pull(cursor)["isSinceUnknown"] for cursor in cursors] == [False, False, False]
+
+
+@pytest.mark.parametrize("later_write_count", [0, 1])
+def test_the_cursor_of_a_lost_write_is_unknown(
+    build_record, push, pull, session_factory, later_write_count
+):
+    push(recipes=[build_record("recipes")])
+    since = pull()["pulledAt"]
+    with session_factory.begin() as session:
+        session.execute(delete(SyncCursor))
+
+    push(recipes=[build_record("recipes") for _ in range(later_write_count)])
+
+    assert pull(since)["isSinceUnknown"]
 
 
 def test_a_page_is_compressed(build_record, push, client):

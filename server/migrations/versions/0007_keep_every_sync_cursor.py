@@ -1,0 +1,20 @@
+"""Keep every sync cursor"""
+
+from alembic import op
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    op.drop_constraint("pk_sync_cursors", "sync_cursors")
+    op.create_primary_key("pk_sync_cursors", "sync_cursors", ["user_id", "server_updated_at"])
+
+
+def downgrade() -> None:
+    op.execute(
+        "DELETE FROM sync_cursors AS older USING sync_cursors AS newer"
+        " WHERE older.user_id = newer.user_id AND older.server_updated_at < newer.server_updated_at"
+    )
+    op.drop_constraint("pk_sync_cursors", "sync_cursors")
+    op.create_primary_key("pk_sync_cursors", "sync_cursors", ["user_id"])
