@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useHapticFeedback } from '../hooks/useHapticFeedback';
+import { useWidthClass } from '../theme/widthClass';
 import { ThemedText, type TextColor } from './ThemedText';
 import { Icon } from './Icon';
 
@@ -27,6 +28,7 @@ export function Chip({
   color = 'textPrimary',
 }: ChipProps): ReactElement {
   const triggerHaptic = useHapticFeedback();
+  const isNarrow = useWidthClass() === 'narrow';
   const contentColor = isSelected ? 'background' : color;
 
   function handlePress(): void {
@@ -43,7 +45,8 @@ export function Chip({
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1',
+          'min-h-9 flex-row items-center gap-1.5 rounded-full border py-1',
+          isNarrow ? 'px-[9px]' : 'px-3.5',
           isSelected ? 'border-textPrimary bg-textPrimary' : 'border-border bg-surface',
         )}
       >

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { formatMinutes } from '../domain/recipes/recipeTimes';
 import type { RecipeSummary } from '../domain/recipes/types';
+import { useWidthClass } from '../theme/widthClass';
 import { ThemedText } from './ThemedText';
 import { RecipeImage } from './RecipeImage';
-
-/** At the default text size. In a narrower window the thumbnail shrinks to leave the title room. */
-const MIN_REGULAR_WIDTH = 360;
 
 interface RecipeLineProps {
   recipe: RecipeSummary;
@@ -25,8 +23,7 @@ export function RecipeLine({
   recipe,
   caption = getDefaultCaption(recipe),
 }: RecipeLineProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const sizeClass = width < MIN_REGULAR_WIDTH * fontScale ? 'size-touch' : 'size-16';
+  const sizeClass = useWidthClass() === 'narrow' ? 'size-touch' : 'size-16';
   return (
     <View className="flex-row items-center gap-3">
       <RecipeImage recipe={recipe} dishSize="large" className={`rounded-input ${sizeClass}`} />

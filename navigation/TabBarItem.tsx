@@ -32,7 +32,7 @@ export function TabBarItem({ label, icon, isSelected, onPress }: TabBarItemProps
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
-        className="min-w-14 text-center"
+        className="min-w-touch text-center"
       >
         {label}
       </ThemedText>

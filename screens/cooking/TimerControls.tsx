@@ -55,7 +55,7 @@ export function TimerControls({ timer, onNavigate }: TimerControlsProps): ReactE
           now={now}
           color={status === 'paused' ? 'textSecondary' : 'primary'}
         />
-        <View className="flex-row items-center gap-2">
+        <View className="ml-auto flex-row items-center gap-2">
           <Button
             size="compact"
             variant="secondary"

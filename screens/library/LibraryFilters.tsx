@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
 import { MEAL_TYPES, type MealType } from '../../domain/records';
 import type { SearchCriteria } from '../../domain/search/types';
+import { useWidthClass } from '../../theme/widthClass';
 import { describeResultCount } from './libraryText';
 
 const TRIED_OPTIONS = [
@@ -26,6 +27,7 @@ export function LibraryFilters({
   recipeCount,
   onChange,
 }: LibraryFiltersProps): ReactElement {
+  const separator = useWidthClass() === 'narrow' ? '\n' : ' · ';
   const isSelected = (mealType: MealType) => criteria.mealTypes.includes(mealType);
 
   function toggleMealType(toggled: MealType): void {
@@ -61,7 +63,9 @@ export function LibraryFilters({
           color="textSecondary"
           className="min-w-20 flex-1"
         >
-          {recipeCount === undefined ? '' : describeResultCount(recipeCount, criteria.sort)}
+          {recipeCount === undefined
+            ? ''
+            : describeResultCount(recipeCount, criteria.sort, separator)}
         </ThemedText>
         <SegmentedControl
           size="compact"

@@ -5,6 +5,7 @@ import { GridSkeleton } from '../../components/GridSkeleton';
 import { SearchField } from '../../components/SearchField';
 import { DEFAULT_SEARCH_CRITERIA, type SearchCriteria } from '../../domain/search/types';
 import { useRecipeSearchQuery } from '../../hooks/useRecipeSearchQuery';
+import { useWidthClass } from '../../theme/widthClass';
 import { PendingImportList } from '../add/PendingImportList';
 import { LibrarySyncNotice } from '../sync/LibrarySyncNotice';
 import { LibraryFilters } from './LibraryFilters';
@@ -15,6 +16,7 @@ import { SortButton } from './SortButton';
 /** The search field, filters and grid of a library that has recipes. */
 export function RecipeBrowser(): ReactElement {
   const [criteria, setCriteria] = useState(DEFAULT_SEARCH_CRITERIA);
+  const isNarrow = useWidthClass() === 'narrow';
   const search = useRecipeSearchQuery(criteria);
 
   function updateCriteria(changes: Partial<SearchCriteria>): void {
@@ -47,7 +49,7 @@ export function RecipeBrowser(): ReactElement {
       <View className="flex-row items-center gap-2 px-gutter pb-1.5">
         <SearchField
           label="Search recipes"
-          placeholder="Search recipes, ingredients…"
+          placeholder={isNarrow ? 'Search recipes' : 'Search recipes, ingredients…'}
           value={criteria.text}
           onChangeText={text => updateCriteria({ text })}
           className="flex-1"

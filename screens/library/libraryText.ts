@@ -17,8 +17,13 @@ export const SORT_LABELS: Record<RecipeSort, string> = {
   recentlyCooked: 'Recently cooked',
 };
 
-export function describeResultCount(recipeCount: number, sort: RecipeSort): string {
-  return `${formatNumber(recipeCount)} ${pluralize('recipe', recipeCount)} · ${SORT_LABELS[sort]}`;
+export function describeResultCount(
+  recipeCount: number,
+  sort: RecipeSort,
+  separator = ' · ',
+): string {
+  const count = `${formatNumber(recipeCount)} ${pluralize('recipe', recipeCount)}`;
+  return count + separator + SORT_LABELS[sort];
 }
 
 export function describeMatch(match: SearchMatch): string {

@@ -1,14 +1,12 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
 import { shadows } from '../../theme/shadows';
-
-/** The narrowest window that fits four tiles at the default text size. Below it a row has two. */
-const MIN_SINGLE_ROW_WIDTH = 360;
+import { useWidthClass } from '../../theme/widthClass';
 
 interface ActionTileProps {
   icon: LucideIcon;
@@ -26,8 +24,7 @@ export function ActionTile({
   isDone = false,
   onPress,
 }: ActionTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
+  const isNarrow = useWidthClass() === 'narrow';
   const color = isDone ? 'success' : 'textPrimary';
   return (
     <Pressable
@@ -35,9 +32,11 @@ export function ActionTile({
       aria-label={accessibleLabel ?? label}
       onPress={onPress}
       className={clsx(
-        'min-h-[60px] grow items-center justify-center gap-1 rounded-input px-0.5 py-2 active:opacity-70',
+        'grow items-center justify-center gap-x-2 gap-y-1 rounded-input px-0.5 py-2 active:opacity-70',
         isDone ? 'bg-successMuted' : 'bg-surface',
-        isSingleRow ? 'basis-1/5' : 'basis-2/5',
+        isNarrow
+          ? 'min-h-touch basis-2/5 flex-row flex-wrap content-center'
+          : 'min-h-[60px] basis-1/5',
       )}
       style={shadows.card}
     >
