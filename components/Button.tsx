@@ -13,6 +13,8 @@ const VARIANTS = {
   danger: { container: 'bg-danger', color: 'onPrimary' },
 } as const;
 
+const DISABLED_STYLE = { container: 'bg-surfaceMuted', color: 'textSecondary' } as const;
+
 const SIZES = {
   regular: { container: 'min-h-control px-6', text: 'large', iconSize: 20 },
   compact: { container: 'min-h-touch px-[18px]', text: 'body', iconSize: 16 },
@@ -39,7 +41,7 @@ export function Button({
   isLoading = false,
   className,
 }: ButtonProps): ReactElement {
-  const { container, color } = VARIANTS[variant];
+  const { container, color } = isDisabled ? DISABLED_STYLE : VARIANTS[variant];
   const metrics = SIZES[size];
   return (
     <Pressable
@@ -52,7 +54,6 @@ export function Button({
         'flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-70',
         container,
         metrics.container,
-        isDisabled && 'opacity-40',
         className,
       )}
     >

@@ -18,7 +18,7 @@ export function DishCards(): ReactElement {
       {CARDS.map(({ dish, x, y, rotate }) => (
         <View
           key={dish}
-          className="absolute h-[148px] w-[116px] rounded-card bg-surface p-1"
+          className="absolute h-[148px] w-[116px] rounded-card bg-surface p-1 dark:bg-border"
           style={[shadows.card, { transform: [{ translateX: x }, { translateY: y }, { rotate }] }]}
         >
           <View className="flex-1 overflow-hidden rounded-2xl">

@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
     <View role="radiogroup" aria-label={label} className="max-w-full flex-row px-[3px]">
       <View
         className={clsx(
-          'absolute inset-x-0 rounded-full bg-surfaceMuted',
+          'absolute inset-x-0 rounded-full bg-surfaceMuted dark:bg-surface',
           isCompact ? 'inset-y-[5px]' : 'inset-y-0',
         )}
       />
@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={clsx(
                 'grow items-center justify-center rounded-full px-3',
-                isSelected ? 'bg-surface' : 'bg-transparent',
+                isSelected ? 'bg-surface dark:bg-border' : 'bg-transparent',
               )}
             >
               <ThemedText

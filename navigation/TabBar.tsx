@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -15,7 +15,7 @@ import type { TabParams } from './types';
 
 const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Library: BookOpen,
-  Cookbooks: Library,
+  Cookbooks: LibraryBig,
   Plan: CalendarDays,
 };
 
