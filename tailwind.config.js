@@ -50,7 +50,7 @@ module.exports = {
     },
     extend: {
       borderRadius: { input: '14px', card: '20px', sheet: '28px' },
-      maxWidth: { form: '440px', content: '680px' },
+      maxWidth: { form: '440px', content: '680px', wide: '1000px' },
       spacing: { gutter: '20px', grid: '14px', touch: '44px', control: '52px' },
     },
   },

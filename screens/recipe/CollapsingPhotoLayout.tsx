@@ -16,6 +16,7 @@ import { TitleBar } from '../../components/TitleBar';
 import type { Recipe } from '../../domain/records';
 import { GUTTER, layoutStyles } from '../../theme/layout';
 import { HeaderPhoto } from './HeaderPhoto';
+import { RecipeContainer } from './RecipeContainer';
 import { useLightStatusBar } from './useLightStatusBar';
 import { usePhotoHeight } from './usePhotoHeight';
 
@@ -112,7 +113,7 @@ export function CollapsingPhotoLayout({
             paddingRight: right,
           }}
         >
-          <View className="w-full max-w-content self-center px-gutter">{children}</View>
+          <RecipeContainer>{children}</RecipeContainer>
         </View>
       </Animated.ScrollView>
       {footer}

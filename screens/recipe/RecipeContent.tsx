@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ThemedText } from '../../components/ThemedText';
 import type { RecipeDetails } from '../../domain/recipes/types';
 import type { UnitPref } from '../../domain/records';
+import { useWidthClass } from '../../theme/widthClass';
 import { NutritionPanel } from '../nutrition/NutritionPanel';
 import { ConflictNotice } from '../sync/ConflictNotice';
 import { CollapsingPhotoLayout } from './CollapsingPhotoLayout';
 import { GroceriesTile } from './GroceriesTile';
 import { CookbookTile } from './CookbookTile';
-import { describeTriedDate } from './describeTriedDate';
 import { ScaledIngredientsSection } from './ScaledIngredientsSection';
 import { NotesSection } from './NotesSection';
 import { PlanTile } from './PlanTile';
@@ -36,6 +36,7 @@ export function RecipeContent({
 }: RecipeContentProps): ReactElement {
   const { recipe } = details;
   const navigation = useNavigation();
+  const isWide = useWidthClass() === 'wide';
   // Null follows the saved servings, which an edit or a sync can change.
   const [chosenServings, setChosenServings] = useChosenServings(recipe.id, initialServings ?? null);
   const servings = chosenServings ?? recipe.servings;
@@ -62,19 +63,20 @@ export function RecipeContent({
         <GroceriesTile {...sectionProps} />
         <PlanTile {...sectionProps} />
       </View>
-      {recipe.triedAt ? (
-        <ThemedText variant="secondary" weight="medium" color="success" className="mt-2.5">
-          {describeTriedDate(recipe.triedAt)}
-        </ThemedText>
-      ) : null}
-      <ScaledIngredientsSection
-        {...sectionProps}
-        onChangeServings={count => setChosenServings(count === recipe.servings ? null : count)}
-        onEdit={openEditor}
-      />
-      <StepsSection {...sectionProps} onEdit={openEditor} />
-      {recipe.notes ? <NotesSection notes={recipe.notes} /> : null}
-      {details.ingredients.length > 0 && <NutritionPanel details={details} />}
+      <View className={clsx(isWide && 'mt-2 flex-row gap-8')}>
+        <View className={clsx(isWide && 'flex-1')}>
+          <ScaledIngredientsSection
+            {...sectionProps}
+            onChangeServings={count => setChosenServings(count === recipe.servings ? null : count)}
+            onEdit={openEditor}
+          />
+        </View>
+        <View className={clsx(isWide && 'flex-1')}>
+          <StepsSection {...sectionProps} onEdit={openEditor} />
+          {recipe.notes ? <NotesSection notes={recipe.notes} /> : null}
+          {details.ingredients.length > 0 && <NutritionPanel details={details} />}
+        </View>
+      </View>
     </CollapsingPhotoLayout>
   );
 }

@@ -62,7 +62,7 @@ export function RecipeMenuButton({
       <ConfirmDialog
         isOpen={isConfirmingDelete}
         title="Delete this recipe?"
-        message={`“${details.recipe.title}” will leave your library and cookbooks. You can restore it from Settings for ${DELETED_RECIPE_RETENTION_DAYS} days.`}
+        message={`It will leave your library and cookbooks. You can restore it from Settings for ${DELETED_RECIPE_RETENTION_DAYS} days.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={confirmDelete}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
+import { RecipeContainer } from './RecipeContainer';
 import { usePhotoHeight } from './usePhotoHeight';
 
 export function RecipeSkeleton(): ReactElement {
@@ -15,13 +16,15 @@ export function RecipeSkeleton(): ReactElement {
           <Skeleton className="flex-1" />
         </View>
         <View className="-mt-7 rounded-t-sheet bg-background">
-          <View className="w-full max-w-content gap-4 self-center p-gutter">
-            <Skeleton className="h-8 w-4/5 rounded-full" />
-            <Skeleton className="h-4 w-3/5 rounded-full" />
-            <Skeleton className="h-[60px] rounded-input" />
-            <Skeleton className="h-6 w-2/5 rounded-full" />
-            <Skeleton className="h-56 rounded-card" />
-          </View>
+          <RecipeContainer>
+            <View className="gap-4 py-gutter">
+              <Skeleton className="h-8 w-4/5 rounded-full" />
+              <Skeleton className="h-4 w-3/5 rounded-full" />
+              <Skeleton className="h-[60px] rounded-input" />
+              <Skeleton className="h-6 w-2/5 rounded-full" />
+              <Skeleton className="h-56 rounded-card" />
+            </View>
+          </RecipeContainer>
         </View>
       </View>
       <TitleBar />

@@ -6,6 +6,7 @@ import { Tag } from '../../components/Tag';
 import { describeRecipeTimes } from '../../domain/recipes/describeRecipeTimes';
 import { MEAL_TYPE_LABELS } from '../../domain/recipes/mealTypeLabels';
 import type { Recipe } from '../../domain/records';
+import { describeTriedDate } from './describeTriedDate';
 import { SourceLink } from './SourceLink';
 
 /** A longer title is set smaller, so that it does not fill the screen. */
@@ -27,9 +28,18 @@ export function RecipeSummary({ recipe }: { recipe: Recipe }): ReactElement {
             {label}
           </ThemedText>
         ))}
-        {recipe.mealTypes.map(mealType => (
-          <Tag key={mealType} label={MEAL_TYPE_LABELS[mealType]} />
-        ))}
+        {recipe.mealTypes.length > 0 && (
+          <View className="shrink flex-row flex-wrap gap-1.5">
+            {recipe.mealTypes.map(mealType => (
+              <Tag key={mealType} label={MEAL_TYPE_LABELS[mealType]} />
+            ))}
+          </View>
+        )}
+        {recipe.triedAt ? (
+          <ThemedText variant="secondary" weight="medium" color="success">
+            {describeTriedDate(recipe.triedAt)}
+          </ThemedText>
+        ) : null}
       </View>
     </View>
   );

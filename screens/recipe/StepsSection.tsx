@@ -29,8 +29,8 @@ export function StepsSection({
   const options = { scaleFactor: servings / recipe.servings, unitPref };
 
   return (
-    <View className="mt-7 gap-3">
-      <ThemedText role="heading" variant="section">
+    <View className="mt-5 gap-3">
+      <ThemedText role="heading" variant="section" className="py-[11px]">
         Steps
       </ThemedText>
       {sections.map(({ title, startIndex, rows }) => (
