@@ -39,7 +39,9 @@ module.exports = {
     fontSize: {
       hero: ['44px', '52px'],
       screen: ['32px', '38px'],
+      cookingLarge: ['40px', '52px'],
       cooking: ['28px', '38px'],
+      cookingSmall: ['22px', '31px'],
       title: ['26px', '31px'],
       section: ['19px', '24px'],
       card: ['16px', '20px'],

@@ -8,7 +8,7 @@ const NO_BREAK_SPACE = '\u00a0';
 
 interface AmountTextProps {
   segments: StepSegment[];
-  variant?: 'body' | 'large' | 'cooking';
+  variant?: 'body' | 'large' | 'cookingSmall' | 'cooking' | 'cookingLarge';
   color?: TextColor;
   markColor?: TextColor;
   className?: string;
@@ -22,8 +22,8 @@ export function AmountText({
   markColor = 'primary',
   className,
 }: AmountTextProps): ReactElement {
-  // The display font of `cooking` has one weight.
-  const markWeight = variant === 'cooking' ? undefined : 'bold';
+  // The display font of the cooking variants has one weight.
+  const markWeight = variant.startsWith('cooking') ? undefined : 'bold';
   return (
     <ThemedText variant={variant} color={color} className={className}>
       {segments.map(({ text, isAmount, duration }, index) =>

@@ -5,7 +5,9 @@ import { Text, type TextProps } from 'react-native';
 const VARIANTS = {
   hero: { size: 'text-hero', font: 'font-display-bold' },
   screen: { size: 'text-screen', font: 'font-display-bold' },
+  cookingLarge: { size: 'text-cookingLarge', font: 'font-display-semibold' },
   cooking: { size: 'text-cooking', font: 'font-display-semibold' },
+  cookingSmall: { size: 'text-cookingSmall', font: 'font-display-semibold' },
   title: { size: 'text-title', font: 'font-display-bold' },
   section: { size: 'text-section', font: 'font-display-bold' },
   card: { size: 'text-card', font: 'font-display-bold' },
@@ -19,6 +21,7 @@ const VARIANTS = {
 const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
   hero: 1.4,
   screen: 1.4,
+  cookingLarge: 1.4,
   cooking: 1.6,
   title: 1.5,
   section: 1.8,

@@ -11,6 +11,7 @@ import type { RecipeDetails } from '../../domain/recipes/types';
 import type { UnitPref } from '../../domain/records';
 import { useCookingSession } from '../../hooks/useCooking';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { BottomBar } from './BottomBar';
 import { CookingHeader } from './CookingHeader';
 import { FinishForm } from './FinishForm';
@@ -31,6 +32,7 @@ export function CookingContent({ details, unitPref }: CookingContentProps): Reac
   const navigation = useNavigation();
   const { cooking } = useAccount();
   const playHapticEffect = useHapticFeedback();
+  const isWindowShort = useIsWindowShort();
   const [openSheet, setOpenSheet] = useState<'ingredients' | 'steps' | 'finish' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -71,7 +73,7 @@ export function CookingContent({ details, unitPref }: CookingContentProps): Reac
         {step && <StepPage key={step.id} {...sectionProps} step={step} stepIndex={stepIndex} />}
       </StepPager>
       <BottomBar>
-        <TimerList maxRowCount={2} recipeId={recipe.id} />
+        <TimerList maxRowCount={isWindowShort ? 1 : 2} recipeId={recipe.id} />
         <View className="flex-row gap-2">
           <Button
             variant="secondary"

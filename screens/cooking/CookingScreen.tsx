@@ -39,7 +39,7 @@ export function CookingScreen({ route, navigation }: ScreenProps<'Cooking'>): Re
   function renderPlaceholder(): ReactNode {
     if (isLoading) {
       return (
-        <View className="grow gap-3 pt-8">
+        <View accessible role="progressbar" aria-label="Loading steps" className="grow gap-3 pt-8">
           <Skeleton className="h-7 rounded-lg" />
           <Skeleton className="h-7 rounded-lg" />
           <Skeleton className="h-7 w-2/3 rounded-lg" />

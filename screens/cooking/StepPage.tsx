@@ -12,6 +12,7 @@ import { SectionLabel } from '../recipe/SectionLabel';
 import { IngredientChecklist } from './IngredientChecklist';
 import { StepTimerButtons } from './StepTimerButtons';
 import type { CookingSectionProps } from './types';
+import { useStepTextVariant } from './useStepTextVariant';
 
 interface StepPageProps extends CookingSectionProps {
   step: Step;
@@ -33,6 +34,7 @@ export function StepPage({ step, stepIndex, ...sectionProps }: StepPageProps): R
     () => findMentionedIngredients(step, ingredients),
     [step, ingredients],
   );
+  const textVariant = useStepTextVariant(step.text);
   const stepTimers = findStepTimers(step.id, stepIndex, segments);
   useAnnouncement(`Step ${stepIndex + 1}. ${segments.map(({ text }) => text).join('')}`);
 
@@ -44,7 +46,7 @@ export function StepPage({ step, stepIndex, ...sectionProps }: StepPageProps): R
     >
       <View className="gap-2">
         {step.section ? <SectionLabel title={step.section} /> : null}
-        <AmountText variant="cooking" segments={segments} />
+        <AmountText variant={textVariant} segments={segments} />
       </View>
       {stepTimers.length > 0 && <StepTimerButtons recipe={recipe} stepTimers={stepTimers} />}
       {mentionedIngredients.length > 0 && (
