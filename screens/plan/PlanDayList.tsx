@@ -1,4 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
+import clsx from 'clsx';
 import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { RetryMessage } from '../../components/RetryMessage';
@@ -6,11 +7,14 @@ import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { type CalendarDate, listWeekDates } from '../../domain/plan/calendarDates';
 import { getDayEntries } from '../../domain/plan/planEntries';
 import type { PlanEntry } from '../../domain/plan/types';
+import { GRID_EDGE_PADDING } from '../../hooks/useGridColumnCount';
 import { usePlanEntriesQuery } from '../../hooks/usePlan';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { GUTTER } from '../../theme/layout';
+import { useWidthClass } from '../../theme/widthClass';
 import { LibrarySyncNotice } from '../sync/LibrarySyncNotice';
-import { PlanDay } from './PlanDay';
-import { PlanDaySkeleton } from './PlanDaySkeleton';
+import { PlanDayColumn } from './PlanDayColumn';
+import { PlanDayRow } from './PlanDayRow';
 
 /** Keeps the top shadow of a day's card in view. */
 const TOP_PADDING = 6;
@@ -31,6 +35,8 @@ export function PlanDayList({
 }: PlanDayListProps): ReactElement {
   const entriesQuery = usePlanEntriesQuery(weekStart);
   const paddingBottom = useTabBarInset();
+  const isWide = useWidthClass() === 'wide';
+  const PlanDay = isWide ? PlanDayColumn : PlanDayRow;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasScrolledRef = useRef(false);
   useScrollToTop(scrollViewRef);
@@ -44,15 +50,18 @@ export function PlanDayList({
 
   function renderDay(date: CalendarDate): ReactElement {
     const isToday = date === today;
-    if (!entriesQuery.data) {
-      return <PlanDaySkeleton key={date} date={date} isToday={isToday} />;
-    }
+    const entries = entriesQuery.data && getDayEntries(entriesQuery.data, date);
     return (
-      <View key={date} onLayout={isToday ? scrollToRowOnce : undefined}>
+      <View
+        // A new key once loaded makes today's row report its final offset.
+        key={entries ? date : `loading-${date}`}
+        onLayout={isToday && entries ? scrollToRowOnce : undefined}
+        className={isWide ? 'mb-5 w-1/4 px-[7px]' : 'mb-2.5 w-full'}
+      >
         <PlanDay
           date={date}
           isToday={isToday}
-          entries={getDayEntries(entriesQuery.data, date)}
+          entries={entries}
           onAdd={() => onAdd(date)}
           onOpenMenu={onOpenMenu}
         />
@@ -62,13 +71,21 @@ export function PlanDayList({
 
   return (
     <ScrollView ref={scrollViewRef} refreshControl={<SyncRefreshControl />}>
-      <View className="gap-2.5 px-gutter" style={{ paddingTop: TOP_PADDING, paddingBottom }}>
-        <LibrarySyncNotice />
-        {entriesQuery.isError ? (
-          <RetryMessage title="Couldn’t load your plan" onRetry={entriesQuery.refetch} />
-        ) : (
-          listWeekDates(weekStart).map(renderDay)
-        )}
+      <View
+        className="flex-row flex-wrap"
+        style={{
+          paddingTop: TOP_PADDING,
+          paddingBottom,
+          paddingHorizontal: isWide ? GRID_EDGE_PADDING : GUTTER,
+        }}
+      >
+        <View className={clsx('w-full', isWide && 'px-[7px]')}>
+          <LibrarySyncNotice className="mb-2.5" />
+          {entriesQuery.isError && (
+            <RetryMessage title="Couldn’t load your plan" onRetry={entriesQuery.refetch} />
+          )}
+        </View>
+        {!entriesQuery.isError && listWeekDates(weekStart).map(renderDay)}
       </View>
     </ScrollView>
   );

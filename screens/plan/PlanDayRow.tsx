@@ -3,22 +3,21 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ThemedText } from '../../components/ThemedText';
 import { Icon } from '../../components/Icon';
-import type { CalendarDate } from '../../domain/plan/calendarDates';
-import { formatCalendarDate } from '../../domain/plan/formatCalendarDate';
-import type { PlanEntry } from '../../domain/plan/types';
+import { Skeleton } from '../../components/Skeleton';
 import { shadows } from '../../theme/shadows';
 import { DayBadge } from './DayBadge';
+import { describeAddButton } from './describeAddButton';
 import { PlanEntryRow } from './PlanEntryRow';
+import type { PlanDayProps } from './types';
 
-interface PlanDayProps {
-  date: CalendarDate;
-  isToday: boolean;
-  entries: PlanEntry[];
-  onAdd: () => void;
-  onOpenMenu: (entry: PlanEntry) => void;
-}
-
-export function PlanDay({ date, isToday, entries, onAdd, onOpenMenu }: PlanDayProps): ReactElement {
+/** A day on a phone: its date beside its entries. */
+export function PlanDayRow({
+  date,
+  isToday,
+  entries,
+  onAdd,
+  onOpenMenu,
+}: PlanDayProps): ReactElement {
   const badge = (
     <View aria-hidden>
       <DayBadge date={date} variant={isToday ? 'filled' : 'plain'} />
@@ -26,10 +25,18 @@ export function PlanDay({ date, isToday, entries, onAdd, onOpenMenu }: PlanDayPr
   );
   const addButtonProps = {
     role: 'button',
-    'aria-label': `Add a recipe to ${formatCalendarDate(date, 'long')}${isToday ? ', today' : ''}`,
+    'aria-label': describeAddButton(date, isToday),
     onPress: onAdd,
   } as const;
 
+  if (!entries) {
+    return (
+      <View className="flex-row gap-3">
+        {badge}
+        <Skeleton className="flex-1 rounded-card" />
+      </View>
+    );
+  }
   if (entries.length === 0) {
     return (
       <View className="flex-row gap-3">
