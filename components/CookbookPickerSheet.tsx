@@ -40,6 +40,12 @@ export function CookbookPickerSheet({
             />
           )}
           <Card>
+            <ListRow
+              title="New cookbook"
+              icon={Plus}
+              color="primary"
+              onPress={() => setIsCreating(true)}
+            />
             {cookbooks.data?.map(({ id, name }) => (
               <CheckboxRow
                 key={id}
@@ -49,12 +55,6 @@ export function CookbookPickerSheet({
                 <ThemedText weight="medium">{name}</ThemedText>
               </CheckboxRow>
             ))}
-            <ListRow
-              title="New cookbook"
-              icon={Plus}
-              color="primary"
-              onPress={() => setIsCreating(true)}
-            />
           </Card>
         </SheetScrollView>
         <SheetFooter>

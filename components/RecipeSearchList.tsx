@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { RecipeSummary } from '../domain/recipes/types';
 import { DEFAULT_SEARCH_CRITERIA } from '../domain/search/types';
 import { useRecipeSearchQuery } from '../hooks/useRecipeSearchQuery';
+import { Button } from './Button';
 import { DishCards } from './DishCards';
 import { PlaceholderMessage } from './PlaceholderMessage';
 import { RetryMessage } from './RetryMessage';
@@ -14,10 +16,15 @@ import { SearchField } from './SearchField';
 
 interface RecipeSearchListProps {
   renderRecipe: (recipe: RecipeSummary) => ReactElement;
+  /** Called by the button that an empty library shows. */
+  onCreateRecipe: () => void;
 }
 
 /** A search field above the whole library, for choosing recipes in a full-height sheet. */
-export function RecipeSearchList({ renderRecipe }: RecipeSearchListProps): ReactElement {
+export function RecipeSearchList({
+  renderRecipe,
+  onCreateRecipe,
+}: RecipeSearchListProps): ReactElement {
   const [text, setText] = useState('');
   const search = useRecipeSearchQuery({ ...DEFAULT_SEARCH_CRITERIA, text });
 
@@ -38,8 +45,10 @@ export function RecipeSearchList({ renderRecipe }: RecipeSearchListProps): React
       <PlaceholderMessage
         illustration={<DishCards />}
         title="No recipes yet"
-        message="Save one with the + button in your Library, then choose it here."
-      />
+        message="Save one to your Library, then choose it here."
+      >
+        <Button label="Save a recipe" icon={Plus} onPress={onCreateRecipe} />
+      </PlaceholderMessage>
     );
   }
 

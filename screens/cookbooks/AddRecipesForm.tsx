@@ -13,12 +13,14 @@ interface AddRecipesFormProps {
   cookbookId: string;
   currentRecipes: readonly RecipeSummary[];
   onAdded: () => void;
+  onCreateRecipe: () => void;
 }
 
 export function AddRecipesForm({
   cookbookId,
   currentRecipes,
   onAdded,
+  onCreateRecipe,
 }: AddRecipesFormProps): ReactElement {
   const addToCookbook = useAddToCookbookMutation();
   const [recipeIds, setRecipeIds] = useState<string[]>([]);
@@ -48,7 +50,7 @@ export function AddRecipesForm({
 
   return (
     <>
-      <RecipeSearchList renderRecipe={renderRecipe} />
+      <RecipeSearchList renderRecipe={renderRecipe} onCreateRecipe={onCreateRecipe} />
       <SheetFooter>
         <Button
           label={

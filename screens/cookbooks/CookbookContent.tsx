@@ -8,6 +8,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { TitleBar } from '../../components/TitleBar';
+import { useAddRecipe } from '../../contexts/AddRecipeContext';
 import type { CookbookDetails } from '../../domain/cookbooks/types';
 import { AddRecipesForm } from './AddRecipesForm';
 import { CookbookCover } from './CookbookCover';
@@ -18,6 +19,7 @@ import { formatRecipeCount } from './formatRecipeCount';
 const MAX_LARGE_NAME_LENGTH = 30;
 
 export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactElement {
+  const { openAddSheet } = useAddRecipe();
   const [isAdding, setIsAdding] = useState(false);
   const [isRemoving, setIsRemoving] = useState(false);
 
@@ -91,6 +93,10 @@ export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactEl
           cookbookId={cookbook.id}
           currentRecipes={recipes}
           onAdded={() => setIsAdding(false)}
+          onCreateRecipe={() => {
+            setIsAdding(false);
+            openAddSheet();
+          }}
         />
       </Sheet>
     </Screen>

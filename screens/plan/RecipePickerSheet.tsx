@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 import { RecipeLine } from '../../components/RecipeLine';
 import { RecipeSearchList } from '../../components/RecipeSearchList';
 import { Sheet } from '../../components/Sheet';
+import { useAddRecipe } from '../../contexts/AddRecipeContext';
 import type { CalendarDate } from '../../domain/plan/calendarDates';
 import { formatCalendarDate } from '../../domain/plan/formatCalendarDate';
 import type { RecipeSummary } from '../../domain/recipes/types';
@@ -23,6 +24,7 @@ export function RecipePickerSheet({
   date,
   onAdded,
 }: RecipePickerSheetProps): ReactElement {
+  const { openAddSheet } = useAddRecipe();
   const form = useSheetSubject<RecipeSummary>();
 
   function renderRecipe(recipe: RecipeSummary): ReactElement {
@@ -46,7 +48,13 @@ export function RecipePickerSheet({
         subtitle={formatCalendarDate(date, 'long')}
         height="full"
       >
-        <RecipeSearchList renderRecipe={renderRecipe} />
+        <RecipeSearchList
+          renderRecipe={renderRecipe}
+          onCreateRecipe={() => {
+            onClose();
+            openAddSheet();
+          }}
+        />
       </Sheet>
       {form.subject && (
         <AddToPlanSheet
