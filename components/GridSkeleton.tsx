@@ -3,9 +3,14 @@ import { View } from 'react-native';
 import { Skeleton } from './Skeleton';
 import { useGridColumnCount } from '../hooks/useGridColumnCount';
 
-const ROW_COUNT = 3;
+const ROW_COUNT = 5;
 
-export function GridSkeleton({ label }: { label: string }): ReactElement {
+interface GridSkeletonProps {
+  label: string;
+  isSquare?: boolean;
+}
+
+export function GridSkeleton({ label, isSquare = false }: GridSkeletonProps): ReactElement {
   const columnCount = useGridColumnCount();
   return (
     <View accessible role="progressbar" aria-label={label} className="gap-5 px-gutter">
@@ -13,7 +18,7 @@ export function GridSkeleton({ label }: { label: string }): ReactElement {
         <View key={rowIndex} className="flex-row gap-grid">
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
             <View key={columnIndex} className="flex-1 gap-2">
-              <Skeleton className="aspect-[9/8] rounded-card" />
+              <Skeleton className={`rounded-card ${isSquare ? 'aspect-square' : 'aspect-[9/8]'}`} />
               <Skeleton className="h-4 w-4/5 rounded-full" />
               <Skeleton className="h-4 w-1/2 rounded-full" />
             </View>

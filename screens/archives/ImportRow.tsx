@@ -7,7 +7,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../contexts/AccountContext';
-import { usePickArchiveMutation } from '../../hooks/useArchives';
+import { usePickArchiveMutation, useTaskState } from '../../hooks/useArchives';
 import { JOB_FAILURE_MESSAGES, TASK_FAILURE_MESSAGES } from './archiveText';
 import { ImportResultView } from './ImportResultView';
 import { ProgressView } from './ProgressView';
@@ -35,6 +35,8 @@ export function ImportRow(): ReactElement {
   const { isOpen, shownState, statusLabel, openSheet, closeSheet } = useTaskSheet(
     archives.importTask,
   );
+  const state = useTaskState(archives.importTask);
+  const hasJobFailed = state.status === 'done' && Boolean(state.result.error);
   const pickArchive = usePickArchiveMutation();
 
   useEffect(() => void archives.resumeImport(), [archives]);
@@ -82,7 +84,12 @@ export function ImportRow(): ReactElement {
 
   return (
     <>
-      <ListRow title={TITLE} icon={Download} value={statusLabel} onPress={openImport} />
+      <ListRow
+        title={TITLE}
+        icon={Download}
+        value={hasJobFailed ? 'Stopped' : statusLabel}
+        onPress={openImport}
+      />
       <Sheet
         isOpen={isOpen}
         onClose={closeSheet}

@@ -11,20 +11,23 @@ import { IconBadge } from '../../components/IconBadge';
 import { TabPlaceholder } from '../../components/TabPlaceholder';
 import { useCookbooksQuery } from '../../hooks/useCookbooks';
 import { GRID_EDGE_PADDING, useGridColumnCount } from '../../hooks/useGridColumnCount';
+import { useIsFirstSyncPending } from '../../hooks/useSync';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { GRID_GAP } from '../../theme/layout';
+import { FirstSyncState } from '../sync/FirstSyncState';
 import { CookbookTile } from './CookbookTile';
 import { NewCookbookTile } from './NewCookbookTile';
 
 export function CookbookGrid({ onCreate }: { onCreate: () => void }): ReactElement {
   const cookbooks = useCookbooksQuery();
+  const isFirstSyncPending = useIsFirstSyncPending();
   const columnCount = useGridColumnCount();
   const paddingBottom = useTabBarInset();
 
   if (cookbooks.isPending) {
     return (
       <TabPlaceholder>
-        <GridSkeleton label="Loading cookbooks" />
+        <GridSkeleton label="Loading cookbooks" isSquare />
       </TabPlaceholder>
     );
   }
@@ -32,6 +35,13 @@ export function CookbookGrid({ onCreate }: { onCreate: () => void }): ReactEleme
     return (
       <TabPlaceholder>
         <RetryMessage title="Couldn’t load your cookbooks" onRetry={cookbooks.refetch} />
+      </TabPlaceholder>
+    );
+  }
+  if (cookbooks.data.length === 0 && isFirstSyncPending) {
+    return (
+      <TabPlaceholder>
+        <FirstSyncState />
       </TabPlaceholder>
     );
   }

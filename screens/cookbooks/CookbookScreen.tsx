@@ -7,6 +7,7 @@ import { RetryMessage } from '../../components/RetryMessage';
 import { IconBadge } from '../../components/IconBadge';
 import { RecipeListSkeleton } from '../../components/RecipeListSkeleton';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Skeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useCookbookQuery } from '../../hooks/useCookbooks';
@@ -32,16 +33,20 @@ export function CookbookScreen({ route, navigation }: ScreenProps<'Cookbook'>): 
         </>
       )}
       {query.isError && (
-        <RetryMessage title="Couldn’t open this cookbook" onRetry={query.refetch} />
+        <ScreenScrollView>
+          <RetryMessage title="Couldn’t open this cookbook" onRetry={query.refetch} />
+        </ScreenScrollView>
       )}
       {query.isSuccess && (
-        <PlaceholderMessage
-          illustration={<IconBadge icon={BookX} size="large" />}
-          title="This cookbook was deleted"
-          message="Its recipes are still in your Library."
-        >
-          <Button variant="secondary" label="Go back" onPress={navigation.goBack} />
-        </PlaceholderMessage>
+        <ScreenScrollView>
+          <PlaceholderMessage
+            illustration={<IconBadge icon={BookX} size="large" />}
+            title="This cookbook was deleted"
+            message="Its recipes are still in your Library."
+          >
+            <Button variant="secondary" label="Go back" onPress={navigation.goBack} />
+          </PlaceholderMessage>
+        </ScreenScrollView>
       )}
     </Screen>
   );

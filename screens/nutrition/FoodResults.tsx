@@ -1,9 +1,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ThemedText } from '../../components/ThemedText';
 import { Card } from '../../components/Card';
+import { IconBadge } from '../../components/IconBadge';
 import { Notice } from '../../components/Notice';
+import { PlaceholderMessage } from '../../components/PlaceholderMessage';
 import { Spinner } from '../../components/Spinner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMatchingFoodsQuery } from '../../hooks/useNutrition';
@@ -24,6 +27,7 @@ export function FoodResults({
 }: FoodResultsProps): ReactElement {
   const isOnline = useIsOnline();
   const searchQuery = useMatchingFoodsQuery(searchText);
+  const isSearchEmpty = searchText.trim() === '';
   const results = searchQuery.data ?? [];
   const foods =
     selectedFood && !results.some(food => food.id === selectedFood.id)
@@ -56,11 +60,15 @@ export function FoodResults({
       )}
       {searchQuery.isLoading && <Spinner label="Searching" />}
       {searchQuery.data?.length === 0 && (
-        <ThemedText color="textSecondary" className="px-6 py-8 text-center">
-          {searchText.trim() === ''
-            ? 'Search for a food, such as “chickpeas”.'
-            : 'No foods found. Try one simple word, or something similar.'}
-        </ThemedText>
+        <PlaceholderMessage
+          illustration={<IconBadge icon={isSearchEmpty ? Search : SearchX} size="large" />}
+          title={isSearchEmpty ? 'Search for a food' : 'No foods found'}
+          message={
+            isSearchEmpty
+              ? 'One word works best, such as “chickpeas”.'
+              : 'Try one simple word, or something similar.'
+          }
+        />
       )}
     </>
   );

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { ThemedText } from '../../components/ThemedText';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton } from '../../components/Skeleton';
 import { Spinner } from '../../components/Spinner';
 import type { RecipeDetails } from '../../domain/recipes/types';
 import { useNutrition } from '../../hooks/useNutrition';
 import { IngredientMatchList } from './IngredientMatchList';
 import { NutrientCard } from './NutrientCard';
+import { NutrientCardSkeleton } from './NutrientCardSkeleton';
 
 const BASIS_OPTIONS = [
   { value: 'serving', label: 'Per serving' },
@@ -23,7 +23,7 @@ export function NutritionPanel({ details }: { details: RecipeDetails }): ReactEl
 
   return (
     <View testID={`nutrition-${status}`} className="mt-5 gap-3">
-      <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <View className="flex-row items-center gap-2">
           <ThemedText role="heading" variant="section">
             Nutrition
@@ -50,7 +50,7 @@ export function NutritionPanel({ details }: { details: RecipeDetails }): ReactEl
       {status === 'failed' && (
         <Notice tone="danger" message="Couldn’t work out the nutrition." action={retryAction} />
       )}
-      {status === 'computing' && !estimate && <Skeleton className="h-72 rounded-card" />}
+      {status === 'computing' && !estimate && <NutrientCardSkeleton />}
       {estimate && (
         <>
           <NutrientCard

@@ -7,6 +7,7 @@ import { RetryMessage } from '../../components/RetryMessage';
 import { IconBadge } from '../../components/IconBadge';
 import { RecipeListSkeleton } from '../../components/RecipeListSkeleton';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TitleBar } from '../../components/TitleBar';
 import { useToast } from '../../contexts/ToastContext';
 import { DELETED_RECIPE_RETENTION_DAYS, type RecipeSummary } from '../../domain/recipes/types';
@@ -30,16 +31,20 @@ export function RecentlyDeletedScreen(): ReactElement {
     }
     if (deletedRecipes.isError) {
       return (
-        <RetryMessage title="Couldn’t load deleted recipes" onRetry={deletedRecipes.refetch} />
+        <ScreenScrollView>
+          <RetryMessage title="Couldn’t load deleted recipes" onRetry={deletedRecipes.refetch} />
+        </ScreenScrollView>
       );
     }
     if (deletedRecipes.data.length === 0) {
       return (
-        <PlaceholderMessage
-          illustration={<IconBadge icon={Trash} size="large" />}
-          title="Nothing deleted"
-          message={`A recipe you delete waits here for ${DELETED_RECIPE_RETENTION_DAYS} days, in case you want it back.`}
-        />
+        <ScreenScrollView>
+          <PlaceholderMessage
+            illustration={<IconBadge icon={Trash} size="large" />}
+            title="Nothing deleted"
+            message={`A recipe you delete waits here for ${DELETED_RECIPE_RETENTION_DAYS} days, in case you want it back.`}
+          />
+        </ScreenScrollView>
       );
     }
     return (
