@@ -46,7 +46,7 @@ export function Chip({
       <View
         className={clsx(
           'min-h-9 flex-row items-center gap-1.5 rounded-full border py-1',
-          isNarrow ? 'px-[9px]' : 'px-3.5',
+          isNarrow ? 'px-2' : 'px-3.5',
           isSelected ? 'border-textPrimary bg-textPrimary' : 'border-border bg-surface',
         )}
       >

@@ -3,8 +3,6 @@ import { View } from 'react-native';
 import { Skeleton } from './Skeleton';
 import { useGridColumnCount } from '../hooks/useGridColumnCount';
 
-const ROW_COUNT = 5;
-
 interface GridSkeletonProps {
   label: string;
   isSquare?: boolean;
@@ -12,9 +10,11 @@ interface GridSkeletonProps {
 
 export function GridSkeleton({ label, isSquare = false }: GridSkeletonProps): ReactElement {
   const columnCount = useGridColumnCount();
+  // A window with more columns is taller too.
+  const rowCount = columnCount + 1;
   return (
     <View accessible role="progressbar" aria-label={label} className="gap-5 px-gutter">
-      {Array.from({ length: ROW_COUNT }, (_row, rowIndex) => (
+      {Array.from({ length: rowCount }, (_row, rowIndex) => (
         <View key={rowIndex} className="flex-row gap-grid">
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
             <View key={columnIndex} className="flex-1 gap-2">
