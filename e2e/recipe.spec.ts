@@ -145,3 +145,13 @@ test('a recipe that another device deletes can be restored', async ({ app, openS
 
   await expect(getIngredient(app, '2 cups flour')).toBeVisible();
 });
+
+test('a tablet shows the steps beside the ingredients', async ({ app }) => {
+  await app.setViewportSize({ width: 820, height: 1180 });
+
+  const readTop = async (name: string) =>
+    (await app.getByRole('heading', { name }).boundingBox())!.y;
+  await expect
+    .poll(async () => (await readTop('Steps')) - (await readTop('Ingredients')))
+    .toBeLessThan(1);
+});

@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Spinner } from '../../components/Spinner';
 import type { RecipeDetails } from '../../domain/recipes/types';
 import { useNutrition } from '../../hooks/useNutrition';
+import { useWidthClass } from '../../theme/widthClass';
 import { IngredientMatchList } from './IngredientMatchList';
 import { NutrientCard } from './NutrientCard';
 import { NutrientCardSkeleton } from './NutrientCardSkeleton';
@@ -19,6 +20,8 @@ const BASIS_OPTIONS = [
 export function NutritionPanel({ details }: { details: RecipeDetails }): ReactElement {
   const { status, estimate, retry } = useNutrition(details);
   const [basis, setBasis] = useState<'serving' | 'recipe'>('serving');
+  const isWide = useWidthClass() === 'wide';
+  const columnClasses = isWide ? 'flex-1 gap-3' : 'gap-3';
   const retryAction = { label: 'Try again', onPress: retry };
 
   return (
@@ -52,23 +55,30 @@ export function NutritionPanel({ details }: { details: RecipeDetails }): ReactEl
       )}
       {status === 'computing' && !estimate && <NutrientCardSkeleton />}
       {estimate && (
-        <>
-          <NutrientCard
-            nutrients={estimate.perRecipe}
-            servings={details.recipe.servings}
-            isPerServing={basis === 'serving'}
-          />
-          {estimate.unmatchedCount > 0 && (
-            <Notice
-              tone="warning"
-              message={`Estimate; ${estimate.unmatchedCount} ingredients unmatched`}
+        <View className={isWide ? 'flex-row gap-8' : 'gap-3'}>
+          <View className={columnClasses}>
+            <NutrientCard
+              nutrients={estimate.perRecipe}
+              servings={details.recipe.servings}
+              isPerServing={basis === 'serving'}
             />
-          )}
-          <IngredientMatchList ingredients={details.ingredients} estimates={estimate.ingredients} />
-          <ThemedText variant="secondary" color="textSecondary">
-            Estimated from USDA food data. Tap an ingredient to change its food or weight.
-          </ThemedText>
-        </>
+            {estimate.unmatchedCount > 0 && (
+              <Notice
+                tone="warning"
+                message={`Estimate; ${estimate.unmatchedCount} ingredients unmatched`}
+              />
+            )}
+          </View>
+          <View className={columnClasses}>
+            <IngredientMatchList
+              ingredients={details.ingredients}
+              estimates={estimate.ingredients}
+            />
+            <ThemedText variant="secondary" color="textSecondary">
+              Estimated from USDA food data. Tap an ingredient to change its food or weight.
+            </ThemedText>
+          </View>
+        </View>
       )}
     </View>
   );

@@ -74,9 +74,9 @@ export function RecipeContent({
         <View className={clsx(isWide && 'flex-1')}>
           <StepsSection {...sectionProps} onEdit={openEditor} />
           {recipe.notes ? <NotesSection notes={recipe.notes} /> : null}
-          {details.ingredients.length > 0 && <NutritionPanel details={details} />}
         </View>
       </View>
+      {details.ingredients.length > 0 && <NutritionPanel details={details} />}
     </CollapsingPhotoLayout>
   );
 }

@@ -30,6 +30,7 @@ export function StepsSection({
 
   return (
     <View className="mt-5 gap-3">
+      {/* As tall as the servings stepper, so that two columns start level. */}
       <ThemedText role="heading" variant="section" className="py-[11px]">
         Steps
       </ThemedText>
