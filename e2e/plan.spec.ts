@@ -181,3 +181,21 @@ test.describe('with a planned recipe', () => {
     await expect(getDayEntries(secondDevice, TUESDAY)).toContainText('Scones');
   });
 });
+
+test('a tablet adds a recipe to a day of its grid', async ({ openSeededApp }) => {
+  const app = await openSeededApp({ recipes: [PLANNED_SOUP, SCONES] });
+  await app.setViewportSize({ width: 820, height: 1180 });
+  await openPlanTab(app);
+
+  await planRecipe(app, MONDAY, 'Scones');
+
+  await expect(getDayEntries(app, MONDAY)).toHaveCount(2);
+});
+
+test('the picker of an empty library opens the Add sheet', async ({ app }) => {
+  await openPlanTab(app);
+
+  await chooseRecipe(app, MONDAY, 'Save a recipe');
+
+  await expect(app.getByRole('dialog', { name: 'Add a recipe' })).toBeVisible();
+});

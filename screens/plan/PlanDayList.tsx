@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import clsx from 'clsx';
 import { type ComponentRef, type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { RetryMessage } from '../../components/RetryMessage';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { type CalendarDate, listWeekDates } from '../../domain/plan/calendarDates';
@@ -18,6 +18,8 @@ import { PlanDayRow } from './PlanDayRow';
 
 /** Keeps the top shadow of a day's card in view. */
 const TOP_PADDING = 6;
+/** At the default text size, the least width that fits seven day columns. */
+const MIN_SINGLE_ROW_WIDTH = 1100;
 
 interface PlanDayListProps {
   weekStart: CalendarDate;
@@ -36,6 +38,8 @@ export function PlanDayList({
   const entriesQuery = usePlanEntriesQuery(weekStart);
   const paddingBottom = useTabBarInset();
   const isWide = useWidthClass() === 'wide';
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
   const PlanDay = isWide ? PlanDayColumn : PlanDayRow;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasScrolledRef = useRef(false);
@@ -56,7 +60,9 @@ export function PlanDayList({
         // A new key once loaded makes today's row report its final offset.
         key={entries ? date : `loading-${date}`}
         onLayout={isToday && entries ? scrollToRowOnce : undefined}
-        className={isWide ? 'mb-5 w-1/4 px-[7px]' : 'mb-2.5 w-full'}
+        className={
+          isWide ? clsx('mb-5 px-[7px]', isSingleRow ? 'w-[14.28%]' : 'w-1/4') : 'mb-2.5 w-full'
+        }
       >
         <PlanDay
           date={date}
