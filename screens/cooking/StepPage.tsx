@@ -5,13 +5,14 @@ import { AmountText } from '../../components/AmountText';
 import { findStepTimers } from '../../domain/cooking/findStepTimers';
 import type { Step } from '../../domain/records';
 import { findMentionedIngredients } from '../../domain/steps/findMentionedIngredients';
-import { formatStepSegments } from '../../domain/steps/formatStepSegments';
-import { parseSteps } from '../../domain/steps/parseSteps';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useWidthClass } from '../../theme/widthClass';
 import { SectionLabel } from '../recipe/SectionLabel';
 import { IngredientChecklist } from './IngredientChecklist';
+import { NextStepPreview } from './NextStepPreview';
 import { StepTimerButtons } from './StepTimerButtons';
 import type { CookingSectionProps } from './types';
+import { useStepSegments } from './useStepSegments';
 import { useStepTextVariant } from './useStepTextVariant';
 
 interface StepPageProps extends CookingSectionProps {
@@ -20,16 +21,10 @@ interface StepPageProps extends CookingSectionProps {
 }
 
 export function StepPage({ step, stepIndex, ...sectionProps }: StepPageProps): ReactElement {
-  const { details, servings, unitPref } = sectionProps;
-  const { recipe, ingredients } = details;
-  const scaleFactor = servings / recipe.servings;
-  const segments = useMemo(
-    () =>
-      parseSteps([step], ingredients).flatMap(parsedStep =>
-        formatStepSegments(parsedStep, { scaleFactor, unitPref }),
-      ),
-    [step, ingredients, scaleFactor, unitPref],
-  );
+  const { recipe, ingredients, steps } = sectionProps.details;
+  const nextStep = steps[stepIndex + 1];
+  const isWide = useWidthClass() === 'wide';
+  const segments = useStepSegments(step, sectionProps);
   const mentionedIngredients = useMemo(
     () => findMentionedIngredients(step, ingredients),
     [step, ingredients],
@@ -58,6 +53,7 @@ export function StepPage({ step, stepIndex, ...sectionProps }: StepPageProps): R
           />
         </View>
       )}
+      {isWide && nextStep && <NextStepPreview {...sectionProps} step={nextStep} />}
     </ScrollView>
   );
 }
