@@ -1,6 +1,6 @@
-import { pressButton } from '../support/editor';
+import { getField, pressButton, saveRecipe } from '../support/editor';
 import { closeSheet, getButton, openRecipe } from '../support/navigation';
-import { denyPermissions } from './faults';
+import { blockReads, denyPermissions, failReads, setSqlFault } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 
@@ -46,4 +46,36 @@ test('cook mode', async ({ context, openSeededApp, captureState }) => {
   await captureState('timer-on-recipe', 'Continue from step');
   await pressButton(app, 'Back');
   await captureState('timer-on-library', app.getByRole('heading', { name: 'Library' }));
+});
+
+test('cook mode opened from a timer', async ({
+  context,
+  openSeededApp,
+  openSecondDevice,
+  captureState,
+}) => {
+  await context.clock.setFixedTime(Date.now());
+  const app = await openSeededApp({ recipes: [{ title: 'Egg', steps: ['Boil for 6 minutes.'] }] });
+  await openRecipe(app, 'Egg');
+  await pressButton(app, 'Start cooking');
+  await pressButton(app, 'Start 6 min');
+  await pressButton(app, 'Leave cook mode');
+
+  // A restart empties the query cache, so cook mode has to read the recipe.
+  await app.reload();
+  await app.getByTestId('timer-row').getByText('Step 1').click();
+  await blockReads(app);
+  await app.getByTestId('timer-controls').getByText('Step 1').click();
+  await captureState('loading', app.getByRole('progressbar', { name: 'Loading steps' }));
+  await failReads(app);
+  await captureState('error', 'Couldn’t open this recipe');
+  await setSqlFault(app, null);
+  await pressButton(app, 'Try again');
+
+  const secondDevice = await openSecondDevice();
+  await openRecipe(secondDevice, 'Egg');
+  await pressButton(secondDevice, 'Edit');
+  await getField(secondDevice, 'Step 1').clear();
+  await saveRecipe(secondDevice);
+  await captureState('empty', 'No steps yet');
 });

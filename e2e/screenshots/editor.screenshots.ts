@@ -1,6 +1,6 @@
-import { getField, pickPhoto, pressButton } from '../support/editor';
+import { getField, openNewRecipe, pickFile, pickPhoto, pressButton } from '../support/editor';
 import { closeSheet, openRecipe } from '../support/navigation';
-import { denyPermissions } from './faults';
+import { denyPermissions, setSqlFault } from './faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 
@@ -37,4 +37,25 @@ test('a saved recipe', async ({ openSeededApp, captureState }) => {
   await pressButton(app, 'Edit');
   await captureState('filled', getField(app, 'Title'));
   await captureState('filled-steps', getField(app, 'Notes'));
+});
+
+test('a recipe that is still being read', async ({ openSeededApp, captureState }) => {
+  const app = await openSeededApp({ recipes: [{ title: 'Toast' }] });
+  await openRecipe(app, 'Toast');
+  await app.getByText('Add steps').waitFor();
+  // The write invalidates the recipe's query, and the editor waits for the refetch.
+  await setSqlFault(app, { type: 'block', sqlFragment: 'from "cookbookEntries"' });
+  await pressButton(app, 'Mark tried');
+  await pressButton(app, 'Edit');
+  await captureState('loading', 'Edit recipe');
+});
+
+test('a photo and a save that fail', async ({ app, captureState }) => {
+  await openNewRecipe(app, 'Flatbread');
+  await pickFile(app, 'Add photo', Buffer.from('not an image'));
+  await captureState('photo-refused', 'This photo can’t be synced');
+
+  await setSqlFault(app, { type: 'error', sqlFragment: '"recipes"' });
+  await pressButton(app, 'Save');
+  await captureState('save-error', 'That didn’t work');
 });

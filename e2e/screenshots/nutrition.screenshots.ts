@@ -27,6 +27,8 @@ test('the Nutrition panel and the food picker', async ({ openSeededApp, captureS
   await captureState('filled', getButton(app, /xyzzy powder/));
 
   await getButton(app, /xyzzy powder/).click();
+  await getField(app, 'Search foods').clear();
+  await captureState('picker-start', 'Search for a food');
   await getField(app, 'Search foods').fill('xyzzy');
   await captureState('picker-empty', 'No foods found');
   await getField(app, 'Search foods').fill('honey');

@@ -24,3 +24,11 @@ test('Sign in', async ({ page, captureState }) => {
   await getField(page, 'Six-digit code').fill('000000');
   await captureState('code-error', 'Code not valid');
 });
+
+test('a revoked session', async ({ app, session, captureState }) => {
+  await app.request.post(`${API_URL}/auth/sign-out`, {
+    headers: { Authorization: `Bearer ${session.token}` },
+  });
+  await app.reload();
+  await captureState('session-revoked', 'Please sign in again');
+});

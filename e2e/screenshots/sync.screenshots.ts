@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { storeSession } from '../support/accounts';
 import { getField, pressButton, saveRecipe } from '../support/editor';
 import { isSyncUrl } from '../support/environment';
-import { closeSheet, getButton, openRecipe } from '../support/navigation';
+import { closeSheet, getButton, openRecipe, openTab } from '../support/navigation';
 import { blockRequests, setOffline } from './faults';
 import { test } from './fixtures';
 
@@ -17,6 +17,9 @@ test('the first sync', async ({ page, context, session, captureState }) => {
   const failRequests = await blockRequests(page, isSyncUrl);
   await page.goto('/phone.html');
   await captureState('first-sync-loading', 'Fetching your recipes');
+  await openTab(page, 'Cookbooks');
+  await captureState('first-sync-cookbooks', 'Fetching your recipes');
+  await openTab(page, 'Library');
 
   failRequests();
   await captureState('first-sync-error', 'Couldn’t fetch your recipes');
