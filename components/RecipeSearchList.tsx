@@ -45,7 +45,7 @@ export function RecipeSearchList({
       <PlaceholderMessage
         illustration={<DishCards />}
         title="No recipes yet"
-        message="Save one to your Library, then choose it here."
+        message="Save one first, then choose it here."
       >
         <Button label="Save a recipe" icon={Plus} onPress={onCreateRecipe} />
       </PlaceholderMessage>

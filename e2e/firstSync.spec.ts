@@ -3,6 +3,7 @@ import { runOnTemporaryDevice, saveSeed } from '../dev/seedAccount';
 import { storeSession } from './support/accounts';
 import { API_URL, isSyncUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/navigation';
 
 function openLibrary(page: Page) {
   return page.goto('/phone.html');
@@ -49,4 +50,15 @@ test('the first page’s cards appear with the progress', async ({ page }) => {
   await expect(page.getByRole('progressbar', { name: 'Syncing your recipes' })).toContainText(
     '25%',
   );
+});
+
+test('a running first sync does not ask for a first cookbook', async ({ page }) => {
+  await page.route(isSyncUrl, () => {});
+  await openLibrary(page);
+
+  await openTab(page, 'Cookbooks');
+
+  await expect(page.getByRole('heading', { name: 'Fetching your recipes' }).last()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading cookbooks' })).toBeHidden();
+  await expect(page.getByText('Create your first cookbook')).toBeHidden();
 });
