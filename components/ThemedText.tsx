@@ -23,6 +23,7 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
   screen: 1.4,
   cookingLarge: 1.4,
   cooking: 1.6,
+  cookingSmall: 2,
   title: 1.5,
   section: 1.8,
 };

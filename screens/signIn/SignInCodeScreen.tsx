@@ -47,7 +47,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
           </ThemedText>
           <TextField
             label="Six-digit code"
-            placeholder="••••••"
+            placeholder="------"
             autoFocus
             inputMode="numeric"
             autoComplete="one-time-code"
