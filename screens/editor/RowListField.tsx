@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import type { AnimatedRef } from 'react-native-reanimated';
+import { type AnimatedRef, useDerivedValue } from 'react-native-reanimated';
 
 import { SortableList } from '../../components/SortableList';
 import { ThemedText } from '../../components/ThemedText';
@@ -50,6 +50,9 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
     name: `${listName}.rows`,
   }).field;
   const batchedRows = useBatchedRows(useMemo(() => numberRows(rows), [rows]));
+  const areAllRowsMounted = batchedRows.length === rows.length;
+  // A shared value, because a changed boolean prop makes Sortable render every handle again.
+  const isSortEnabled = useDerivedValue(() => areAllRowsMounted);
   const actions = useRowListActions(form, listName, setRows);
   const labels = ROW_LIST_LABELS[listName];
 
@@ -100,7 +103,7 @@ export function RowListField({ form, listName, scrollViewRef }: RowListFieldProp
           <SortableList
             data={batchedRows}
             renderItem={renderRow}
-            sortEnabled={batchedRows.length === rows.length}
+            sortEnabled={isSortEnabled}
             overDrag="none"
             activeItemScale={1}
             inactiveItemOpacity={0.6}
