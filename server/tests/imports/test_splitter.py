@@ -8,9 +8,13 @@ from hypothesis import strategies as st
 
 from dogear.imports.result import build_result
 from dogear.imports.text.splitter import split_text
-from dogear.imports.text.vocabulary import TERMS
+from dogear.imports.text.vocabulary import TERMS, build_pattern
 
-CAPTIONS = tomllib.loads(Path(__file__).with_name("captions.toml").read_text(encoding="utf-8"))
+CAPTIONS = {
+    name: caption
+    for path in sorted(Path(__file__).with_name("captions").glob("*.toml"))
+    for name, caption in tomllib.loads(path.read_text(encoding="utf-8")).items()
+}
 LISTS = "\n2 eggs\n100 g flour\nWhisk and fry."
 
 
@@ -119,6 +123,17 @@ def test_typed_variants_give_the_same_recipe(retype):
 
 def test_steps_keep_joined_emoji():
     assert split_text(f"Pancakes{LISTS} 👩‍🍳").steps[0].text == "Whisk and fry. 👩‍🍳"
+
+
+def test_combinations_leave_out_nouns():
+    assert "salez" in TERMS["verbs"]
+    assert "sale" not in TERMS["verbs"]
+
+
+def test_pattern_matches_the_longest_whole_term():
+    pattern = re.compile(build_pattern("step_headings"))
+
+    assert pattern.findall("how to make items, how to make it") == ["how to make", "how to make it"]
 
 
 FRAGMENTS = st.one_of(

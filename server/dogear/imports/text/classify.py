@@ -9,6 +9,7 @@ from dogear.imports.text.lines import NUMBER_MARKER, Line, LineKind, split_marke
 from dogear.imports.text.patterns import (
     DURATION_OR_TEMPERATURE,
     EMOJI,
+    OVEN_SETTING,
     PARENTHESES,
     QUANTITY,
     SENTENCE_END,
@@ -32,6 +33,7 @@ QUALIFIED_HEADING = re.compile(
     r"(?P<qualifier>(?:[^\W\d_]+ ){1,3})"
     r"(?:ingredients|(?P<step>instructions|directions|method)|(?P<note>notes|tips))"
 )
+HOW_TO_PREFIX = re.compile(build_pattern("how_to_prefixes"))
 SECTION_PREFIX = re.compile(build_pattern("section_prefixes"))
 INLINE_NOTE = re.compile(rf"{build_pattern('note_headings')}(?: (?:&|and) \w+)? ?\d? ?[:-] ")
 LEADING_AMOUNT = re.compile(
@@ -42,20 +44,29 @@ LEADING_AMOUNT = re.compile(
 TRAILING_AMOUNT = re.compile(
     rf"[^\d:]{{2,40}}?(?:(?: ?[:=–-] ?| x ?){QUANTITY}|[ (,]{QUANTITY} ?{UNIT}\W*$)"
 )
-PROMOTION = re.compile(rf"{build_pattern('promotions')}|^comment\b|https?://|www\.|\w\.com\b")
+# Search keywords stand in square brackets: "[dal, dinner, easy]".
+PROMOTION = re.compile(
+    rf"{build_pattern('promotions')}|^comment\b|^\[(?:[^,]*+,){{2}}.*]$|https?://|www\.|\w\.com\b"
+)
 SIGN_OFF = re.compile(build_pattern("sign_offs"))
 NUTRIENT = re.compile(build_pattern("nutrients"))
-ENERGY = re.compile(r"\d ?(?:k?cals?|[ck]alori\w+|kj)\b|\b(?:kcal|calories) ?:? ?\d")
-# "P: 15g", "35P | 38C | 11F"
-MACRO_INITIALS = re.compile(
-    r"(?:(?:[pcfglke] ?:? ?[\d.,]+ ?g?|[\d.,]+ ?g? ?[pcfke])[ |/,-]*+){1,4}"
+NUTRITION_WORDS = (
+    TERMS["nutrients"] | TERMS["nutrient_qualifiers"] | TERMS["connectors"] | TERMS["serving_words"]
 )
+ENERGY = re.compile(r"\d ?(?:k?cals?|[ck]alori\w+|kj)\b|\b(?:kcal|calories) ?:? ?\d")
+# "P: 15g", "35P | 38C | 11F", "20mg 6%"
+MACRO_FIGURES = re.compile(
+    r"(?:(?:[pcfglke] ?:? ?[\d.,]+ ?g?|[\d.,]+ ?(?:g? ?[pcfke]|m?g|iu|%))[ |/,-]*+){1,4}"
+)
+REMARK_START = re.compile(rf",| - |(?<= ){INGREDIENT_PHRASE.pattern}")
 MENTION = re.compile(r"@[\w.]+")
 
 MAX_LABEL_WORDS = 8
+MAX_NAME_WORDS = 4
 MAX_PHRASE_WORDS = 7
 MAX_FOOD_PHRASE_WORDS = 14
 MAX_AMOUNT_WORDS = 25
+MIN_METHOD_WORDS = 10
 
 
 def classify_lines(texts: Iterable[str]) -> list[Line]:
@@ -86,9 +97,9 @@ def classify_text(text: str) -> LineKind:
         # "Method (in the comments)" heads nothing.
         is_reference = heading_kind is LineKind.STEP_HEADING and PROMOTION.search(folded)
         return LineKind.NOISE if is_reference else heading_kind
-    if is_detail_line(folded) and not starts_instruction(folded):
+    if is_detail_line(folded) and (folded.endswith(":") or not starts_instruction(folded)):
         return LineKind.DETAIL
-    if has_amount:
+    if has_amount and not is_method_text(main_clause, words):
         return LineKind.AMOUNT
     if INLINE_NOTE.match(folded) or is_promotion(folded):
         return LineKind.NOISE
@@ -102,11 +113,24 @@ def classify_text(text: str) -> LineKind:
         return LineKind.AMOUNT
     if is_phrase(main_clause, words):
         return LineKind.PHRASE
-    return LineKind.COOKING_PROSE if is_cooking_prose(folded) else LineKind.PROSE
+    is_cooking = is_cooking_prose(folded) or has_later_instruction(main_clause)
+    return LineKind.COOKING_PROSE if is_cooking else LineKind.PROSE
 
 
 def is_item_length(main_clause: str, words: list[str]) -> bool:
     return len(words) <= MAX_AMOUNT_WORDS and not main_clause.endswith("?")
+
+
+def is_method_text(main_clause: str, words: list[str]) -> bool:
+    """A step can start with an amount: `2 tbsp oil into the pan. Fry for 5 minutes.`"""
+    if len(words) <= MIN_METHOD_WORDS:
+        return OVEN_SETTING.match(main_clause) is not None
+    is_timed = DURATION_OR_TEMPERATURE.search(main_clause) is not None
+    return has_later_instruction(main_clause) or (is_timed and is_cooking_prose(main_clause))
+
+
+def has_later_instruction(main_clause: str) -> bool:
+    return any(map(starts_instruction, SENTENCE_END.split(main_clause)[1:]))
 
 
 def match_heading(main_clause: str) -> LineKind | None:
@@ -129,29 +153,26 @@ def match_heading(main_clause: str) -> LineKind | None:
 
 
 def match_heading_start(folded: str) -> LineKind | None:
-    """For a line that is known to be a heading, its first word is evidence enough."""
+    """For a line that is known to be a heading, its start is evidence enough."""
     words = re.findall(r"[^\W\d_]+", folded)
     if not 0 < len(words) <= MAX_LABEL_WORDS:
         return None
+    if HOW_TO_PREFIX.match(folded):
+        return LineKind.STEP_HEADING
     kinds = (kind for kind, key in HEADING_KEYS.items() if words[0] in TERMS[key])
     return next(kinds, None)
 
 
 def is_nutrition_line(folded: str, words: list[str]) -> bool:
     """`30g protein` is a nutrition fact; `30g protein powder` is an ingredient."""
-    if MACRO_INITIALS.fullmatch(folded):
+    if MACRO_FIGURES.fullmatch(folded):
         return True
     nutrients = set(NUTRIENT.findall(folded))
     if not nutrients or not re.search(r"\d", folded):
         return False
     if LEADING_AMOUNT.match(folded) and any(map(is_food, words[:4])):
         return False
-    other_words = [
-        word
-        for word in words
-        if word not in TERMS["nutrients"] | TERMS["connectors"] | TERMS["serving_words"]
-        and len(word) > 1
-    ]
+    other_words = [word for word in words if word not in NUTRITION_WORDS and len(word) > 1]
     has_figures = len(nutrients) > 1 or ENERGY.search(folded) is not None
     return not other_words or (has_figures and not starts_instruction(folded))
 
@@ -179,13 +200,16 @@ def is_label(main_clause: str, words: list[str]) -> bool:
 def is_phrase(main_clause: str, words: list[str]) -> bool:
     if not words or "?" in main_clause or DURATION_OR_TEMPERATURE.search(main_clause):
         return False
-    first_clause_words = WORD.findall(re.split(r",| - ", main_clause)[0])
-    if not TERMS["prose_words"].isdisjoint(first_clause_words) and "choice" not in words:
+    first_clause_words = WORD.findall(REMARK_START.split(main_clause)[0])
+    if not TERMS["prose_words"].isdisjoint(first_clause_words):
         return False
     if INGREDIENT_PHRASE.search(main_clause):
         return len(words) <= MAX_FOOD_PHRASE_WORDS
-    if main_clause.endswith(".") and len(first_clause_words) > MAX_PHRASE_WORDS // 2:
+    if has_later_instruction(main_clause):
         return False
+    is_name = len(words) <= MAX_NAME_WORDS and is_food(words[-1])
+    if main_clause.endswith(".") and len(first_clause_words) > MAX_PHRASE_WORDS // 2:
+        return is_name
     if any(map(is_food, words[:5])):
         return len(words) <= MAX_FOOD_PHRASE_WORDS
     return len(words) <= MAX_PHRASE_WORDS and not main_clause.endswith("!")

@@ -3,19 +3,22 @@
 import re
 import unicodedata
 
-from dogear.imports.text.patterns import FRACTIONS, NUMBER, RANGE
+from dogear.imports.text.patterns import FRACTIONS, NUMBER, QUANTITY, RANGE, UNIT
 from dogear.imports.text.vocabulary import WORD, build_pattern, fold_text
 
 SERVING_WORD = build_pattern("serving_words")
 YIELD_PREFIX = build_pattern("yield_prefixes")
 APPROXIMATELY = r"(?:(?:about|approx\.?|around|roughly|ca\.?|environ|circa|unos|unas|~) ?)?"
 ITEM_NAME = r"(?: (?!servings?\b)[^\W\d_]{2,20}){0,2}"
+# "Pour 12 cookies :"
+YIELD_LABEL = rf"{YIELD_PREFIX} (?P<yield>{QUANTITY}(?! ?{UNIT}){ITEM_NAME}) ?:"
 YIELD_PATTERNS = [
     re.compile(
         rf"(?:{YIELD_PREFIX} )?(?<![\d/.,])(?P<yield>{RANGE} {SERVING_WORD})(?! of\b| ?:? \d)"
     ),
     re.compile(rf"\b(?:serves|feeds|{SERVING_WORD}(?= ?:)) ?:? ?{APPROXIMATELY}(?P<yield>{RANGE})"),
     re.compile(rf"^{SERVING_WORD} (?P<yield>{RANGE})$"),
+    re.compile(rf"^{YIELD_LABEL}$"),
     re.compile(
         rf"\b(?:makes|yields?|ergibt|rinde|salen) ?:? ?{APPROXIMATELY}(?P<yield>{RANGE}{ITEM_NAME})"
     ),

@@ -2,12 +2,12 @@
 
 import re
 
+from dogear.imports.text.classify import MAX_NAME_WORDS
 from dogear.imports.text.lines import HEADING_KINDS, ITEM_KINDS, NUMBER_MARKER, Line, LineKind
 from dogear.imports.text.patterns import MEASURE
 from dogear.imports.text.vocabulary import WORD, build_pattern, is_food
 
 FIRST_CLAUSE_END = re.compile(rf"[,(:]| {build_pattern('connectors')} ")
-MAX_NAME_WORDS = 4
 MIN_FOOD_SHARE = 0.5
 MIN_UNMEASURED_RUN_LENGTH = 3
 
@@ -67,7 +67,7 @@ def is_ingredient_run(
         return False
     if heading_kind is LineKind.STEP_HEADING:
         is_numbered = items[0].marker == NUMBER_MARKER
-        is_labelled_list = previous_kind is LineKind.LABEL and food_share == 1 and len(items) > 2
+        is_labelled_list = previous_kind is LineKind.LABEL and all(map(is_food_name, items))
         return not is_numbered and (measured_count >= max(2, len(items) / 2) or is_labelled_list)
     if LineKind.INGREDIENT_HEADING in kinds and heading_kind is LineKind.INGREDIENT_HEADING:
         return previous_kind is not LineKind.NOISE or len(items) > 1 or measured_count > 0

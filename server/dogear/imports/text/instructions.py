@@ -2,10 +2,12 @@
 
 import re
 
-from dogear.imports.text.patterns import DURATION_OR_TEMPERATURE, SENTENCE_END
+from dogear.imports.text.patterns import DURATION_OR_TEMPERATURE, OVEN_SETTING, SENTENCE_END
 from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, is_food
 
 STEP_OPENER = re.compile(build_pattern("step_openers"))
+# "On mélange", "Se hornea"
+STEP_SUBJECT = re.compile(rf"{build_pattern('step_subjects')} ")
 STEP_CUE = re.compile(build_pattern("step_cues"))
 INGREDIENT_PHRASE = re.compile(build_pattern("ingredient_phrases"))
 # "For the sauce, whisk…" and "Sauce: whisk…".
@@ -17,6 +19,8 @@ REMARK_OPENER = re.compile(build_pattern("remark_openers"))
 STORAGE_TERM = re.compile(build_pattern("storage_terms"))
 ALL_VERBS = TERMS["verbs"] | TERMS["final_verbs"]
 MAX_SENTENCE_LENGTH = 400
+# "In a bowl" can end an ingredient line.
+MAX_REMARK_WORDS = 4
 
 
 def starts_instruction(folded: str) -> bool:
@@ -24,12 +28,17 @@ def starts_instruction(folded: str) -> bool:
     words = WORD.findall(sentence)
     if not words or sentence.endswith("?"):
         return False
-    if starts_with_verb(sentence):
+    if starts_with_verb(sentence) or OVEN_SETTING.match(sentence):
+        return True
+    subject = STEP_SUBJECT.match(sentence)
+    if subject and not NOUN_PHRASE.match(sentence) and starts_with_verb(sentence[subject.end() :]):
         return True
     if words[-1] in TERMS["final_verbs"] and not INGREDIENT_PHRASE.search(sentence):
         return True
-    if STEP_OPENER.match(sentence) and not ALL_VERBS.isdisjoint(words):
-        return True
+    if opener := STEP_OPENER.match(sentence):
+        has_setting = STEP_CUE.search(sentence, opener.end()) and len(words) > MAX_REMARK_WORDS
+        if has_setting or not ALL_VERBS.isdisjoint(words):
+            return True
     clause = LEADING_CLAUSE.match(sentence)
     if clause is None or len(words) <= 5:
         return False
@@ -54,7 +63,8 @@ def starts_with_verb(sentence: str) -> bool:
         return False
     if is_food(first_word[0]):
         return next_word[0] in ("the", "a", "your")
-    return next_word[0] in TERMS["verb_objects"] or STEP_CUE.search(sentence) is not None
+    has_cue = STEP_CUE.search(sentence, first_word.end()) is not None
+    return next_word[0] in TERMS["verb_objects"] or has_cue
 
 
 def is_closing_remark(folded: str) -> bool:
@@ -66,9 +76,9 @@ def is_closing_remark(folded: str) -> bool:
 
 
 def count_cooking_terms(folded: str) -> int:
-    """Count the distinct verbs and cues, and 1 more for a duration or a temperature."""
+    """Count the distinct verbs, cues, durations and temperatures."""
     terms = ALL_VERBS.intersection(WORD.findall(folded)) | set(STEP_CUE.findall(folded))
-    return len(terms) + bool(DURATION_OR_TEMPERATURE.search(folded))
+    return len(terms.union(DURATION_OR_TEMPERATURE.findall(folded)))
 
 
 def is_cooking_prose(folded: str) -> bool:

@@ -21,9 +21,10 @@ STEP_NUMBER = (
 MARKER = re.compile(
     rf"(?:(?![{GEOMETRIC_SHAPES}])[{EMOJI_RANGES} ])*"
     rf"(?:(?P<number>{STEP_NUMBER})"
-    rf"|(?P<bullet>[{BULLETS}{GEOMETRIC_SHAPES}*+>=°_–—-]+|[~/] |\[[ x]?\]))?"
+    rf"|(?P<bullet>[{BULLETS}{GEOMETRIC_SHAPES}*+>=°_–—-]+|[~/|] |\[[ x]?\]))?"
     rf"[{EMOJI_RANGES} ]*"
 )
+OPINION = re.compile(build_pattern("opinion_words"))
 
 
 class LineKind(Enum):
@@ -73,6 +74,11 @@ class Line:
     @cached_property
     def has_food(self) -> bool:
         return any(map(is_food, self.words))
+
+    @cached_property
+    def is_opinion(self) -> bool:
+        """Whether the author asks a question or talks about themself."""
+        return "?" in self.text or OPINION.search(self.folded) is not None
 
     @cached_property
     def is_equipment(self) -> bool:

@@ -9,7 +9,7 @@ EMOJI_RANGES = (
     "\u200d\ufe0e\ufe0f"
 )
 EMOJI = re.compile(f"[{EMOJI_RANGES}]+")
-BULLETS = "•·∙‣⁃・"
+BULLETS = "•·∙‣⁃・›⋆⊹"
 
 FRACTIONS = "¼½¾⅐-⅞"
 NUMBER = rf"(?:\d{{1,5}}(?:[.,/⁄]\d{{1,3}})?(?: ?[{FRACTIONS}])?|[{FRACTIONS}]|[.,]\d{{1,2}})(?!\d)"
@@ -22,6 +22,11 @@ MEASURE = re.compile(rf"(?<![\w.,/]){RANGE} ?{UNIT}")
 DURATION = rf"{RANGE} ?{build_pattern('hour_units', 'minute_units')}"
 TEMPERATURE = r"\d{2,3} ?(?:[°º]|(?:f|degrees|grad|gradi|grados|degres)\b)|\b[1-4]\d[05] ?c\b"
 DURATION_OR_TEMPERATURE = re.compile(rf"(?<!\d)(?:{DURATION}|{TEMPERATURE})")
+# "350 for 10 mins", "35 min à 180°C"
+OVEN_SETTING = re.compile(
+    rf"(?:(?:{TEMPERATURE})[cf]?|\d{{3}}),? (?:\w{{1,10}} ){{0,2}}{DURATION}"
+    rf"|{DURATION},? (?:\w{{1,10}} ){{0,3}}(?:{TEMPERATURE}|\d{{3}}\b)"
+)
 
 PARENTHESES = re.compile(r"\([^()]{0,200}\)")
 SENTENCE_END = re.compile(r"(?<=[.!?…])\s+")

@@ -18,23 +18,29 @@ from dogear.imports.text.vocabulary import TERMS, is_food
 
 BOUNDARY = Line("", LineKind.NOISE, follows_gap=True)
 MAX_SECTION_WORDS = 5
+MAX_TITLE_WORDS = 8
 MAX_REMARK_WORDS = 12
 MAX_ITEM_WORDS = 20
+MIN_BULLET_COUNT = 3
 MIN_DOUBLE_SPACED_SHARE = 0.6
 
 
 def refine_lines(lines: list[Line]) -> list[Line]:
     lines = remove_double_spacing(lines)
-    if lines and is_how_to_title(lines[0]):
+    if lines and is_title(lines[0]):
         lines = [replace(lines[0], kind=LineKind.PROSE), *lines[1:]]
+    has_asterisk_bullets = sum(line.marker == "*" for line in lines) >= MIN_BULLET_COUNT
     refined: list[Line] = []
     for line, following in zip(lines, [*lines[1:], BOUNDARY], strict=False):
         previous = refined[-1] if refined else BOUNDARY
-        if line.kind is LineKind.PHRASE and is_section_label(previous, line, following):
+        is_name = line.kind is LineKind.PHRASE or line.folded in TERMS["section_names"]
+        if is_name and is_section_label(previous, line, following):
             refined.append(replace(line, kind=LineKind.LABEL))
         elif is_numbered_label(line, following):
             refined.append(replace(line, kind=LineKind.LABEL, marker=""))
-        elif is_nutrition_fact(previous, line, following) or is_footnote(previous, line, following):
+        elif is_nutrition_fact(previous, line, following) or (
+            not has_asterisk_bullets and is_footnote(previous, line)
+        ):
             refined.append(replace(line, kind=LineKind.NOISE))
         elif line.kind not in ITEM_KINDS and is_list_item(previous, line, following):
             refined.append(replace(line, kind=LineKind.PHRASE))
@@ -66,8 +72,11 @@ def is_numbered_label(line: Line, following: Line) -> bool:
     return line.marker == NUMBER_MARKER and is_short and has_amounts_below
 
 
-def is_how_to_title(first_line: Line) -> bool:
-    """`How to make crêpes` heads the steps, except at the start of the text."""
+def is_title(first_line: Line) -> bool:
+    """`How to make crêpes` and `Dump and bake pasta` are titles at the start of the text."""
+    if first_line.kind is LineKind.INSTRUCTION:
+        is_plain = not first_line.marker and not any(map(str.isdigit, first_line.text))
+        return is_plain and len(first_line.words) <= MAX_TITLE_WORDS and "." not in first_line.text
     is_bare_heading = " ".join(first_line.words) in TERMS["step_headings"]
     return first_line.kind is LineKind.STEP_HEADING and not is_bare_heading
 
@@ -109,6 +118,8 @@ def is_section_label(previous: Line, line: Line, following: Line) -> bool:
     has_quantity = line.words[0] in TERMS["number_words"] or INGREDIENT_PHRASE.search(line.folded)
     if has_quantity or not TERMS["staples"].isdisjoint(line.words):
         return False
+    if line.words[-1] in TERMS["section_heads"] and following.kind is LineKind.AMOUNT:
+        return True
     has_section_name = line.words[-1] in TERMS["section_names"]
     if previous.kind in HEADING_KINDS or previous.kind is LineKind.LABEL:
         is_set_apart = following.follows_gap or has_section_name
@@ -130,14 +141,10 @@ def is_nutrition_fact(previous: Line, line: Line, following: Line) -> bool:
     return previous.kind is LineKind.NOISE and not line.follows_gap and ends_block
 
 
-def is_footnote(previous: Line, line: Line, following: Line) -> bool:
-    """A lone asterisk after an item or a step marks a remark rather than an item."""
-    is_lone_asterisk = line.marker == "*" and "*" not in (previous.marker, following.marker)
-    return (
-        is_lone_asterisk
-        and previous.kind in ITEM_KINDS | COOKING_KINDS
-        and line.kind is not LineKind.AMOUNT
-    )
+def is_footnote(previous: Line, line: Line) -> bool:
+    """An asterisk after an item or a step marks a remark rather than an item."""
+    follows_entry = previous.kind in ITEM_KINDS | COOKING_KINDS
+    return line.marker == "*" and follows_entry and line.kind is not LineKind.AMOUNT
 
 
 def is_list_item(previous: Line, line: Line, following: Line) -> bool:

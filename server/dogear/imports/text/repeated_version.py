@@ -35,7 +35,8 @@ def has_same_names(first: list[Line], second: list[Line]) -> bool:
 
 
 def get_name(item: Line) -> list[str]:
-    return [word for word in item.words if word not in TERMS["units"]]
+    """Return the last two words, since a version for another country may rename the variety."""
+    return [word for word in item.words if word not in TERMS["units"]][-2:]
 
 
 def has_same_numbers(first: list[Line], second: list[Line]) -> bool:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 from itertools import pairwise
 
-from dogear.imports.text.classify import classify_text
+from dogear.imports.text.classify import PROMOTION, classify_text
 from dogear.imports.text.inline_labels import KNOWN_LABEL, find_label_breaks
 from dogear.imports.text.inline_list import split_inline_list, split_list_item
 from dogear.imports.text.instructions import starts_instruction
@@ -26,18 +26,30 @@ from dogear.imports.text.patterns import (
     SENTENCE_END,
     mask_parentheses,
 )
-from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text
+from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text, is_food
 
 INLINE_HEADING = re.compile(
     rf"(?P<term>{build_pattern('ingredient_headings', 'step_headings', 'recipe_headings')})"
     rf"(?: ?\([^()]{{1,40}}\)| {build_pattern('yield_prefixes')} [^:.,]{{1,25}}(?=:))?"
-    rf"[{EMOJI_RANGES} ]{{0,6}}+(?P<colon>:(?! ?{DURATION}))?"
+    rf"[{EMOJI_RANGES} ]{{0,6}}+(?P<colon>[:;]-?(?! ?{DURATION})|(?<! )- )?"
 )
 POINTER = re.compile("[👉👇⬇➡⤵→]")
-LIST_START = re.compile(rf" ?(?:[{BULLETS}*–-]|{QUANTITY}|{STEP_NUMBER})")
+COMMA_LIST = r"(?:(?:[\w'-]{1,20} ){0,2}[\w'-]{1,20}, ){3}"
+LIST_START = re.compile(rf" ?(?:[{BULLETS}*~>–—-]|{QUANTITY}|{STEP_NUMBER}|{COMMA_LIST})")
+SENTENCE_CONTINUATION = re.compile(rf" (?!{COMMA_LIST})[a-z(]|[,.!]| ?$")
+# "12 ingredients", "the dry ingredients"
+NOUN_CONTEXT = re.compile(
+    rf"(?:\d|{build_pattern('connectors', 'verb_objects', 'section_names', 'number_words')})$"
+)
+INNER_LIST_HEADING = re.compile(
+    rf"[.!{EMOJI_RANGES}] ?{build_pattern('ingredient_headings')} ?:{LIST_START.pattern}"
+)
+MEASURE_PREDECESSOR = re.compile(rf"\b([^\W\d_]+) (?={MEASURE.pattern})")
+# Unlike "(1)", the number in "(Note 1)" starts no step.
+REMARK = re.compile(r"\([^()]{3,200}\)")
 INLINE_NUMBER = re.compile(rf"(?<![\w/,–-])(?<!\d\.)(?={STEP_NUMBER})\D{{0,10}}(\d+)")
 # A dash between two numbers is a range.
-INLINE_DASH = re.compile(r"(?<!\S)(?:(?<![\d½¼¾] )[*–-]|[–-](?! ?\d))(?= ?[^\s–-])")
+INLINE_DASH = re.compile(r"(?<!\S)(?:(?<![\d½¼¾] )(?:[*–—-]|[~>](?= ))|[–-](?! ?\d))(?= ?[^\s–—-])")
 INLINE_BULLET = re.compile(rf"[{BULLETS}]|(?<= )(?:\| |\*(?=[^\W\d_]))")
 # After a unit, these join two amounts of one item: "200 g / 7 oz".
 INLINE_SEPARATOR = re.compile(r"(?<![^\W\d_])([^\W\d_]+) (?P<separator>[+/]) ")
@@ -48,6 +60,7 @@ ABBREVIATIONS = TERMS["units"] | {"approx", "ca", "aprox", "env", "min", "b", "z
 
 MIN_RUN_ON_ITEMS = 3
 MAX_RUN_ON_TEXT_LINES = 2
+EMOJI_CONTEXT_LENGTH = 200
 
 
 def segment_lines(lines: list[str]) -> list[str]:
@@ -68,14 +81,21 @@ def is_run_on(line: str) -> bool:
     heading = INLINE_HEADING.match(folded)
     if heading and heading["colon"] and WORD.search(folded, heading.end()):
         return classify_text(text) not in (LineKind.DETAIL, LineKind.INGREDIENT_HEADING)
+    unjoined_count = sum(map(is_food, MEASURE_PREDECESSOR.findall(folded)))
+    if INNER_LIST_HEADING.search(folded) or unjoined_count > MIN_RUN_ON_ITEMS:
+        return True
     if len(find_number_breaks(line)) > 1 or len(INLINE_BULLET.findall(text)) >= MIN_RUN_ON_ITEMS:
         return True
-    measure_count = len(MEASURE.findall(PARENTHESES.sub("", folded)))
+    measure_count = count_measures(text)
     if min(measure_count, len(INLINE_DASH.findall(text))) > MIN_RUN_ON_ITEMS:
         return True
     is_list = classify_text(text) in (LineKind.AMOUNT, LineKind.PROSE, LineKind.PHRASE)
     is_labelled_list = measure_count > 1 and LABELLED_LIST.match(folded) is not None
     return is_list and not marker and (is_labelled_list or measure_count > MIN_RUN_ON_ITEMS)
+
+
+def count_measures(text: str) -> int:
+    return len(MEASURE.findall(PARENTHESES.sub("", fold_text(text))))
 
 
 def split_run_on_line(line: str) -> list[str]:
@@ -85,6 +105,7 @@ def split_run_on_line(line: str) -> list[str]:
         *find_bullet_breaks(mask_parentheses(line)),
         *find_separator_breaks(mask_parentheses(line)),
         *find_emoji_breaks(line),
+        *find_promotion_breaks(mask_parentheses(line)),
         *(match.start() for match in re.finditer(" {2,}", line)),
     ]
     pieces: list[str] = []
@@ -113,7 +134,7 @@ def split_fragment(fragment: str, is_list_expected: bool) -> list[str]:
     if marker == NUMBER_MARKER or (marker and starts_instruction(fold_text(text))):
         return [fragment]
     first_sentence, *other_sentences = split_sentences(fragment)
-    if marker in ("", EMOJI_MARKER):
+    if marker in ("", EMOJI_MARKER) or count_measures(first_sentence) > MIN_RUN_ON_ITEMS:
         pieces = split_inline_list(first_sentence, is_list_expected)
     else:
         pieces = split_list_item(first_sentence, is_list_expected)
@@ -152,6 +173,7 @@ def find_heading_breaks(line: str) -> list[int]:
             is_capital_next = line[match.end() : match.end() + 1].isupper()
             is_standalone = term[0].isupper() and " " not in term and is_capital_next
             has_pointer = POINTER.search(match[0]) is not None
+            starts_clause |= " " not in term and not NOUN_CONTEXT.search(preceding)
             is_heading = (starts_clause and (starts_list or has_pointer)) or is_standalone
         if is_heading and (match["colon"] or not re.search(r"\b\d$", preceding)):
             breaks += [match.start(), match.end()]
@@ -161,7 +183,8 @@ def find_heading_breaks(line: str) -> list[int]:
 def find_number_breaks(line: str) -> list[int]:
     """Return the offsets of numbers that count up from 1."""
     sequences: list[list[int]] = []
-    for match in INLINE_NUMBER.finditer(fold_text(line)):
+    masked = REMARK.sub(lambda remark: "_" * len(remark[0]), fold_text(line))
+    for match in INLINE_NUMBER.finditer(masked):
         if match[1] == "1":
             sequences.append([match.start()])
         elif sequences and match[1] == str(len(sequences[-1]) + 1):
@@ -179,7 +202,7 @@ def find_separator_breaks(line: str) -> list[int]:
     """Unlike a bullet, a separator does not precede the first item, which starts at its amount."""
     folded = fold_text(line)
     matches = [m for m in INLINE_SEPARATOR.finditer(folded) if m[1] not in TERMS["units"]]
-    if len(matches) < MIN_RUN_ON_ITEMS:
+    if len(matches) < max(MIN_RUN_ON_ITEMS, count_measures(line) // 2):
         return []
     offsets = [match.start("separator") for match in matches]
     first_item = FINAL_AMOUNT.search(folded, 0, offsets[0])
@@ -191,6 +214,22 @@ def find_emoji_breaks(line: str) -> list[int]:
     return [
         match.start()
         for match in EMOJI.finditer(line)
-        if not re.match(r" [a-z(]|[,.!]| ?$", line[match.end() : match.end() + 3])
-        or line.count(match[0], max(match.start() - 200, 0), match.end() + 200) >= MIN_RUN_ON_ITEMS
+        if not SENTENCE_CONTINUATION.match(line, match.end()) or is_emoji_bullet(line, match)
     ]
+
+
+def is_emoji_bullet(line: str, match: re.Match[str]) -> bool:
+    """Bullets are one emoji that recurs, or different ones that each precede a food."""
+    context = line[
+        max(match.start() - EMOJI_CONTEXT_LENGTH, 0) : match.end() + EMOJI_CONTEXT_LENGTH
+    ]
+    if context.count(match[0]) >= MIN_RUN_ON_ITEMS:
+        return True
+    next_words = WORD.findall(fold_text(line[match.end() : match.end() + 40]))[:2]
+    return any(map(is_food, next_words)) and len(EMOJI.findall(context)) >= MIN_RUN_ON_ITEMS
+
+
+def find_promotion_breaks(line: str) -> list[int]:
+    """A promotion with a capital starts a line: `bake for 20 mins Follow me for more`."""
+    matches = PROMOTION.finditer(fold_text(line))
+    return [match.start() for match in matches if line[match.start() : match.start() + 2].istitle()]

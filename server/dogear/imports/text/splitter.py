@@ -7,9 +7,9 @@ from dogear.imports.extracted_recipe import ExtractedRecipe, RecipeLine
 from dogear.imports.text.classify import QUALIFIED_HEADING, classify_lines, is_promotion
 from dogear.imports.text.details import find_minutes, find_yield_text
 from dogear.imports.text.ingredient_lines import select_ingredient_indexes
-from dogear.imports.text.lines import HEADING_KINDS, Line, LineKind
+from dogear.imports.text.lines import HEADING_KINDS, NUMBER_MARKER, Line, LineKind
 from dogear.imports.text.normalize import find_hashtags, normalize_text
-from dogear.imports.text.patterns import EMOJI, MEASURE, SENTENCE_END
+from dogear.imports.text.patterns import EMOJI, MEASURE, OVEN_SETTING, SENTENCE_END
 from dogear.imports.text.refine import refine_lines
 from dogear.imports.text.repeated_version import count_first_version_items
 from dogear.imports.text.segment import segment_lines
@@ -87,10 +87,14 @@ def is_recipe(lines: list[Line], ingredient_indexes: list[int], step_indexes: li
             item.is_measured for item in items
         )
         has_food = any(item.has_food for item in items)
-        return is_announced or (has_food and (bool(steps) or len(items) >= MIN_BARE_LIST_LENGTH))
+        # A numbered list of foods alone is a ranking.
+        is_long = len(items) >= MIN_BARE_LIST_LENGTH and items[0].marker != NUMBER_MARKER
+        return is_announced or (has_food and (bool(steps) or is_long))
     food_steps = [step for step in steps if step.has_food]
     instruction_count = sum(step.kind is LineKind.INSTRUCTION for step in food_steps)
-    has_measure = any(MEASURE.search(step.folded) for step in food_steps)
+    has_measure = any(
+        MEASURE.search(step.folded) or OVEN_SETTING.search(step.folded) for step in food_steps
+    )
     is_announced = (
         bool(items) or LineKind.STEP_HEADING in kinds or instruction_count >= MIN_BARE_STEP_COUNT
     )

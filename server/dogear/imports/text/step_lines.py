@@ -78,7 +78,7 @@ def select_passage_steps(lines: list[Line], indexes: list[int], passage: Passage
             is_step = False
         elif last_step is not None:
             is_step = continues_method(last_step, lines[index], is_adjacent) or (
-                has_heading and is_adjacent and is_unmarked_paragraph(last_step, lines[index])
+                is_expected and is_adjacent and is_unmarked_paragraph(last_step, lines[index])
             )
         elif is_expected:
             is_step = starts_expected_method(lines[index], has_heading, has_numbers)
@@ -123,15 +123,16 @@ def is_remark_after(last_step: Line, line: Line) -> bool:
 
 
 def is_unmarked_paragraph(last_step: Line, line: Line) -> bool:
-    """Under a heading, a paragraph that starts with a food is a step even without a verb."""
-    return not last_step.marker and not line.marker and any(map(is_food, line.words[:2]))
+    """Where a method is expected, a paragraph about a food is a step even without a verb."""
+    is_step = any(map(is_food, line.words[:2])) or is_impersonal_paragraph(line)
+    return not last_step.marker and not line.marker and is_step and not line.is_opinion
 
 
 def starts_expected_method(line: Line, has_heading: bool, has_numbers: bool) -> bool:
     if has_numbers:
         return line.marker == NUMBER_MARKER or line.kind is LineKind.INSTRUCTION
     is_timed = DURATION_OR_TEMPERATURE.search(line.folded) is not None
-    return has_heading or line.kind in COOKING_KINDS or is_timed
+    return has_heading or line.kind in COOKING_KINDS or is_timed or is_likely_step(line)
 
 
 def starts_unannounced_method(line: Line) -> bool:
@@ -152,6 +153,15 @@ def continues_method(last_step: Line, line: Line, is_adjacent: bool) -> bool:
     is_same_block = is_adjacent and not line.follows_gap
     if is_listed:
         return is_same_block and line.kind is LineKind.COOKING_PROSE
-    return line.kind is LineKind.COOKING_PROSE or (
-        is_same_block and line.kind is not LineKind.PHRASE
-    )
+    if line.kind is LineKind.COOKING_PROSE or (is_adjacent and is_likely_step(line)):
+        return True
+    is_on_topic = line.has_food or count_cooking_terms(line.folded) > 0
+    is_statement = line.kind is LineKind.PROSE and "!" not in line.text
+    return is_same_block and not line.is_opinion and (is_on_topic or is_statement)
+
+
+def is_likely_step(line: Line) -> bool:
+    """Return whether `line` is an impersonal sentence with both a food and a cooking term."""
+    is_sentence = len(line.words) >= MIN_PROSE_WORDS and not line.is_opinion
+    is_sentence &= not is_closing_remark(line.folded)
+    return is_sentence and line.has_food and count_cooking_terms(line.folded) > 0

@@ -7,9 +7,12 @@ import re
 import tomllib
 import unicodedata
 from collections import defaultdict
+from itertools import groupby, product
+from operator import itemgetter
 from pathlib import Path
 
 DATA_DIRECTORY = Path(__file__).with_name("vocabulary_data")
+NOUN_KEYS = ("foods", "single_word_foods", "food_heads", "units", "section_names", "equipment")
 
 # Latin, Greek and Cyrillic letters to their lower-case base letter.
 FOLDED_CHARACTERS = {
@@ -24,11 +27,23 @@ def fold_text(text: str) -> str:
     return text.translate(FOLDED_CHARACTERS)
 
 
+def split_terms(value: str) -> set[str]:
+    return {fold_text(term.strip()) for term in value.split(",")}
+
+
 def load_terms() -> dict[str, frozenset[str]]:
+    """A combination adds every prefix joined to every suffix, except forms that are nouns."""
     terms: defaultdict[str, set[str]] = defaultdict(set)
+    combinations = []
     for path in DATA_DIRECTORY.glob("*.toml"):
-        for key, value in tomllib.loads(path.read_text(encoding="utf-8")).items():
-            terms[key].update(fold_text(term.strip()) for term in value.split(","))
+        language = tomllib.loads(path.read_text(encoding="utf-8"))
+        combinations += language.pop("combinations", [])
+        for key, value in language.items():
+            terms[key] |= split_terms(value)
+    nouns = {f"{noun}{plural}" for key in NOUN_KEYS for noun in terms[key] for plural in ("", "s")}
+    for combination in combinations:
+        parts = product(split_terms(combination["prefixes"]), split_terms(combination["suffixes"]))
+        terms[combination["key"]] |= set(map("".join, parts)) - nouns
     return {key: frozenset(values) for key, values in terms.items()}
 
 
@@ -37,15 +52,28 @@ TERMS = load_terms()
 
 def build_pattern(*keys: str) -> str:
     """Return a group that matches the longest term of `keys`, but not a part of a word."""
-    terms = sorted({term for key in keys for term in TERMS[key]}, key=lambda t: (-len(t), t))
+    terms = sorted({term for key in keys for term in TERMS[key]})
     word_start, word_end = r"(?<![^\W\d_])", r"(?!(?<=[^\W\d_])[^\W\d_])"
-    return f"(?:{word_start}(?:{'|'.join(map(re.escape, terms))}){word_end})"
+    return f"(?:{word_start}{build_trie_pattern(terms)}{word_end})"
+
+
+def build_trie_pattern(sorted_terms: list[str]) -> str:
+    """Factor out common prefixes, so that matching time does not grow with the vocabulary."""
+    branches = [
+        re.escape(initial) + build_trie_pattern([term[1:] for term in group])
+        for initial, group in groupby(filter(None, sorted_terms), key=itemgetter(0))
+    ]
+    if sorted_terms[0] == "":
+        branches.append("")
+    return branches[0] if len(branches) == 1 else f"(?:{'|'.join(branches)})"
 
 
 # Words that continue the name of a food: "soy sauce", "cream cheese".
 FOOD_HEADS = TERMS["food_heads"] | TERMS["final_food_words"]
-FOODS = TERMS["foods"] | FOOD_HEADS
+FOODS = TERMS["foods"] | TERMS["single_word_foods"] | FOOD_HEADS
+# The last parts of German compounds: "Dinkelmehl".
+FOOD_SUFFIXES = tuple(TERMS["food_suffixes"])
 
 
 def is_food(word: str) -> bool:
-    return word in FOODS or word.removesuffix("s") in FOODS
+    return word in FOODS or word.removesuffix("s") in FOODS or word.endswith(FOOD_SUFFIXES)
