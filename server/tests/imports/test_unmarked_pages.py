@@ -45,6 +45,30 @@ LAYOUTS = {
     "comments_after": f"{INGREDIENT_LIST}{METHOD}<div id=comments>Add cream and blend!</div>",
     "sidebar_after": f"<main>{INGREDIENT_LIST}{METHOD}</main>"
     "<div><p>I love to cook and bake in my tiny oven.</p></div>",
+    "table_cells_with_line_breaks": "<table><tr><td><a>Beef</a><br><a>Rice</a><br><a>Eggs</a></td>"
+    f"<td>{'<br>'.join(INGREDIENTS)}</td><td>{'<br>'.join(STEPS)}</td></tr></table>",
+    "table_in_two_columns": f"<h2>Ingredients</h2><table><tr>{wrap_each('td', INGREDIENTS[:2])}"
+    f"</tr><tr><td>Salt</td></tr></table>{METHOD}",
+    "definition_list": "<h2>Ingredients</h2><dl><dt>2</dt><dd>leeks</dd><dt>500 ml</dt>"
+    f"<dd>stock</dd><dt>Salt</dt></dl>{METHOD}",
+    "checkbox_labels": f"<h2>Ingredients</h2>{wrap_each('label', INGREDIENTS)}{METHOD}",
+    "preserved_line_breaks": '<div style="white-space: pre-wrap">'
+    + "\n".join([*INGREDIENTS, "", *STEPS])
+    + "</div>",
+    "two_bulleted_lists": f"<ul>{wrap_each('li', INGREDIENTS)}</ul>"
+    f"<ul>{wrap_each('li', STEPS)}</ul>",
+    "nested_list": f"<h2>Ingredients</h2><ul><li>Leek base<ul>{wrap_each('li', INGREDIENTS)}</ul>"
+    f"</li></ul>{METHOD}",
+    "controls": f"{INGREDIENT_LIST}<p>Metric</p><p>1x 2x 3x</p>{METHOD}",
+    "nutrition_table": f"{INGREDIENT_LIST}{METHOD}<table><tr><td>Total Fat</td><td>6 g</td></tr>"
+    "<tr><td>Sodium</td><td>50 mg</td></tr></table>",
+    "ingredient_notes_before": "<h2>Ingredient notes</h2><ul><li>Leeks - any size</li>"
+    f"<li>Stock - from a cube</li></ul>{INGREDIENT_LIST}{METHOD}",
+    "subheadings_in_the_method": f"{INGREDIENT_LIST}<h2>How to cook leek soup</h2>"
+    f"<h3>1. Fry</h3><p>{STEPS[0]}</p><h3>2. Simmer</h3><p>{STEPS[1]}</p>",
+    "next_topic_after": f"{INGREDIENT_LIST}{METHOD}<h2>What goes with it</h2><p>Fry bread.</p>",
+    "aside_in_the_method": f"{INGREDIENT_LIST}<h2>Method</h2><p>{STEPS[0]}</p>"
+    f"<aside>Our weekly food email is free.</aside><p>{STEPS[1]}</p>",
     "list_repeated_in_other_units": f"{INGREDIENT_LIST}"
     f"<ul>{wrap_each('li', ['2 leeks', '2 cups stock', 'Salt'])}</ul>{METHOD}",
 }
@@ -85,6 +109,12 @@ def test_reads_the_yield_and_times_above_the_ingredients():
     recipe = parse_page(f"<p>Serves 3</p><p>Prep time: 5 min</p>{INGREDIENT_LIST}{METHOD}", URL)
 
     assert (recipe.yield_text, recipe.prep_min) == ("3", 5)
+
+
+def test_reads_a_time_below_its_label():
+    recipe = parse_page(f"<p>Cook time</p><p>25 minutes</p>{INGREDIENT_LIST}{METHOD}", URL)
+
+    assert recipe.cook_min == 25
 
 
 def test_page_without_a_recipe_keeps_its_preview(import_source):

@@ -8,7 +8,7 @@ from lxml.html import HtmlElement
 
 from dogear.imports.text.lines import NUMBER_MARKER
 from dogear.imports.text.normalize import normalize_characters
-from dogear.imports.text.patterns import MEASURE
+from dogear.imports.text.patterns import MEASURE, QUANTITY, UNIT
 from dogear.imports.text.vocabulary import fold_text
 
 HEADING_TAGS = {"h1", "h2", "h3", "h4", "h5", "h6"}
@@ -17,7 +17,7 @@ ITEM_TAGS = {"li", "tr"}
 LIST_TAGS = {"ul", "ol", "table"}
 PARAGRAPH_TAGS = HEADING_TAGS | {
     *("p", "div", "section", "article", "main", "header", "blockquote", "pre", "hr"),
-    *("dl", "dt", "dd", "summary", "figure", "center"),
+    *("dl", "dt", "dd", "summary", "figure", "center", "label"),
 }
 SKIPPED_TAGS = {
     *("head", "script", "style", "template", "noscript", "svg", "iframe", "nav", "footer"),
@@ -28,7 +28,10 @@ SKIPPED_CLASS = re.compile(
     r"(?:[_-]\S*|list|posts|daddy)?|sr-only|screen-reader-text|visually-hidden)(?: |$)",
     re.IGNORECASE,
 )
+PRESERVED_LINE_BREAKS = re.compile(r"white-space: ?pre")
+WHOLE_ITEM = re.compile(rf"{QUANTITY}(?: ?{UNIT}\.?)?+ [^\W\d_]{{3}}")
 MIN_MENU_LINK_SHARE = 0.9
+MAX_DEFINITION_LENGTH = 30
 
 
 @dataclass(frozen=True)
@@ -43,15 +46,20 @@ class Block:
 
 
 def is_skipped(element: HtmlElement) -> bool:
-    """Return whether `element` is hidden, a control, a menu, or readers' comments."""
+    """Return whether `element` is hidden, a control, a menu, a sidebar or readers' comments."""
     if element.tag in SKIPPED_TAGS:
         return True
     if element.tag == "figcaption":
         return element.find(".//li") is None
+    if element.tag == "aside":
+        return MEASURE.search(fold_text(element.text_content())) is None
     names = f"{element.get('class', '')} {element.get('id', '')}"
     if SKIPPED_CLASS.search(names) and element.tag not in ("html", "body", "main", "article"):
         return element.find(".//h1") is None
-    return element.tag == "ul" and is_menu(element)
+    is_list = element.tag in ("ul", "ol") or (
+        element.tag == "td" and element.find("br") is not None
+    )
+    return is_list and is_menu(element)
 
 
 def is_menu(element: HtmlElement) -> bool:
@@ -61,6 +69,31 @@ def is_menu(element: HtmlElement) -> bool:
     if link_length <= MIN_MENU_LINK_SHARE * len("".join(element.text_content().split())):
         return False
     return not any(MEASURE.match(fold_text(text.strip())) for text in link_texts)
+
+
+def get_layout_tag(element: HtmlElement) -> str:
+    """Return the tag that describes how `element` breaks lines."""
+    if element.tag == "td" and element.find("br") is not None:
+        return "div"
+    if PRESERVED_LINE_BREAKS.search(element.get("style", "")) and "\n" in (element.text or ""):
+        return "pre"
+    # A term and its one short definition are one row: "Basil", "50 g".
+    if element.tag == "dt" and is_short_definition(element.getnext()):
+        return "term"
+    return "td" if is_short_definition(element) else str(element.tag)
+
+
+def is_short_definition(element: HtmlElement | None) -> bool:
+    if element is None or element.tag != "dd" or len(element.text or "") > MAX_DEFINITION_LENGTH:
+        return False
+    neighbours = (element.getprevious(), element.getnext())
+    return len(element) == 0 and all(other is None or other.tag == "dt" for other in neighbours)
+
+
+def is_whole_item(cell: HtmlElement | None) -> bool:
+    """Return whether `cell` holds both an amount and a name."""
+    text = "" if cell is None else (cell.text or "").strip()
+    return WHOLE_ITEM.match(fold_text(text)) is not None
 
 
 class BlockCollector:
@@ -75,12 +108,21 @@ class BlockCollector:
         self.is_heading = False
 
     def open_element(self, element: HtmlElement) -> None:
-        self.break_at(str(element.tag))
-        if element.tag == "br":
+        tag = get_layout_tag(element)
+        if tag in LIST_TAGS and self.open_tags[-1:] == ["li"]:
+            # An item with a list of its own is that list's label.
+            self.has_plain_text = False
+        self.break_at(tag)
+        if tag == "br":
             self.break_line()
-        elif element.tag == "li":
+        elif tag == "term":
+            self.flush()
+        elif tag == "li":
             self.marker = NUMBER_MARKER if self.open_tags[-1:] == ["ol"] else "•"
-        self.open_tags.append(str(element.tag))
+        elif tag == "td" and is_whole_item(element.getprevious()) and is_whole_item(element):
+            # A list in two columns.
+            self.flush()
+        self.open_tags.append(tag)
         self.add_text(element.text)
 
     def close_element(self) -> None:

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
-from itertools import groupby
+from itertools import accumulate, groupby
 
 from dogear.imports.pages.blocks import Block
 from dogear.imports.text.classify import classify_lines, match_heading_start
@@ -15,13 +15,18 @@ from dogear.imports.text.lines import (
     Line,
     LineKind,
 )
-from dogear.imports.text.patterns import MEASURE, RANGE, UNIT
+from dogear.imports.text.patterns import DURATION, MEASURE, RANGE, UNIT
 from dogear.imports.text.segment import is_run_on, split_run_on_line
-from dogear.imports.text.vocabulary import fold_text
+from dogear.imports.text.vocabulary import TERMS, WORD, build_pattern, fold_text
 
 BARE_PREFIX = re.compile(rf"{RANGE}(?: ?{UNIT}\.?)?|{STEP_NUMBER}")
+TIME_LABEL = re.compile(
+    rf"{build_pattern('prep_time_labels', 'cook_time_labels', 'total_time_labels')} ?:?"
+)
+BARE_TIME = re.compile(rf"{DURATION}\.?(?: {DURATION}\.?)?")
 NUMBERED_SENTENCE = re.compile(r"(\d{1,2}) ([A-ZÀ-Þ].{20,}[.!])")
 MAX_LABEL_LENGTH = 30
+MAX_SUBHEADING_WORDS = 4
 MAX_BLOCKS = 3_000
 MAX_BLOCK_LENGTH = 10_000
 MIN_AMOUNT_SHARE = 0.5
@@ -34,18 +39,25 @@ class PageLine:
 
 
 def build_page_lines(blocks: list[Block]) -> list[PageLine]:
-    blocks = punctuate_step_numbers(join_split_items(blocks[:MAX_BLOCKS]))
+    blocks = [block for block in blocks[:MAX_BLOCKS] if not is_control(block)]
+    blocks = punctuate_step_numbers(join_split_items(blocks))
     page_lines = [PageLine(line, block) for block in blocks for line in classify_block(block)]
     lines = join_paragraph_items(mark_list_items([page_line.line for page_line in page_lines]))
     return [PageLine(line, old.block) for line, old in zip(lines, page_lines, strict=True)]
 
 
+def is_control(block: Block) -> bool:
+    """Return whether `block` is the text of a control, such as `Print` or a switch of units."""
+    return " ".join(dict.fromkeys(WORD.findall(fold_text(block.text)))) in TERMS["page_controls"]
+
+
 def join_split_items(blocks: list[Block]) -> list[Block]:
-    """Join an amount to the name in the next block, and a step's number to its text."""
+    """Join an amount to the name in the next block, a step number to its text, and a time."""
     joined: list[Block] = []
     for block in blocks:
         previous_text = fold_text(joined[-1].text) if joined else ""
-        if BARE_PREFIX.fullmatch(previous_text) and not block.is_heading:
+        is_time = TIME_LABEL.fullmatch(previous_text) and BARE_TIME.fullmatch(fold_text(block.text))
+        if is_time or (BARE_PREFIX.fullmatch(previous_text) and not block.is_heading):
             text = f"{joined[-1].text} {block.text}"
             joined[-1] = replace(joined[-1], text=text, is_heading=False, is_emphasized=False)
         else:
@@ -87,12 +99,16 @@ def is_narrative(line: Line) -> bool:
 
 def apply_layout(line: Line, block: Block) -> Line:
     kind = line.kind
-    if block.is_emphasized and kind not in (LineKind.DETAIL, LineKind.NOISE):
+    if block.is_emphasized and kind not in (LineKind.DETAIL, LineKind.NOISE, LineKind.NOTE_HEADING):
         heading_kind = match_heading_start(line.folded)
         if heading_kind and heading_kind is not LineKind.RECIPE_HEADING:
             kind = heading_kind
         elif block.is_heading and kind is LineKind.AMOUNT and not line.is_measured:
             kind = LineKind.PROSE
+    is_subheading = block.is_heading and len(line.words) <= MAX_SUBHEADING_WORDS
+    if is_subheading and kind is LineKind.INSTRUCTION:
+        # "1. Make the dough" names the section of the steps below it.
+        return Line(line.text, LineKind.LABEL, "", block.follows_gap, is_emphasized=True)
     marker = line.marker if line.marker == NUMBER_MARKER else block.marker or line.marker
     return Line(line.text, kind, marker, block.follows_gap, block.is_emphasized)
 
@@ -100,7 +116,8 @@ def apply_layout(line: Line, block: Block) -> Line:
 def mark_list_items(lines: list[Line]) -> list[Line]:
     """Make every element of an ingredient list an item, whatever its wording or language."""
     result: list[Line] = []
-    for marker, group in groupby(lines, key=lambda line: line.marker):
+    list_numbers = accumulate(line.follows_gap and line.kind in COOKING_KINDS for line in lines)
+    for (marker, _), group in groupby(lines, key=lambda line: (line.marker, next(list_numbers))):
         items = list(group)
         has_heading = bool(result) and result[-1].kind is LineKind.INGREDIENT_HEADING
         amount_share = sum(item.kind is LineKind.AMOUNT for item in items) / len(items)

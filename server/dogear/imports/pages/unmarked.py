@@ -161,18 +161,25 @@ def ends_method(
     page_line: PageLine, following: Line, container_depth: int, first_step: Line
 ) -> bool:
     line, block = page_line.line, page_line.block
-    if line.kind is LineKind.NOTE_HEADING:
+    # A heading such as "What to serve with it" starts the article's next topic.
+    if line.kind is LineKind.NOTE_HEADING or (block.is_heading and is_topic(line)):
         return True
     if line.kind in HEADING_KINDS:
         return False
     is_numbered = first_step.marker == NUMBER_MARKER
     if block.is_heading or (line.is_emphasized and line.kind not in COOKING_KINDS):
-        resumes = following.kind is LineKind.INSTRUCTION or following.is_measured
+        is_subheading = line.kind is LineKind.LABEL or not block.is_heading
+        step_kinds = COOKING_KINDS if is_subheading else {LineKind.INSTRUCTION}
+        resumes = following.kind in step_kinds or following.is_measured
         return not (resumes or following.marker == NUMBER_MARKER or line.marker == NUMBER_MARKER)
     is_clear_step = (
         line.marker == NUMBER_MARKER if is_numbered else line.kind is LineKind.INSTRUCTION
     )
     return block.shared_depth < container_depth and not is_clear_step
+
+
+def is_topic(heading: Line) -> bool:
+    return heading.kind is LineKind.PROSE and heading.marker != NUMBER_MARKER
 
 
 def read_earlier_method(lines: list[Line], list_start: int) -> list[Line]:
