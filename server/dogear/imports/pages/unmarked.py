@@ -13,6 +13,7 @@ from dogear.imports.text.ingredient_lines import select_ingredient_indexes
 from dogear.imports.text.lines import COOKING_KINDS, HEADING_KINDS, NUMBER_MARKER, Line, LineKind
 from dogear.imports.text.refine import refine_lines
 from dogear.imports.text.splitter import build_recipe
+from dogear.imports.text.step_lines import is_impersonal_paragraph
 
 STRUCTURE_KINDS = HEADING_KINDS | {LineKind.LABEL, LineKind.DETAIL}
 METHOD_KINDS = {LineKind.STEP_HEADING, LineKind.NOTE_HEADING, LineKind.INSTRUCTION}
@@ -143,7 +144,9 @@ def find_method_start(lines: list[Line]) -> int | None:
     clear_steps = (
         index
         for index, line in candidates
-        if is_listed_sentence(line) or (line.kind in COOKING_KINDS and len(line.words) > 2)
+        if is_listed_sentence(line)
+        or (line.kind in COOKING_KINDS and len(line.words) > 2)
+        or (heading_index is not None and is_impersonal_paragraph(line))
     )
     paragraphs = (
         index

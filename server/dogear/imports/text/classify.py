@@ -4,11 +4,17 @@ import re
 from collections.abc import Iterable
 
 from dogear.imports.text.details import is_detail_line
-from dogear.imports.text.instructions import INGREDIENT_PHRASE, is_cooking_prose, starts_instruction
+from dogear.imports.text.instructions import (
+    INGREDIENT_PHRASE,
+    count_cooking_terms,
+    is_cooking_prose,
+    starts_instruction,
+)
 from dogear.imports.text.lines import NUMBER_MARKER, Line, LineKind, split_marker
 from dogear.imports.text.patterns import (
     DURATION_OR_TEMPERATURE,
     EMOJI,
+    MEASURE,
     OVEN_SETTING,
     PARENTHESES,
     QUANTITY,
@@ -25,7 +31,7 @@ HEADING_KEYS = {
 }
 HEADING_CONTINUATION = build_pattern("section_prefixes", "yield_prefixes", "ingredient_headings")
 # What may follow a heading: "Ingredients for 4", "Macros per serving", "Ingredients / Zutaten".
-HEADING_SUFFIX = rf"(?: ?[:/|,-]? (?:{HEADING_CONTINUATION}|&|and|\d).{{0,50}})?"
+HEADING_SUFFIX = rf"(?: ?[:/|,-]? (?:{HEADING_CONTINUATION}|&|and|x? ?\d).{{0,50}})?"
 HEADINGS = {
     kind: re.compile(build_pattern(key) + HEADING_SUFFIX) for kind, key in HEADING_KEYS.items()
 }
@@ -89,7 +95,7 @@ def classify_text(text: str) -> LineKind:
     folded = " ".join(EMOJI.sub(" ", fold_text(text)).split())
     main_clause = PARENTHESES.sub("", folded).strip()
     words = WORD.findall(main_clause)
-    has_amount = bool(LEADING_AMOUNT.match(folded)) and is_item_length(main_clause, words)
+    has_amount = bool(LEADING_AMOUNT.match(folded)) and has_item_form(main_clause, words)
 
     if is_nutrition_line(folded, words):
         return LineKind.NOISE
@@ -117,8 +123,11 @@ def classify_text(text: str) -> LineKind:
     return LineKind.COOKING_PROSE if is_cooking else LineKind.PROSE
 
 
-def is_item_length(main_clause: str, words: list[str]) -> bool:
-    return len(words) <= MAX_AMOUNT_WORDS and not main_clause.endswith("?")
+def has_item_form(main_clause: str, words: list[str]) -> bool:
+    """`3 mistakes you make` and `2 eggs or 3?` start with a number, but are sentences."""
+    is_headline = len(words) > 2 and words[1] in TERMS["prose_words"] and not is_food(words[0])
+    is_headline &= not MEASURE.match(main_clause)
+    return len(words) <= MAX_AMOUNT_WORDS and not main_clause.endswith("?") and not is_headline
 
 
 def is_method_text(main_clause: str, words: list[str]) -> bool:
@@ -209,7 +218,8 @@ def is_phrase(main_clause: str, words: list[str]) -> bool:
         return False
     is_name = len(words) <= MAX_NAME_WORDS and is_food(words[-1])
     if main_clause.endswith(".") and len(first_clause_words) > MAX_PHRASE_WORDS // 2:
-        return is_name
+        return is_name and count_cooking_terms(main_clause) == 0
     if any(map(is_food, words[:5])):
         return len(words) <= MAX_FOOD_PHRASE_WORDS
-    return len(words) <= MAX_PHRASE_WORDS and not main_clause.endswith("!")
+    is_sentence = main_clause.endswith("!") or is_cooking_prose(main_clause)
+    return len(words) <= MAX_PHRASE_WORDS and not is_sentence

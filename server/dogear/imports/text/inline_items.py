@@ -96,9 +96,10 @@ def starts_name(previous: Token, token: Token, item: ItemState, has_capitals: bo
     is_remark &= ITEM_START.match(token.following) is None
     if (is_remark and not token.precedes_food) or previous.text.endswith(","):
         return False
-    if token.text.isupper() and previous.text.istitle():
+    if token.text.isupper() and (previous.text.istitle() or token.word in CONJUNCTIONS):
         return False
-    if previous.word in TERMS["food_modifiers"] or previous.is_amount:
+    is_elided_connector = token.word[1:2] == "'"  # "d'olive"
+    if previous.word in TERMS["food_modifiers"] or previous.is_amount or is_elided_connector:
         return False
     if not token.is_capitalized:
         is_sentence_case = has_capitals or (previous.is_capitalized and not item.has_amount)

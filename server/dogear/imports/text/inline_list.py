@@ -95,7 +95,7 @@ def find_list_end(tokens: list[Token], is_list_expected: bool) -> int:
 
 def starts_method(token: Token, item: ItemState) -> bool:
     words = token.following.split(maxsplit=3)
-    if len(words) < 3 or token.word in TERMS["preparations"] | FOOD_HEADS:
+    if len(words) < 2 or token.word in TERMS["preparations"] | FOOD_HEADS:
         return False
     if OVEN_SETTING.match(token.following):
         return True

@@ -79,7 +79,7 @@ def tokenize(text: str) -> list[Token]:
         Token(
             match.start(),
             text[match.start() : match.end()],
-            match[0].strip(",.;:!*\"'"),
+            match[0].strip(",.;:!*\"'").removesuffix("(s)"),
             folded[match.start() : match.start() + LOOKAHEAD_LENGTH],
             TITLE_CASE_PAIR.match(text, match.start()) is not None,
             match.start() in phrase_ends,

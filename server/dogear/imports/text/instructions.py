@@ -17,6 +17,8 @@ NOUN_CONTINUATION = re.compile(r"'| ?:| of\b")
 NOUN_PHRASE = re.compile(build_pattern("noun_phrases"))
 REMARK_OPENER = re.compile(build_pattern("remark_openers"))
 STORAGE_TERM = re.compile(build_pattern("storage_terms"))
+# A first word that has a verb's ending or an object: "Enjuagamos", "Char the leeks".
+UNLISTED_VERB = re.compile(rf"^[a-z]{{3,}}(?:(?:{'|'.join(TERMS['verb_suffixes'])})\b|(?= the ))")
 ALL_VERBS = TERMS["verbs"] | TERMS["final_verbs"]
 MAX_SENTENCE_LENGTH = 400
 # "In a bowl" can end an ingredient line.
@@ -78,7 +80,8 @@ def is_closing_remark(folded: str) -> bool:
 def count_cooking_terms(folded: str) -> int:
     """Count the distinct verbs, cues, durations and temperatures."""
     terms = ALL_VERBS.intersection(WORD.findall(folded)) | set(STEP_CUE.findall(folded))
-    return len(terms.union(DURATION_OR_TEMPERATURE.findall(folded)))
+    unlisted_verbs = UNLISTED_VERB.findall(folded[:MAX_SENTENCE_LENGTH])
+    return len(terms.union(unlisted_verbs, DURATION_OR_TEMPERATURE.findall(folded)))
 
 
 def is_cooking_prose(folded: str) -> bool:

@@ -167,6 +167,8 @@ def find_heading_breaks(line: str) -> list[int]:
         preceding = folded[max(match.start() - 10, 0) : match.start()].rstrip()
         starts_clause = term[0].isupper() or not preceding[-1:].isalnum()
         starts_list = LIST_START.match(folded, match.end()) is not None
+        if fold_text(term) in TERMS["step_headings"] and " " not in term:
+            starts_list |= starts_instruction(folded[match.end() : match.end() + 80])
         if match["colon"]:
             is_heading = starts_clause or starts_list or " " in term
         else:

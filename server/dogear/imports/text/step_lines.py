@@ -111,13 +111,15 @@ def find_block_start(lines: list[Line], index: int) -> int:
 def is_impersonal_paragraph(line: Line) -> bool:
     """A sentence about food that addresses nobody is a step whose verb the vocabulary lacks."""
     is_sentence = len(line.words) >= MIN_PROSE_WORDS and line.text.endswith(".")
-    return is_sentence and line.has_food and TERMS["prose_words"].isdisjoint(line.words)
+    is_personal = line.is_opinion or not TERMS["prose_words"].isdisjoint(line.words[:2])
+    return is_sentence and line.has_food and not is_personal
 
 
 def is_remark_after(last_step: Line, line: Line) -> bool:
     """Advice on storage or substitutes is a step only as an item of the method's list."""
     is_same_list = line.marker not in ("", EMOJI_MARKER) and line.marker == last_step.marker
     is_set_apart = line.follows_gap or line.marker != last_step.marker
+    is_set_apart |= line.kind is not LineKind.INSTRUCTION
     is_listed = is_same_list or line.marker == NUMBER_MARKER
     return is_set_apart and not is_listed and is_closing_remark(line.folded)
 
