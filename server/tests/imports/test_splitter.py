@@ -94,6 +94,7 @@ def test_finds_the_yield(line, yield_text):
     ("line", "minutes"),
     [
         ("Prep: 10 min | Cook: 1 hour 20 minutes", (10, 80, None)),
+        ("Prep time: 10 min | Chill time: 2 hours", (10, None, None)),
         ("⏱ Ready in 15-20 mins", (None, None, 20)),
         ("Préparation : 1h30", (90, None, None)),
         ("Total time: 1½ hours", (None, None, 90)),

@@ -39,6 +39,8 @@ TIME_PATTERNS = {
     name: re.compile(rf"{build_pattern(f'{name}_time_labels')} ?[:-]? ?{TIME}")
     for name in ("prep", "cook", "total")
 }
+# "Time" alone labels the total, but "prep time" and "chill time" do not.
+PARTIAL_TIME_LABEL = re.compile(r"\b(?!total)[a-z]+ time\b")
 MAX_OTHER_WORDS = 2
 
 
@@ -56,7 +58,8 @@ def find_yield_text(lines: list[str]) -> str | None:
 def find_minutes(lines: list[str], name: str) -> int | None:
     """Return the time labelled `name` (prep, cook or total); for a range, its upper end."""
     for line in lines:
-        for match in TIME_PATTERNS[name].finditer(fold_text(line)):
+        folded = PARTIAL_TIME_LABEL.sub("", fold_text(line)) if name == "total" else fold_text(line)
+        for match in TIME_PATTERNS[name].finditer(folded):
             if match["hours"] or match["minutes"]:
                 return count_minutes(match)
     return None

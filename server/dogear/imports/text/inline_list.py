@@ -97,7 +97,11 @@ def starts_method(token: Token, item: ItemState) -> bool:
     words = token.following.split(maxsplit=3)
     if len(words) < 2 or token.word in TERMS["preparations"] | FOOD_HEADS:
         return False
-    if OVEN_SETTING.match(token.following):
+    # "melt, toss and chill"
+    is_verb_series = (
+        token.text.endswith(",") and {token.word, words[1].rstrip(",")} <= TERMS["verbs"]
+    )
+    if is_verb_series or OVEN_SETTING.match(token.following):
         return True
     is_opener = STEP_OPENER.match(token.following) is not None
     if token.is_capitalized:
