@@ -29,6 +29,7 @@ export class SimulatedDevice {
   getCurrentTime = Date.now;
   api!: AxiosInstance;
   database!: Database;
+  stateStore!: SyncStateStore;
   engine!: SyncEngine;
 
   private constructor(
@@ -85,5 +86,6 @@ export class SimulatedDevice {
     this.engine = await SyncEngine.open({ api, database, stateStore, images });
     this.api = api;
     this.database = database;
+    this.stateStore = stateStore;
   }
 }

@@ -2,8 +2,11 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, it } from 'node:test';
 
+import { subDays } from 'date-fns';
+
 import { listConflicts } from '../../services/database/repositories/conflicts';
-import { deleteRecipe } from '../../services/database/repositories/deletedRecipes';
+import { createCookbook, deleteCookbook } from '../../services/database/repositories/cookbooks';
+import { deleteRecipe, restoreRecipe } from '../../services/database/repositories/deletedRecipes';
 import { saveTestRecipe } from '../testing/saveTestRecipe';
 import { startTemporaryApi, type TemporaryApi } from '../testing/startTemporaryApi';
 import { editRecipe, loadRecipe, syncInOrder } from './deviceActions';
@@ -16,7 +19,7 @@ let tablet: SimulatedDevice;
 let recipeId: string;
 
 before(async () => {
-  api = await startTemporaryApi();
+  api = await startTemporaryApi({ SYNC_PAGE_SIZE: '1' });
 });
 after(() => api.stop());
 
@@ -102,4 +105,37 @@ it('pushes nothing from a device whose cursor is in the backup', async () => {
   const { pendingChanges } = await tablet.sync();
 
   assert.equal(pendingChanges, 0);
+});
+
+it('does not bring back records that were deleted and purged after the restore', async () => {
+  const cookbook = { name: 'Soups', description: null, coverUrl: null };
+  const cookbookId = await createCookbook(phone.database, cookbook);
+  await syncInOrder(phone, tablet);
+  await deleteRecipe(tablet.database, recipeId);
+  await deleteCookbook(tablet.database, cookbookId);
+  // Fills a page, so that the tombstones are in a later one.
+  await saveTestRecipe(tablet.database, { steps: ['Chop', 'Fry'] });
+  await tablet.sync();
+  await tablet.api.post('/dev/purge');
+  const expectedRecords = await readServerRecords(tablet.api);
+  // The cursor of a write that the server lost 40 days ago.
+  await phone.stateStore.updateState({ lastPulledAt: subDays(new Date(), 40).toISOString() });
+
+  await syncInOrder(phone, phone, phone);
+
+  assert.deepEqual(await readServerRecords(phone.api), expectedRecords);
+});
+
+it('keeps a recipe that the server purged because it lost the undoing of its deletion', async () => {
+  await deleteRecipe(phone.database, recipeId);
+  await phone.sync();
+  await phone.api.post('/dev/backup');
+  await restoreRecipe(phone.database, recipeId);
+  await syncAndRestoreServer(phone);
+  await phone.api.post('/dev/purge');
+
+  await syncInOrder(phone, phone, phone);
+
+  const records = [...(await readServerRecords(phone.api)).values()];
+  assert.equal(records.filter(record => 'title' in record && !record.deletedAt).length, 1);
 });

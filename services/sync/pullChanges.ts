@@ -1,3 +1,6 @@
+import { addDays, parseISO } from 'date-fns';
+
+import { DELETED_RECIPE_RETENTION_DAYS } from '../../domain/recipes/types';
 import { getRecordKey, type SyncedTableName } from '../../domain/records';
 import type { ApiSchemas } from '../api/types';
 import { SYNCED_TABLE_NAMES } from '../database/rowMapping';
@@ -13,10 +16,11 @@ type PullResponse = ApiSchemas['PullResponse'];
 
 /** Pulls pages until none remains, and calls `onPage` after each is stored. */
 export async function pullChanges(
-  { api, database, stateStore }: SyncContext,
+  context: SyncContext,
   signal: AbortSignal,
   onPage: () => void,
 ): Promise<void> {
+  const { api, database, stateStore } = context;
   let request: Promise<PullResponse> | null = requestPull(
     api,
     stateStore.getState().lastPulledAt,
@@ -25,10 +29,7 @@ export async function pullChanges(
   while (request) {
     const page: PullResponse = await request;
     if (page.isSinceUnknown) {
-      // The server lost writes. The pending rows trigger a sync that pushes and pulls everything.
-      await database.writeRemote(markAllRowsPending);
-      await stateStore.updateState({ lastPulledAt: null });
-      return;
+      return resetSync(context, signal);
     }
     // The next page downloads while this one is stored. If that fails, the next `await` throws.
     request = page.hasMore ? requestPull(api, page.pulledAt, signal) : null;
@@ -45,6 +46,24 @@ export async function pullChanges(
     });
     onPage();
   }
+}
+
+/** Makes the next sync push and pull everything, after the server lost the write at the cursor. */
+async function resetSync(
+  { api, database, stateStore }: SyncContext,
+  signal: AbortSignal,
+): Promise<void> {
+  // A purge more than the retention period after the cursor is of a later deletion, which the push
+  // must not undo. An earlier purge may be of a record that a lost write had restored.
+  const lostCursor = parseISO(stateStore.getState().lastPulledAt!);
+  let since: string | null = addDays(lostCursor, DELETED_RECIPE_RETENTION_DAYS).toISOString();
+  while (since) {
+    const page = await requestPull(api, since, signal);
+    await database.writeRemote(writer => applyPurges(writer, page, database.getCurrentTime()));
+    since = page.hasMore ? page.pulledAt : null;
+  }
+  await database.writeRemote(markAllRowsPending);
+  await stateStore.updateState({ lastPulledAt: null });
 }
 
 function countRecords(page: PullResponse): number {
@@ -71,6 +90,10 @@ async function applyPage(writer: RowWriter, page: PullResponse, time: number): P
   for (const table of SYNCED_TABLE_NAMES) {
     await applyRecords(writer, table, page);
   }
+  await applyPurges(writer, page, time);
+}
+
+async function applyPurges(writer: RowWriter, page: PullResponse, time: number): Promise<void> {
   await purgeRecipes(writer, getPurgedKeys(page, 'recipes'), time);
   for (const table of SYNCED_TABLE_NAMES) {
     await applyTombstones(writer, table, getPurgedKeys(page, table));
