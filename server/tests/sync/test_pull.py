@@ -2,8 +2,10 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime
 
 import pytest
+from alembic import command
 from sqlalchemy import delete, update
 
+from dev.database import get_alembic_config
 from dogear.sync.models import SyncCursor
 
 
@@ -123,6 +125,17 @@ def test_every_issued_cursor_stays_known(build_record, push, pull):
         cursors.append(pull()["pulledAt"])
 
     assert [pull(cursor)["isSinceUnknown"] for cursor in cursors] == [False, False, False]
+
+
+def test_a_cursor_from_before_migration_0007_stays_known(build_record, push, pull, database_url):
+    push(recipes=[build_record("recipes")])
+    since = pull()["pulledAt"]
+    push(recipes=[build_record("recipes")])
+
+    command.downgrade(get_alembic_config(database_url), "0006")
+    command.upgrade(get_alembic_config(database_url), "head")
+
+    assert not pull(since)["isSinceUnknown"]
 
 
 @pytest.mark.parametrize("later_write_count", [0, 1])
