@@ -75,8 +75,8 @@ class JsonLimitMiddleware:
                 file.write(chunk)
             if file.tell() > SMALL_BODY_BYTES:
                 # The user is not known yet, so the token identifies the client.
-                slot = self.client_semaphore.acquire(request.headers.get("authorization"))
-                await reservations.enter_async_context(slot)
+                token = request.headers.get("authorization")
+                await reservations.enter_async_context(self.client_semaphore.get_semaphore(token))
                 reservation = self.memory_budget.reserve(estimate_parsed_bytes(file.tell()))
                 await reservations.enter_async_context(reservation)
             file.seek(0)

@@ -1,11 +1,13 @@
 """The application factory."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import cache
 
 import httpx
-from fastapi import Depends, FastAPI
+from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
@@ -15,7 +17,7 @@ from dogear.archives.router import router as archives_router
 from dogear.auth.identity_keys import IdentityKeyCache, IdentityKeySource
 from dogear.auth.router import router as auth_router
 from dogear.body_limit import BodyLimitMiddleware
-from dogear.concurrency_limits import ConcurrencyLimits, limit_concurrent_estimates
+from dogear.concurrency_limits import ConcurrencyLimits
 from dogear.database import create_database_engine, create_session_factory
 from dogear.errors import ErrorResponse, register_error_handlers
 from dogear.grocery.router import router as grocery_router
@@ -33,11 +35,22 @@ from dogear.sync.change_listener import ChangeListener
 from dogear.sync.router import router as sync_router
 
 
+@cache
+def freeze_startup_objects() -> None:
+    """Keep the modules and the nutrition data out of the collections that a large pull triggers.
+
+    Runs once a process: a frozen cycle is never freed, and the tests start many apps.
+    """
+    gc.collect()
+    gc.freeze()
+
+
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     await asyncio.gather(
         asyncio.to_thread(preload_nutrition_data), preload_parsers(app.state.run_parser)
     )
+    freeze_startup_objects()
     async with app.state.http_transport, app.state.change_listener.run_in_background():
         yield
     app.state.engine.dispose()
@@ -63,9 +76,7 @@ def create_api() -> FastAPI:
     api.include_router(account_router)
     api.include_router(images_router)
     api.include_router(sync_router)
-    api.include_router(
-        nutrition_router, dependencies=[Depends(limit_concurrent_estimates, scope="function")]
-    )
+    api.include_router(nutrition_router)
     api.include_router(imports_router)
     api.include_router(archives_router)
     api.include_router(grocery_router)

@@ -16,7 +16,7 @@ class KeyedSemaphore:
         self._slot_count = slot_count
         self._semaphores: WeakValueDictionary[Hashable, asyncio.Semaphore] = WeakValueDictionary()
 
-    def acquire(self, key: Hashable) -> asyncio.Semaphore:
+    def get_semaphore(self, key: Hashable) -> asyncio.Semaphore:
         return self._semaphores.setdefault(key, asyncio.Semaphore(self._slot_count))
 
 
@@ -29,7 +29,7 @@ class FairSemaphore:
 
     @asynccontextmanager
     async def acquire(self, key: Hashable) -> AsyncIterator[None]:
-        async with self._key_semaphore.acquire(key), self._semaphore:
+        async with self._key_semaphore.get_semaphore(key), self._semaphore:
             yield
 
     async def run_in_thread(self, key: Hashable, function: Callable[[], ResultT]) -> ResultT:

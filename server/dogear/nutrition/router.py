@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query
 
 from dogear.auth.dependencies import CurrentUser
+from dogear.concurrency_limits import limit_concurrent_estimates
 from dogear.database import SessionFactory
 from dogear.dependencies import AppSettings
 from dogear.nutrition import search, service
@@ -20,7 +21,12 @@ def limit_request_rate(
 
 
 router = APIRouter(
-    prefix="/nutrition", tags=["nutrition"], dependencies=[Depends(limit_request_rate)]
+    prefix="/nutrition",
+    tags=["nutrition"],
+    dependencies=[
+        Depends(limit_request_rate),
+        Depends(limit_concurrent_estimates, scope="function"),
+    ],
 )
 
 
