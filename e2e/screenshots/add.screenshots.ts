@@ -2,7 +2,7 @@ import { getField, pressButton } from '../support/editor';
 import { API_URL } from '../support/environment';
 import { shareText, submitLink } from '../support/imports';
 import { closeSheet, getButton } from '../support/navigation';
-import { blockRequests, setOffline } from './faults';
+import { blockRequests, setOffline } from '../support/faults';
 import { test } from './fixtures';
 import { createRaguSeed } from './seeds';
 

@@ -1,7 +1,7 @@
 import { createDemoSeed } from '../../dev/demo/createDemoSeed';
 import { getField, pressButton } from '../support/editor';
 import { closeSheet, getButton, openTab } from '../support/navigation';
-import { blockReads, denyPermissions, failReads, setSqlFault } from './faults';
+import { blockReads, denyPermissions, failReads, setSqlFault } from '../support/faults';
 import { test } from './fixtures';
 
 test('cookbooks with recipes', async ({ openSeededApp, captureState }) => {

@@ -1,6 +1,6 @@
 import { getField, pressButton, saveRecipe } from '../support/editor';
 import { closeSheet, getButton, openRecipe } from '../support/navigation';
-import { blockReads, denyPermissions, failReads, setSqlFault } from './faults';
+import { blockReads, denyPermissions, failReads, setSqlFault } from '../support/faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 

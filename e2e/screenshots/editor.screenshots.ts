@@ -1,6 +1,6 @@
 import { getField, openNewRecipe, pickFile, pickPhoto, pressButton } from '../support/editor';
 import { closeSheet, openRecipe } from '../support/navigation';
-import { denyPermissions, setSqlFault } from './faults';
+import { denyPermissions, setSqlFault } from '../support/faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 
@@ -57,5 +57,5 @@ test('a photo and a save that fail', async ({ app, captureState }) => {
 
   await setSqlFault(app, { type: 'error', sqlFragment: '"recipes"' });
   await pressButton(app, 'Save');
-  await captureState('save-error', 'That didn’t work');
+  await captureState('save-error', 'Couldn’t save');
 });

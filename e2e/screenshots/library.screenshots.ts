@@ -1,7 +1,7 @@
 import { createDemoSeed } from '../../dev/demo/createDemoSeed';
 import { getField, pressButton } from '../support/editor';
 import { closeSheet } from '../support/navigation';
-import { failReads, reloadWithSqlFault, setOffline } from './faults';
+import { failReads, reloadWithSqlFault, setOffline } from '../support/faults';
 import { test } from './fixtures';
 import { createRaguSeed } from './seeds';
 

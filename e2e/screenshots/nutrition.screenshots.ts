@@ -1,7 +1,7 @@
 import { getField, pressButton } from '../support/editor';
 import { API_URL } from '../support/environment';
 import { getButton, openRecipe } from '../support/navigation';
-import { blockRequests, setOffline } from './faults';
+import { blockRequests, setOffline } from '../support/faults';
 import { test } from './fixtures';
 
 const TOFFEE = {

@@ -1,7 +1,7 @@
 import { createDemoSeed } from '../../dev/demo/createDemoSeed';
 import { getField, pressButton } from '../support/editor';
 import { closeSheet, getButton, openTab } from '../support/navigation';
-import { blockReads, failReads, setOffline, setSqlFault } from './faults';
+import { blockReads, failReads, setOffline, setSqlFault } from '../support/faults';
 import { test } from './fixtures';
 
 test('the week plan', async ({ openSeededApp, captureState }) => {

@@ -1,6 +1,6 @@
 import { pressButton } from '../support/editor';
 import { closeSheet, confirmDialog, getButton, openRecipe } from '../support/navigation';
-import { blockReads, failReads } from './faults';
+import { blockReads, failReads } from '../support/faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 

@@ -1,6 +1,6 @@
 import { pressButton } from '../support/editor';
 import { confirmDialog, getButton, openRecipe } from '../support/navigation';
-import { blockReads, failReads, setOffline, setSqlFault } from './faults';
+import { blockReads, failReads, setOffline, setSqlFault } from '../support/faults';
 import { test } from './fixtures';
 import { createRaguSeed, RAGU_TITLE } from './seeds';
 

@@ -1,7 +1,7 @@
 import { createEmailAddress } from '../support/accounts';
 import { getField, pressButton } from '../support/editor';
 import { API_URL } from '../support/environment';
-import { blockRequests } from './faults';
+import { blockRequests } from '../support/faults';
 import { test } from './fixtures';
 
 test('Sign in', async ({ page, captureState }) => {

@@ -3,7 +3,7 @@ import { storeSession } from '../support/accounts';
 import { getField, pressButton, saveRecipe } from '../support/editor';
 import { isSyncUrl } from '../support/environment';
 import { closeSheet, getButton, openRecipe, openTab } from '../support/navigation';
-import { blockRequests, setOffline } from './faults';
+import { blockRequests, setOffline } from '../support/faults';
 import { test } from './fixtures';
 
 async function renameOpenRecipe(page: Page, title: string) {
