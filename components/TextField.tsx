@@ -12,6 +12,8 @@ type TextFieldProps = ThemedTextInputProps & {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   errorMessage?: string;
+  /** Marks only the border, for a parent that renders `errorMessage` itself. */
+  isErrorMessageHidden?: boolean;
   icon?: LucideIcon;
   trailing?: ReactNode;
   containerClassName?: string;
@@ -28,6 +30,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   errorMessage,
+  isErrorMessageHidden = false,
   icon,
   trailing,
   containerClassName,
@@ -64,7 +67,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      <FieldError message={errorMessage} />
+      {!isErrorMessageHidden && <FieldError message={errorMessage} />}
     </View>
   );
 }

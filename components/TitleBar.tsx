@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,9 +17,11 @@ interface TitleBarProps {
 /** The top bar of a pushed screen. */
 export function TitleBar({ title, leading, trailing }: TitleBarProps): ReactElement {
   const navigation = useNavigation();
+  // Equal widths centre the title. A custom `leading` pairs with a compact `Button`.
+  const sideClassName = leading ? 'min-w-[72px]' : 'min-w-touch';
   return (
-    <View className="flex-row items-center gap-3 px-gutter pb-2.5 pt-1.5">
-      <View className="min-w-touch">
+    <View className="flex-row items-center gap-2 px-gutter pb-2.5 pt-1.5">
+      <View className={clsx('items-start', sideClassName)}>
         {leading ?? <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
       </View>
       <View className="flex-1">
@@ -35,7 +38,7 @@ export function TitleBar({ title, leading, trailing }: TitleBarProps): ReactElem
           </ThemedText>
         ) : null}
       </View>
-      <View className="min-w-touch flex-row justify-end gap-2">{trailing}</View>
+      <View className={clsx('flex-row justify-end gap-2', sideClassName)}>{trailing}</View>
     </View>
   );
 }

@@ -160,3 +160,12 @@ test('a draft is reopened after a restart', async ({ app }) => {
   await expect(getField(app, 'Title')).toHaveValue('Flatbread');
   expect(await readRows(app, 'Ingredient')).toEqual(['Flour', 'Salt']);
 });
+
+test('a long title moves below the photo and keeps the focus', async ({ app }) => {
+  const titleField = getField(app, 'Title');
+
+  await titleField.fill('Kartoffelgemüseauflauf');
+
+  await expect.poll(async () => (await titleField.boundingBox())!.width).toBeGreaterThan(300);
+  await expect(titleField).toBeFocused();
+});

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getField, openNewRecipe, pressButton, readRows, saveRecipe } from './support/editor';
+import { setSqlFault } from './support/faults';
 import { expect, test } from './support/fixtures';
 
 async function saveFlatbread(app: Page) {
@@ -83,4 +84,16 @@ test('a guessed serving count is flagged until it is changed', async ({ app }) =
   await getField(app, 'Servings').fill('7');
 
   await expect(flag).toBeHidden();
+});
+
+test('a failed save can be retried from its notice', async ({ app }) => {
+  await openNewRecipe(app, 'Flatbread');
+  await setSqlFault(app, { type: 'error', sqlFragment: 'into "recipes"' });
+  await pressButton(app, 'Save');
+  await expect(app.getByText('Couldn’t save. Nothing is lost.')).toBeVisible();
+  await setSqlFault(app, null);
+
+  await pressButton(app, 'Try again');
+
+  await expect(app.getByRole('heading', { name: 'Flatbread' })).toBeVisible();
 });

@@ -12,6 +12,7 @@ import { useDatabaseMutation } from './useDatabase';
  *
  * A third party's photo is copied to our API meanwhile, because such URLs expire. Save does not
  * wait for the copy; if it is not ready, the URL is kept and the next edit tries again.
+ * The caller shows the error.
  */
 export function useSaveEditorSession({
   initialDraft,
@@ -30,12 +31,14 @@ export function useSaveEditorSession({
     }
   }, [images, initialImageUrl]);
 
-  return useDatabaseMutation((database, draft: RecipeDraft) =>
-    database.write(async writer => {
-      const imageUrl =
-        draft.imageUrl === initialImageUrl ? adoptedImageUrl.current : draft.imageUrl;
-      await writeRecipe(writer, { draft: { ...draft, imageUrl }, original });
-      await writer.softDelete('pendingImports', pendingImportId ? [pendingImportId] : []);
-    }),
+  return useDatabaseMutation(
+    (database, draft: RecipeDraft) =>
+      database.write(async writer => {
+        const imageUrl =
+          draft.imageUrl === initialImageUrl ? adoptedImageUrl.current : draft.imageUrl;
+        await writeRecipe(writer, { draft: { ...draft, imageUrl }, original });
+        await writer.softDelete('pendingImports', pendingImportId ? [pendingImportId] : []);
+      }),
+    { hasInlineError: true },
   );
 }

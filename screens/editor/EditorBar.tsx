@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { DiscardDialog } from '../../components/DiscardDialog';
+import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { TitleBar } from '../../components/TitleBar';
 import { applyEditorValues } from '../../domain/editor/editorForm';
@@ -65,6 +66,15 @@ export function EditorBar({ form, session, isRestored }: EditorBarProps): ReactE
           <Button size="compact" label="Save" isLoading={save.isPending} onPress={submitForm} />
         }
       />
+      {save.isError && (
+        <View className="w-full max-w-content self-center px-gutter pb-3">
+          <Notice
+            tone="danger"
+            message="Couldn’t save. Nothing is lost."
+            action={{ label: 'Try again', onPress: submitForm }}
+          />
+        </View>
+      )}
       <DiscardDialog
         isOpen={guard.isAsking}
         title={isImport ? 'Discard this import?' : undefined}

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { TextField } from '../../components/TextField';
 import type { EditorControl } from './types';
 
-type FormTextFieldProps = ComponentProps<typeof TextField> & {
+export type FormTextFieldProps = ComponentProps<typeof TextField> & {
   control: EditorControl;
   name: 'title' | 'servings' | 'prepMin' | 'cookMin' | 'totalMin' | 'yieldText' | 'notes';
 };

@@ -17,7 +17,7 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { FormTextField } from './FormTextField';
 import { SourceLine } from './SourceLine';
 import type { EditorControl } from './types';
-import { useIsStacked } from './useIsStacked';
+import { useIsTitleStacked } from './useIsTitleStacked';
 
 interface PhotoAndTitleFieldsProps {
   control: EditorControl;
@@ -32,7 +32,7 @@ export function PhotoAndTitleFields({
   const [title, mealTypes] = useWatch({ control, name: ['title', 'mealTypes'] });
   const { pickPhoto, isPicking, problem } = usePhotoPicker(imageUrl, onChange);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isStacked = useIsStacked();
+  const isStacked = useIsTitleStacked(title);
 
   const menuItems: MenuItem[] = [
     { label: 'Choose from library', icon: Images, onPress: pickPhoto },
@@ -55,11 +55,12 @@ export function PhotoAndTitleFields({
           aria-busy={isPicking}
           disabled={isPicking}
           onPress={menuItems.length > 1 ? () => setIsMenuOpen(true) : pickPhoto}
-          className="self-start active:opacity-70"
+          className={clsx('active:opacity-70', !isStacked && 'self-start')}
         >
           <RecipeImage
             recipe={{ title, imageUrl, mealTypes }}
-            className="size-[104px] rounded-card"
+            size={isStacked ? 'display' : 'thumbnail'}
+            className={clsx('rounded-card', isStacked ? 'h-36 w-full' : 'size-[104px]')}
           />
           <View className="absolute -bottom-1.5 -right-1.5 size-9 items-center justify-center rounded-full border border-border bg-surface">
             {isPicking ? <Spinner /> : <Icon icon={Camera} size={17} />}

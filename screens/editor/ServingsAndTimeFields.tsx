@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -6,16 +5,16 @@ import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import type { EditorSession } from '../../domain/editor/editorSession';
 import { getTotalMinutes } from '../../domain/recipes/recipeTimes';
-import { FormTextField } from './FormTextField';
+import { type FieldOptions, FieldRow } from './FieldRow';
 import type { EditorControl } from './types';
-import { useIsStacked } from './useIsStacked';
 
-const NUMBER_INPUT_PROPS = {
-  inputMode: 'numeric',
-  returnKeyType: 'done',
-  selectTextOnFocus: true,
-  fontClassName: 'font-medium text-[16px]',
-} as const;
+const NUMBER_INPUT_PROPS = { inputMode: 'numeric', selectTextOnFocus: true } as const;
+
+const MAIN_FIELDS: FieldOptions[] = [
+  { name: 'servings', label: 'Servings', ...NUMBER_INPUT_PROPS },
+  { name: 'prepMin', label: 'Prep (min)', ...NUMBER_INPUT_PROPS },
+  { name: 'cookMin', label: 'Cook (min)', ...NUMBER_INPUT_PROPS },
+];
 
 interface ServingsAndTimeFieldsProps {
   control: EditorControl;
@@ -30,38 +29,22 @@ export function ServingsAndTimeFields({
   const servings = useWatch({ control, name: 'servings' });
   const hasOwnTotal =
     getTotalMinutes(initialDraft) !== getTotalMinutes({ ...initialDraft, totalMin: null });
-  const isStacked = useIsStacked();
-  const rowClassName = clsx('gap-2', !isStacked && 'flex-row');
-  const numberProps = { ...NUMBER_INPUT_PROPS, containerClassName: clsx(!isStacked && 'flex-1') };
-  const hasYield = initialDraft.yieldText !== null;
+
+  const extraFields: FieldOptions[] = [];
+  if (initialDraft.yieldText !== null) {
+    extraFields.push({ name: 'yieldText', label: 'Makes', containerClassName: 'flex-[2]' });
+  }
+  if (hasOwnTotal) {
+    extraFields.push({ name: 'totalMin', label: 'Total (min)', ...NUMBER_INPUT_PROPS });
+  }
 
   return (
     <View className="gap-3">
-      <View className={rowClassName}>
-        <FormTextField control={control} name="servings" label="Servings" {...numberProps} />
-        <FormTextField control={control} name="prepMin" label="Prep (min)" {...numberProps} />
-        <FormTextField control={control} name="cookMin" label="Cook (min)" {...numberProps} />
-      </View>
+      <FieldRow control={control} fields={MAIN_FIELDS} />
       {isServingsGuessed && servings === String(initialDraft.servings) && (
         <Notice tone="warning" message="The serving count is a guess. Check it before you save." />
       )}
-      {(hasYield || hasOwnTotal) && (
-        <View className={rowClassName}>
-          {hasYield && (
-            <FormTextField
-              control={control}
-              name="yieldText"
-              label="Makes"
-              returnKeyType="done"
-              fontClassName="font-medium text-[16px]"
-              containerClassName={clsx(!isStacked && 'flex-[2]')}
-            />
-          )}
-          {hasOwnTotal && (
-            <FormTextField control={control} name="totalMin" label="Total (min)" {...numberProps} />
-          )}
-        </View>
-      )}
+      {extraFields.length > 0 && <FieldRow control={control} fields={extraFields} />}
     </View>
   );
 }
