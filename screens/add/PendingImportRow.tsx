@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -5,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ThemedText } from '../../components/ThemedText';
+import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { TextButton } from '../../components/TextButton';
@@ -14,6 +16,7 @@ import type { PendingImport } from '../../domain/records';
 import { useQueueImportMutation, useRemovePendingImportMutation } from '../../hooks/useImports';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ImportFailureReason, ImportResult } from '../../services/imports/requestImport';
+import { useWidthClass } from '../../theme/widthClass';
 import { FAILURE_MESSAGES } from './failureMessages';
 
 function describeStatus({ status, error }: PendingImport, isOnline: boolean) {
@@ -37,6 +40,7 @@ export function PendingImportRow({
   const { openPendingImport } = useAddRecipe();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const isNarrow = useWidthClass() === 'narrow';
   const queueImport = useQueueImportMutation();
   const removeImport = useRemovePendingImportMutation();
   const { icon, tone, label } = describeStatus(pendingImport, isOnline);
@@ -77,6 +81,14 @@ export function PendingImportRow({
             {label}
           </ThemedText>
         </View>
+        {status === 'done' && isNarrow && <Icon icon={ChevronRight} size={18} color="primary" />}
+        {status === 'done' && !isNarrow && (
+          <View aria-hidden className="-mr-2.5 rounded-full bg-primaryMuted px-3 py-1.5">
+            <ThemedText variant="secondary" weight="bold" color="primary">
+              Review
+            </ThemedText>
+          </View>
+        )}
       </Pressable>
       {status === 'failed' && (
         <TextButton variant="secondary" label="Retry" onPress={retryImport} />

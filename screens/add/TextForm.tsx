@@ -1,7 +1,15 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { type ReactElement, type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
 import { SheetFooter } from '../../components/SheetFooter';
 import { SheetScrollView } from '../../components/SheetScrollView';
 import { TextButton } from '../../components/TextButton';
@@ -40,6 +48,7 @@ export function TextForm({ flow, view, unsentTextRef }: TextFormProps): ReactEle
   const importText = useTextImportMutation();
   const [text, setText] = useState(() => sharedText ?? unsentTextRef.current);
   const errorMessage = getErrorMessage(importText.data, importText.isError);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   function changeText(nextText: string): void {
     unsentTextRef.current = nextText;
@@ -72,9 +81,16 @@ export function TextForm({ flow, view, unsentTextRef }: TextFormProps): ReactEle
     }
   }, [sharedText]);
 
+  // Above the keyboard, the error can be below the visible part of the field.
+  useEffect(() => {
+    if (errorMessage) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }, [errorMessage]);
+
   return (
     <>
-      <SheetScrollView>
+      <SheetScrollView ref={scrollViewRef}>
         <TextField
           label="Recipe text"
           isLabelHidden
@@ -82,11 +98,11 @@ export function TextForm({ flow, view, unsentTextRef }: TextFormProps): ReactEle
           multiline
           className="h-48"
           value={text}
+          errorMessage={errorMessage}
           onChangeText={changeText}
         />
       </SheetScrollView>
       <SheetFooter>
-        <FieldError message={errorMessage} />
         {text.trim() === '' ? (
           <Button
             label="Paste"
