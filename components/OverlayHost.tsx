@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useMemo, useState } fro
 import { View } from 'react-native';
 import { OverlayContext } from '../contexts/OverlayContext';
 import { useToast } from '../contexts/ToastContext';
-import { FloatingToast } from './FloatingToast';
+import { FloatingToastHost } from './FloatingToastHost';
 
 /** Draws sheets and dialogs above `children`, which screen readers skip while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
@@ -24,12 +24,13 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   return (
     <OverlayContext value={stack}>
-      <PortalProvider>
-        <View collapsable={false} aria-hidden={topOverlayId !== undefined} className="flex-1">
-          {children}
-        </View>
-      </PortalProvider>
-      {topOverlayId === undefined && <FloatingToast />}
+      <FloatingToastHost isToastHidden={topOverlayId !== undefined}>
+        <PortalProvider>
+          <View collapsable={false} aria-hidden={topOverlayId !== undefined} className="flex-1">
+            {children}
+          </View>
+        </PortalProvider>
+      </FloatingToastHost>
     </OverlayContext>
   );
 }

@@ -5,8 +5,6 @@ import { shadows } from '../theme/shadows';
 import { ThemedText } from './ThemedText';
 import { TextButton } from './TextButton';
 
-export const TOAST_BOTTOM_MARGIN = 12;
-
 /** Renders the current toast, if there is one, in its parent's layout. */
 export function Toast(): ReactElement | null {
   const content = use(CurrentToastContext);
@@ -24,8 +22,8 @@ export function Toast(): ReactElement | null {
   return (
     <View
       role="status"
-      className="min-h-control w-full max-w-form flex-row items-center gap-3 self-center rounded-card bg-textPrimary px-4"
-      style={[shadows.floating, { marginBottom: TOAST_BOTTOM_MARGIN }]}
+      className="mb-3 min-h-control w-full max-w-form flex-row items-center gap-3 self-center rounded-card bg-textPrimary px-4"
+      style={shadows.floating}
     >
       <ThemedText weight="medium" color="background" numberOfLines={3} className="my-3 flex-1">
         {message}

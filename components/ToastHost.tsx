@@ -5,7 +5,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
-/** Holds the current toast until it expires. `OverlayHost` or the top overlay renders it. */
+/** Holds the current toast until it expires. `FloatingToastHost` or the top overlay renders it. */
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [content, setContent] = useState<ToastContent | null>(null);
   useAnnouncement(content?.message);

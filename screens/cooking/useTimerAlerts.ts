@@ -23,7 +23,7 @@ export function useTimerAlerts(): void {
   const reportTimerEnd = useEffectEvent((timer: CookingTimer) => {
     const message = `Time’s up: ${timer.label}`;
     playHapticEffect('warning');
-    // In cook mode a toast would cover the timer rows.
+    // Cook mode already shows the timer, and a toast would cover the step.
     if (navigationContainer?.getCurrentRoute()?.name === 'Cooking') {
       AccessibilityInfo.announceForAccessibility(message);
     } else {
