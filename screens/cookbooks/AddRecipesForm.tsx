@@ -50,7 +50,9 @@ export function AddRecipesForm({
 
   return (
     <>
-      <RecipeSearchList renderRecipe={renderRecipe} onCreateRecipe={onCreateRecipe} />
+      <View className="flex-1 border-b border-border">
+        <RecipeSearchList renderRecipe={renderRecipe} onCreateRecipe={onCreateRecipe} />
+      </View>
       <SheetFooter>
         <Button
           label={
