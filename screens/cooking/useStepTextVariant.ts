@@ -6,8 +6,9 @@ import { MIN_WIDE_WIDTH } from '../../theme/widthClass';
 const MAX_SHORT_STEP_LENGTH = 200;
 
 export function useStepTextVariant(stepText: string): 'cookingSmall' | 'cooking' | 'cookingLarge' {
-  // Not `useWidthClass`: a larger system text size must never select a smaller variant.
-  const isTablet = useWindowDimensions().width >= MIN_WIDE_WIDTH;
+  // Not `useWidthClass`, which is `wide` on a rotated phone and not on a tablet with large text.
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_WIDE_WIDTH;
   if (stepText.length > MAX_SHORT_STEP_LENGTH) {
     return isTablet ? 'cooking' : 'cookingSmall';
   }

@@ -8,6 +8,7 @@ import { type CalendarDate, listWeekDates } from '../../domain/plan/calendarDate
 import { getDayEntries } from '../../domain/plan/planEntries';
 import type { PlanEntry } from '../../domain/plan/types';
 import { GRID_EDGE_PADDING } from '../../hooks/useGridColumnCount';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { usePlanEntriesQuery } from '../../hooks/usePlan';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { GUTTER } from '../../theme/layout';
@@ -37,10 +38,12 @@ export function PlanDayList({
 }: PlanDayListProps): ReactElement {
   const entriesQuery = usePlanEntriesQuery(weekStart);
   const paddingBottom = useTabBarInset();
-  const isWide = useWidthClass() === 'wide';
+  // A rotated phone is wide, but too short for a day's column.
+  const isWindowShort = useIsWindowShort();
+  const isGrid = useWidthClass() === 'wide' && !isWindowShort;
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
-  const PlanDay = isWide ? PlanDayColumn : PlanDayRow;
+  const PlanDay = isGrid ? PlanDayColumn : PlanDayRow;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasScrolledRef = useRef(false);
   useScrollToTop(scrollViewRef);
@@ -61,7 +64,7 @@ export function PlanDayList({
         key={entries ? date : `loading-${date}`}
         onLayout={isToday && entries ? scrollToRowOnce : undefined}
         className={
-          isWide ? clsx('mb-5 px-[7px]', isSingleRow ? 'w-[14.28%]' : 'w-1/4') : 'mb-2.5 w-full'
+          isGrid ? clsx('mb-5 px-[7px]', isSingleRow ? 'w-[14.28%]' : 'w-1/4') : 'mb-2.5 w-full'
         }
       >
         <PlanDay
@@ -82,10 +85,10 @@ export function PlanDayList({
         style={{
           paddingTop: TOP_PADDING,
           paddingBottom,
-          paddingHorizontal: isWide ? GRID_EDGE_PADDING : GUTTER,
+          paddingHorizontal: isGrid ? GRID_EDGE_PADDING : GUTTER,
         }}
       >
-        <View className={clsx('w-full', isWide && 'px-[7px]')}>
+        <View className={clsx('w-full', isGrid && 'px-[7px]')}>
           <LibrarySyncNotice className="mb-2.5" />
           {entriesQuery.isError && (
             <RetryMessage title="Couldn’t load your plan" onRetry={entriesQuery.refetch} />
