@@ -3,11 +3,12 @@ import type { Cookbook } from '../records';
 
 export interface CookbookSummary extends Cookbook {
   recipeCount: number;
-  /** The first three recipes, for the collage of a cookbook that has no cover. */
+  /** Up to three recipes, those with a photo first, for the collage of a cookbook with no cover. */
   coverRecipes: RecipeSummary[];
 }
 
 export interface CookbookDetails {
   cookbook: Cookbook;
   recipes: RecipeSummary[];
+  coverRecipes: CookbookSummary['coverRecipes'];
 }

@@ -20,6 +20,7 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
 const REPLACEABLE_CHARACTER = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).join('')}]`, 'g');
 const ACCENT_OR_INVISIBLE_CHARACTER = /[\u0300-\u036f]|[\u00ad\u200b\u2060\ufeff]/g;
 const APOSTROPHE_AFTER_LETTER = /([a-z])'/g;
+const SORT_KEY_DIGIT_COUNT = 8;
 
 /** Folds case, accents and apostrophes, so that "Shepherd’s Soufflé" is "shepherds souffle". */
 export function normalizeSearchText(text: string): string {
@@ -31,7 +32,9 @@ export function normalizeSearchText(text: string): string {
     .replace(APOSTROPHE_AFTER_LETTER, '$1');
 }
 
-/** Returns the key for A–Z order, which ignores leading emoji and punctuation. */
+/** Returns the key for A–Z order. It ignores leading emoji and punctuation, and puts 2 before 10. */
 export function getSortKey(text: string): string {
-  return normalizeSearchText(text).replace(/^[^\p{L}\p{N}]+/u, '');
+  return normalizeSearchText(text)
+    .replace(/^[^\p{L}\p{N}]+/u, '')
+    .replace(/\d+/g, digits => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
 }

@@ -18,14 +18,18 @@ import { formatRecipeCount } from './formatRecipeCount';
 
 const MAX_LARGE_NAME_LENGTH = 30;
 
-export function CookbookContent({ cookbook, recipes }: CookbookDetails): ReactElement {
+export function CookbookContent({
+  cookbook,
+  recipes,
+  coverRecipes,
+}: CookbookDetails): ReactElement {
   const { openAddSheet } = useAddRecipe();
   const [isAdding, setIsAdding] = useState(false);
   const [isRemoving, setIsRemoving] = useState(false);
 
   const header = (
     <View className="px-2 pb-1">
-      <CookbookCover layout="banner" cookbook={cookbook} recipes={recipes} />
+      <CookbookCover layout="banner" cookbook={cookbook} recipes={coverRecipes} />
       <ThemedText
         role="heading"
         variant={cookbook.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'screen'}

@@ -12,13 +12,13 @@ interface CookbookCoverProps {
   layout: 'tile' | 'banner';
 }
 
-/** The cookbook's cover photo, or else a collage of its first three recipes. */
+/** The cookbook's cover photo, or else a collage of `recipes`, which holds at most three. */
 export function CookbookCover({ cookbook, recipes, layout }: CookbookCoverProps): ReactElement {
   const frameClasses = clsx(
     'w-full overflow-hidden rounded-card',
     layout === 'tile' ? 'aspect-square' : 'aspect-[7/3]',
   );
-  const [firstRecipe, ...otherRecipes] = recipes.slice(0, 3);
+  const [firstRecipe, ...otherRecipes] = recipes;
 
   if (cookbook.coverUrl || !firstRecipe) {
     return (

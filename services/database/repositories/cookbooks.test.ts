@@ -76,6 +76,22 @@ describe('listCookbooks', () => {
     ]);
   });
 
+  it('sorts numbers in names by value', async () => {
+    await createNamedCookbook('Club 10');
+    await createNamedCookbook('Club 2');
+    const names = (await listCookbooks(database)).map(cookbook => cookbook.name);
+    expect(names).toEqual(['Club 2', 'Club 10', 'Süße Café']);
+  });
+
+  it('puts a later recipe with a photo first in the collage', async () => {
+    const imageUrl = 'https://example.com/e.jpg';
+    const { recipe } = await saveTestRecipe(database, { title: 'E', imageUrl });
+    await addRecipesToCookbook(database, { cookbookId, recipeIds: [recipe.id] });
+    expect(await listCookbooks(database)).toMatchObject([
+      { coverRecipes: [{ title: 'E' }, { title: 'A' }, { title: 'B' }] },
+    ]);
+  });
+
   it('leaves out an entry whose recipe has not arrived', async () => {
     await addRecipesToCookbook(database, { cookbookId, recipeIds: ['missing-recipe'] });
     expect(await listCookbooks(database)).toMatchObject([{ recipeCount: 4 }]);

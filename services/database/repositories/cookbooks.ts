@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { v4 as createUuid } from 'uuid';
 
 import {
@@ -19,34 +20,44 @@ export interface CookbookUpdate {
   changes: Partial<CookbookDraft>;
 }
 
+/** Bounds the search for photos, so that its cost does not grow with the cookbook. */
+const COVER_CANDIDATE_COUNT = 24;
+
+/** A subquery for the comma-separated recipe ids of the collage of `cookbooks.id`, photos first. */
+const COVER_RECIPE_IDS = sql<string | null>`(
+  select group_concat(recipeId) from (
+    select recipeId from (
+      select recipeId, position, imageUrl is null as isPhotoMissing from cookbookEntries
+      inner join recipes on recipes.id = recipeId and recipes.deletedAt is null
+      where cookbookId = cookbooks.id and cookbookEntries.deletedAt is null
+      order by position, recipeId limit ${sql.lit(COVER_CANDIDATE_COUNT)}
+    )
+    order by isPhotoMissing, position, recipeId limit 3
+  )
+)`;
+
+function getCoverIds(row: { coverRecipeIds: string | null }): string[] {
+  return row.coverRecipeIds?.split(',') ?? [];
+}
+
 /** Returns every cookbook, A–Z. */
 export function listCookbooks(database: Database): Promise<CookbookSummary[]> {
   return database.read(async executor => {
     const rows = await executor
       .selectFrom('cookbooks')
       .selectAll()
-      .select(({ selectFrom, fn }) => {
-        const entries = selectFrom('cookbookEntries as entry')
+      .select(({ selectFrom, fn }) => [
+        selectFrom('cookbookEntries as entry')
           .innerJoin('recipeSearch', 'recipeSearch.recipeId', 'entry.recipeId')
+          .select(fn.countAll<number>().as('count'))
           .whereRef('entry.cookbookId', '=', 'cookbooks.id')
-          .where('entry.deletedAt', 'is', null);
-        const recipeId = entries
-          .select('entry.recipeId')
-          .orderBy('entry.position')
-          .orderBy('entry.recipeId')
-          .limit(1);
-        return [
-          entries.select(fn.countAll<number>().as('count')).as('recipeCount'),
-          recipeId.as('firstId'),
-          recipeId.offset(1).as('secondId'),
-          recipeId.offset(2).as('thirdId'),
-        ];
-      })
+          .where('entry.deletedAt', 'is', null)
+          .as('recipeCount'),
+        COVER_RECIPE_IDS.as('coverRecipeIds'),
+      ])
       .where('deletedAt', 'is', null)
       .execute();
 
-    const getCoverIds = (row: (typeof rows)[number]) =>
-      [row.firstId, row.secondId, row.thirdId].filter(id => id !== null);
     const recipes = await selectRowsByKey(executor, 'recipes', rows.flatMap(getCoverIds));
     const recipesById = new Map(recipes.map(recipe => [recipe.id, toRecipeSummary(recipe)]));
 
@@ -65,11 +76,17 @@ export function getCookbook(
   cookbookId: string,
 ): Promise<CookbookDetails | null> {
   return database.read(async executor => {
-    const [row] = await selectRowsByKey(executor, 'cookbooks', [cookbookId]);
-    if (!row || row.deletedAt !== null) {
+    const row = await executor
+      .selectFrom('cookbooks')
+      .selectAll()
+      .select(COVER_RECIPE_IDS.as('coverRecipeIds'))
+      .where('id', '=', cookbookId)
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst();
+    if (!row) {
       return null;
     }
-    const recipes = await executor
+    const recipeRows = await executor
       .selectFrom('cookbookEntries as entry')
       .innerJoin('recipes', 'recipes.id', 'entry.recipeId')
       .select(RECIPE_SUMMARY_COLUMNS)
@@ -79,7 +96,11 @@ export function getCookbook(
       .orderBy('entry.position')
       .orderBy('entry.recipeId')
       .execute();
-    return { cookbook: toRecord('cookbooks', row), recipes: recipes.map(toRecipeSummary) };
+    const recipes = recipeRows.map(toRecipeSummary);
+    const coverRecipes = getCoverIds(row).flatMap(
+      id => recipes.find(recipe => recipe.id === id) ?? [],
+    );
+    return { cookbook: toRecord('cookbooks', row), recipes, coverRecipes };
   });
 }
 
