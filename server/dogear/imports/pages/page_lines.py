@@ -2,7 +2,6 @@
 
 import re
 from dataclasses import dataclass, replace
-from itertools import accumulate, groupby
 
 from dogear.imports.pages.blocks import Block
 from dogear.imports.text.classify import classify_lines, match_heading_start
@@ -116,14 +115,24 @@ def apply_layout(line: Line, block: Block) -> Line:
 def mark_list_items(lines: list[Line]) -> list[Line]:
     """Make every element of an ingredient list an item, whatever its wording or language."""
     result: list[Line] = []
-    list_numbers = accumulate(line.follows_gap and line.kind in COOKING_KINDS for line in lines)
-    for (marker, _), group in groupby(lines, key=lambda line: (line.marker, next(list_numbers))):
-        items = list(group)
+    for items in split_into_lists(lines):
+        marker = items[0].marker
         has_heading = bool(result) and result[-1].kind is LineKind.INGREDIENT_HEADING
         amount_share = sum(item.kind is LineKind.AMOUNT for item in items) / len(items)
         is_list = amount_share >= MIN_AMOUNT_SHARE or (has_heading and marker != NUMBER_MARKER)
         result += map(convert_to_list_item, items) if marker and is_list else items
     return result
+
+
+def split_into_lists(lines: list[Line]) -> list[list[Line]]:
+    """A list ends where the marker changes, or where a step follows a gap."""
+    lists: list[list[Line]] = []
+    for line in lines:
+        starts_method = line.follows_gap and line.kind in COOKING_KINDS
+        if not lists or line.marker != lists[-1][0].marker or starts_method:
+            lists.append([])
+        lists[-1].append(line)
+    return lists
 
 
 def convert_to_list_item(line: Line) -> Line:
