@@ -32,8 +32,11 @@ export function installBlobUtilModule(): string {
       callback(stats !== undefined, stats?.isDirectory() ?? false);
     },
     cp: fs.copyFile,
-    unlink: (filePath: string, callback: fs.NoParamCallback) =>
-      fs.rm(filePath, { recursive: true }, callback),
+    // Synchronous, so that a removal cannot outlive its test and delete the next test's file.
+    unlink(filePath: string, callback: fs.NoParamCallback) {
+      fs.rmSync(filePath, { recursive: true });
+      callback(null);
+    },
   };
   return rootPath;
 }
